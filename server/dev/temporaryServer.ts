@@ -1,0 +1,49 @@
+import {randomUUID} from 'node:crypto';
+import {loadConfig} from '../src/config.js';
+import type {MailMessage} from '../src/mailer.js';
+import {type RunningServer, startServer} from '../src/server.js';
+import {
+  DEVELOPMENT_DATABASE_URL,
+  createDatabaseIfMissing,
+  dropDatabase,
+  replaceDatabaseName,
+} from './database.js';
+import {developmentEnvironment} from './environment.js';
+
+export interface TemporaryServer extends RunningServer {
+  sentMessages: MailMessage[];
+}
+
+/** Starts the real server on a free port and a new database, which `close` drops. */
+export async function startTemporaryServer(
+  environment: Record<string, string> = {},
+): Promise<TemporaryServer> {
+  const databaseUrl = replaceDatabaseName(
+    DEVELOPMENT_DATABASE_URL,
+    `weftbook_test_${randomUUID().slice(0, 8)}`,
+  );
+  await createDatabaseIfMissing(databaseUrl);
+  const sentMessages: MailMessage[] = [];
+  const server = await startServer(
+    loadConfig({
+      ...developmentEnvironment,
+      DATABASE_URL: databaseUrl,
+      PORT: '0',
+      LOG_LEVEL: 'error',
+      ...environment,
+    }),
+    {
+      async sendMail(message) {
+        sentMessages.push(message);
+      },
+    },
+  );
+  return {
+    ...server,
+    sentMessages,
+    async close() {
+      await server.close();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import {once} from 'node:events';
+import {createServer} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {pino} from 'pino';
+import {createApp} from './app.js';
+import type {Config} from './config.js';
+import type {ServerContext} from './context.js';
+import {connectDatabase, migrateDatabase} from './database/connection.js';
+import type {Mailer} from './mailer.js';
+import {createNotifier} from './notifier.js';
+import {WorkerPools} from './workerPools.js';
+
+export interface RunningServer {
+  url: string;
+  context: ServerContext;
+  close(): Promise<void>;
+}
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+/** Migrates the database, then listens. */
+export async function startServer(
+  config: Config,
+  mailer: Mailer | null,
+): Promise<RunningServer> {
+  const logger = pino({level: config.LOG_LEVEL});
+  const database = connectDatabase(config.DATABASE_URL);
+  await migrateDatabase(database);
+
+  const notifier = createNotifier({config, database, logger});
+  const workers = new WorkerPools(error =>
+    logger.error({err: error}, 'worker thread failed'),
+  );
+  const context: ServerContext = {
+    config,
+    database,
+    logger,
+    mailer,
+    notifier,
+    workers,
+  };
+  const httpServer = createServer(createApp(context));
+  notifier.attach(httpServer);
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const url = `http://${config.HOST}:${(httpServer.address() as AddressInfo).port}`;
+  logger.info({url}, 'server is listening');
+
+  return {
+    url,
+    context,
+    async close() {
+      const shutdownTimer = setTimeout(
+        () => httpServer.closeAllConnections(),
+        SHUTDOWN_TIMEOUT_MS,
+      );
+      await notifier.close();
+      clearTimeout(shutdownTimer);
+      await workers.close();
+      await database.destroy();
+    },
+  };
+}
+
+export function closeOnSignal(server: RunningServer): void {
+  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(
+    async () => {
+      server.context.logger.info('server is shutting down');
+      await server.close();
+      process.exit(0);
+    },
+  );
+}

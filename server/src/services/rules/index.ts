@@ -1,0 +1,32 @@
+import type {Session} from '../session.service.js';
+import type {StagedMutation} from '../sync/stagedMutation.js';
+import {ledgerRules} from './ledger.rules.js';
+import {processingRules} from './processing.rules.js';
+import {purchaseRules} from './purchases.rules.js';
+import {returnRules} from './returns.rules.js';
+import {salesRules} from './sales.rules.js';
+import {shopRules} from './shop.rules.js';
+import {statementRules} from './statements.rules.js';
+import {stockRules} from './stock.rules.js';
+import {stocktakeRules} from './stocktakes.rules.js';
+
+const rules = [
+  ...shopRules,
+  ...stockRules,
+  ...ledgerRules,
+  ...salesRules,
+  ...returnRules,
+  ...purchaseRules,
+  ...processingRules,
+  ...stocktakeRules,
+  ...statementRules,
+];
+
+export async function checkConsistency(
+  staged: StagedMutation,
+  session: Session,
+): Promise<void> {
+  for (const checkRule of rules) {
+    await checkRule(staged, session);
+  }
+}

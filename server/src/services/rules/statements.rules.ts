@@ -1,0 +1,3 @@
+import type {ConsistencyRule} from './rule.js';
+
+export const statementRules: ConsistencyRule[] = [];

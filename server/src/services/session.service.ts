@@ -1,0 +1,158 @@
+import {SignJWT, jwtVerify} from 'jose';
+import type {Knex} from 'knex';
+import {v7 as createId} from 'uuid';
+import type {ServerContext} from '../context.js';
+import {ApiError} from '../errors.js';
+import type {Tokens} from '../schemas/auth.js';
+import type {Role} from '../schemas/enums.js';
+import {formatDeviceCode} from './deviceCode.js';
+import {createSecretToken, hashSecretToken} from './secretToken.js';
+
+/** The caller of a route. These are also the claims of the access token. */
+export interface Session {
+  userId: string;
+  shopId: string;
+  role: Role;
+  deviceId: string;
+  deviceCode: string;
+}
+
+type SessionContext = Pick<ServerContext, 'config' | 'database'>;
+
+const REFRESH_TOKEN_LIFETIME_MS = 180 * 86_400_000;
+
+async function getSession(database: Knex, deviceId: string): Promise<Session> {
+  const session: Session | undefined = await database('device')
+    .join('member', {
+      'member.shopId': 'device.shopId',
+      'member.id': 'device.userId',
+    })
+    .where({
+      'device.id': deviceId,
+      'device.revokedAt': null,
+      'member.active': true,
+    })
+    .first(
+      'device.userId',
+      'device.shopId',
+      'member.role',
+      'device.id as deviceId',
+      'device.code as deviceCode',
+    );
+  if (!session) {
+    throw new ApiError(
+      'unauthenticated',
+      'device is revoked or its member is inactive',
+    );
+  }
+  return session;
+}
+
+async function issueTokens(
+  {config, database}: SessionContext,
+  deviceId: string,
+  parentTokenHash: string | null,
+): Promise<Tokens> {
+  const session = await getSession(database, deviceId);
+  const refreshToken = createSecretToken();
+  await database('refreshToken').insert({
+    tokenHash: hashSecretToken(refreshToken),
+    deviceId,
+    parentTokenHash,
+    expiresAt: new Date(Date.now() + REFRESH_TOKEN_LIFETIME_MS),
+  });
+  const accessToken = await new SignJWT({...session})
+    .setProtectedHeader({alg: 'HS256'})
+    .setIssuedAt()
+    .setExpirationTime(`${config.ACCESS_TOKEN_SECONDS}s`)
+    .sign(Buffer.from(config.JWT_SECRET));
+  return {accessToken, refreshToken};
+}
+
+/** Registers a device under the shop's next device code, and starts its family of refresh tokens. */
+export function createDeviceSession(
+  {config, database}: SessionContext,
+  {
+    shopId,
+    userId,
+    deviceName,
+  }: {shopId: string; userId: string; deviceName: string},
+): Promise<Tokens> {
+  return database.transaction(async transaction => {
+    const [{deviceCount}] = await transaction('tenant')
+      .where({shopId})
+      .increment('deviceCount')
+      .returning('deviceCount');
+    const deviceId = createId();
+    await transaction('device').insert({
+      id: deviceId,
+      shopId,
+      userId,
+      code: formatDeviceCode(deviceCount - 1),
+      name: deviceName,
+    });
+    return issueTokens({config, database: transaction}, deviceId, null);
+  });
+}
+
+/**
+ * Rotates `refreshToken`. It stays valid until its successor is used, so a lost response can be retried. Reuse after
+ * that revokes the device.
+ */
+export async function refreshSession(
+  context: SessionContext,
+  refreshToken: string,
+): Promise<Tokens> {
+  const {database} = context;
+  const tokenHash = hashSecretToken(refreshToken);
+  const token: {deviceId: string; parentTokenHash: string | null} | undefined =
+    await database('refreshToken')
+      .where({tokenHash})
+      .where('expiresAt', '>', new Date())
+      .first('deviceId', 'parentTokenHash');
+  if (!token) {
+    throw new ApiError('unauthenticated', 'refreshToken is unknown or expired');
+  }
+  const updatedRowCount = await database('device')
+    .where({id: token.deviceId})
+    .where(query =>
+      query
+        .where({lastUsedTokenHash: tokenHash})
+        .orWhere({lastUsedTokenHash: token.parentTokenHash}),
+    )
+    .update({lastUsedTokenHash: tokenHash, lastSeenAt: new Date()});
+  if (updatedRowCount === 0) {
+    await revokeDevice(database, token.deviceId);
+    throw new ApiError(
+      'unauthenticated',
+      'refreshToken was reused after its successor',
+    );
+  }
+  return issueTokens(context, token.deviceId, tokenHash);
+}
+
+export async function revokeDevice(
+  database: Knex,
+  deviceId: string,
+): Promise<void> {
+  await database('device')
+    .where({id: deviceId, revokedAt: null})
+    .update({revokedAt: new Date()});
+}
+
+export async function authenticateAccessToken(
+  {config, database}: SessionContext,
+  accessToken: string,
+): Promise<Session> {
+  const {payload} = await jwtVerify<Session>(
+    accessToken,
+    Buffer.from(config.JWT_SECRET),
+    {algorithms: ['HS256']},
+  ).catch(() => {
+    throw new ApiError(
+      'unauthenticated',
+      'access token is missing, invalid or expired',
+    );
+  });
+  return getSession(database, payload.deviceId);
+}
