@@ -1,0 +1,2 @@
+/** `unavailable` means that the device lacks the hardware. */
+export type PermissionStatus = 'granted' | 'denied' | 'unavailable';
