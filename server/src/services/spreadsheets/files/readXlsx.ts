@@ -1,0 +1,92 @@
+import {type Unzipped, strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
+import readXlsxFile, {type SheetData} from 'read-excel-file/universal';
+import {ApiError} from '../../../errors.js';
+import {convertToDisplayedText, findZeroPaddedStyles} from './displayedText.js';
+import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from './limits.js';
+import {type CellValue, type Sheet, type SheetRow, hasValue} from './sheet.js';
+import {measureWorksheet} from './worksheetSize.js';
+
+/** fflate inflates an entry into a buffer of its declared size, so a false declaration cannot allocate more. */
+function unpackXmlEntries(content: Uint8Array): Unzipped {
+  let unpackedBytes = 0;
+  return unzipSync(content, {
+    filter({name, size, originalSize}) {
+      const isXml = /\.(xml|rels)$/.test(name);
+      unpackedBytes += isXml ? Math.max(size, originalSize) : 0;
+      enforceLimit('unpackedTooLarge', unpackedBytes);
+      return isXml;
+    },
+  });
+}
+
+/**
+ * Returns an uncompressed copy of the workbook that is within the limits. read-excel-file has none of its own,
+ * and allocates every cell between A1 and the last one.
+ */
+function prepareWorkbook(content: Uint8Array): Uint8Array {
+  const entries = unpackXmlEntries(content);
+  const zeroPaddedStyles = findZeroPaddedStyles(
+    strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()),
+  );
+  let cellCount = 0;
+  for (const [name, bytes] of Object.entries(entries)) {
+    const xml = strFromU8(bytes);
+    if (/[<:]sheetData\b/.test(xml)) {
+      const {rowCount, columnCount, lastRowNumber} = measureWorksheet(xml);
+      cellCount += Math.max(rowCount * columnCount, lastRowNumber);
+      enforceLimit('tooManyRows', rowCount - HEADER_SEARCH_ROW_COUNT);
+      enforceLimit('tooManyColumns', columnCount);
+      enforceLimit('tooManyCells', cellCount);
+      entries[name] = strToU8(convertToDisplayedText(xml, zeroPaddedStyles));
+    }
+  }
+  return zipSync(entries, {level: 0});
+}
+
+function convertCell(value: unknown): CellValue {
+  return typeof value === 'number' || value instanceof Date
+    ? value
+    : String(value ?? '');
+}
+
+function convertRows(data: SheetData): SheetRow[] {
+  return data
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map(convertCell),
+    }))
+    .filter(row => row.cells.some(hasValue));
+}
+
+/** A shared string is stored once, so the text of the cells can far exceed the unpacked size. */
+function countCharacters(sheets: Sheet[]): number {
+  let characterCount = 0;
+  for (const {cells} of sheets.flatMap(sheet => sheet.rows)) {
+    for (const cell of cells) {
+      characterCount += typeof cell === 'string' ? cell.length : 0;
+    }
+  }
+  return characterCount;
+}
+
+export async function readXlsx(content: Uint8Array): Promise<Sheet[]> {
+  try {
+    const workbook = await readXlsxFile(new Blob([prepareWorkbook(content)]));
+    const sheets = workbook.map(({sheet, data}) => ({
+      name: sheet,
+      rows: convertRows(data),
+    }));
+    enforceLimit('tooMuchText', countCharacters(sheets));
+    return sheets;
+  } catch (error) {
+    throw error instanceof ApiError
+      ? error
+      : new ApiError(
+          'unreadableFile',
+          'file is not an XLSX workbook, or is damaged or password-protected',
+          {
+            reason: 'invalidWorkbook',
+          },
+        );
+  }
+}
