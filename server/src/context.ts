@@ -15,3 +15,6 @@ export interface ServerContext {
   notifier: Notifier;
   workers: WorkerPools;
 }
+
+/** The dependencies of a service that can run in its caller's transaction. */
+export type DatabaseContext = Pick<ServerContext, 'config' | 'database'>;

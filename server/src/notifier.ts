@@ -1,15 +1,21 @@
 import type {Server as HttpServer} from 'node:http';
 import {createAdapter} from '@socket.io/postgres-adapter';
-import pg from 'pg';
 import {Server} from 'socket.io';
 import type {ServerContext} from './context.js';
-import {authenticateAccessToken} from './services/session.service.js';
+import {createFanOutPool} from './database/fanOutPool.js';
+import {ApiError} from './errors.js';
+import {
+  authenticateAccessToken,
+  filterActiveDeviceIds,
+} from './services/session.service.js';
 
 /** Socket.IO fan-out across server processes. It carries no records, only the event `changes`. */
 export interface Notifier {
   attach(httpServer: HttpServer): void;
   /** Tells the shop's devices to pull, except `authorDeviceId`. */
   notifyChanges(shopId: string, authorDeviceId?: string): void;
+  /** Disconnects, in every process, the sockets of the device, user or shop with `id`. */
+  disconnectSockets(id: string): void;
   /** Disconnects the sockets, and closes the attached HTTP server once its requests finish. */
   close(): Promise<void>;
 }
@@ -19,11 +25,10 @@ export function createNotifier(
 ): Notifier {
   const logError = (error: Error): void =>
     context.logger.warn({err: error}, 'socket fan-out failed');
-  const pool = new pg.Pool({
-    connectionString: context.config.DATABASE_URL,
-    max: 3,
+  const pool = createFanOutPool(context.config.DATABASE_URL, {
+    onError: logError,
+    onRecovery: () => void resynchronizeSockets().catch(logError),
   });
-  pool.on('error', logError);
   const socketServer = new Server({
     adapter: createAdapter(pool, {errorHandler: logError}),
     // Without the polling transport, a load balancer needs no sticky sessions.
@@ -31,16 +36,38 @@ export function createNotifier(
     serveClient: false,
   });
 
+  /** Makes up for the revocations and changes that were published while this process was not listening. */
+  async function resynchronizeSockets(): Promise<void> {
+    socketServer.local.emit('changes');
+    const sockets = await socketServer.local.fetchSockets();
+    const activeDeviceIds = new Set(
+      await filterActiveDeviceIds(
+        context.database,
+        sockets.map(socket => socket.data.deviceId),
+      ),
+    );
+    sockets
+      .filter(socket => !activeDeviceIds.has(socket.data.deviceId))
+      .forEach(socket => socket.disconnect(true));
+  }
+
   socketServer.use(async (socket, next) => {
     try {
       const session = await authenticateAccessToken(
         context,
         String(socket.handshake.auth.token),
       );
-      await socket.join([session.shopId, session.deviceId]);
+      socket.data.deviceId = session.deviceId;
+      await socket.join([session.shopId, session.userId, session.deviceId]);
       next();
-    } catch {
-      next(new Error('unauthenticated'));
+    } catch (error) {
+      if (error instanceof ApiError) {
+        next(new Error('unauthenticated'));
+      } else {
+        // A client retries after a closed transport, but not after a refusal.
+        context.logger.warn({err: error}, 'socket authentication failed');
+        socket.conn.close();
+      }
     }
   });
 
@@ -53,6 +80,9 @@ export function createNotifier(
         .to(shopId)
         .except(authorDeviceId ?? [])
         .emit('changes');
+    },
+    disconnectSockets(id) {
+      socketServer.in(id).disconnectSockets(true);
     },
     async close() {
       await socketServer.close();

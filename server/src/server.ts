@@ -6,6 +6,8 @@ import {createApp} from './app.js';
 import type {Config} from './config.js';
 import type {ServerContext} from './context.js';
 import {connectDatabase, migrateDatabase} from './database/connection.js';
+import {jobs} from './jobs/index.js';
+import {startJobRunner} from './jobs/runner.js';
 import type {Mailer} from './mailer.js';
 import {createNotifier} from './notifier.js';
 import {WorkerPools} from './workerPools.js';
@@ -13,6 +15,7 @@ import {WorkerPools} from './workerPools.js';
 export interface RunningServer {
   url: string;
   context: ServerContext;
+  jobRunnerStopped: Promise<void>;
   close(): Promise<void>;
 }
 
@@ -23,7 +26,11 @@ export async function startServer(
   config: Config,
   mailer: Mailer | null,
 ): Promise<RunningServer> {
-  const logger = pino({level: config.LOG_LEVEL});
+  const logger = pino({
+    level: config.LOG_LEVEL,
+    // A PostgreSQL error can carry row values and its client's connection settings.
+    redact: {paths: ['err.detail', 'err.where', 'err.client'], remove: true},
+  });
   const database = connectDatabase(config.DATABASE_URL);
   await migrateDatabase(database);
 
@@ -39,6 +46,7 @@ export async function startServer(
     notifier,
     workers,
   };
+  const jobRunner = await startJobRunner(context, jobs);
   const httpServer = createServer(createApp(context));
   notifier.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -48,6 +56,7 @@ export async function startServer(
   return {
     url,
     context,
+    jobRunnerStopped: jobRunner.stopped,
     async close() {
       const shutdownTimer = setTimeout(
         () => httpServer.closeAllConnections(),
@@ -55,18 +64,22 @@ export async function startServer(
       );
       await notifier.close();
       clearTimeout(shutdownTimer);
+      await jobRunner.close();
       await workers.close();
       await database.destroy();
     },
   };
 }
 
+/** Also exits, with status 1, when the job runner stops by itself, so that the supervisor restarts the process. */
 export function closeOnSignal(server: RunningServer): void {
-  void Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]).then(
-    async () => {
-      server.context.logger.info('server is shutting down');
-      await server.close();
-      process.exit(0);
-    },
-  );
+  void Promise.race([
+    once(process, 'SIGINT').then(() => 0),
+    once(process, 'SIGTERM').then(() => 0),
+    server.jobRunnerStopped.then(() => 1),
+  ]).then(async exitCode => {
+    server.context.logger.info({exitCode}, 'server is shutting down');
+    await server.close();
+    process.exit(exitCode);
+  });
 }

@@ -4,6 +4,7 @@ import {authRoutes} from './auth.controller.js';
 import {backupRoutes} from './backup.controller.js';
 import {fabricPhotoRoutes} from './fabricPhoto.controller.js';
 import {healthRoutes} from './health.controller.js';
+import {inviteRoutes} from './invite.controller.js';
 import {mediaRoutes} from './media.controller.js';
 import {priceIndexRoutes} from './priceIndex.controller.js';
 import {restockRoutes} from './restock.controller.js';
@@ -19,6 +20,7 @@ export const routes: Route[] = [
   ...backupRoutes,
   ...fabricPhotoRoutes,
   ...healthRoutes,
+  ...inviteRoutes,
   ...mediaRoutes,
   ...priceIndexRoutes,
   ...restockRoutes,

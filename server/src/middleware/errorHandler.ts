@@ -45,5 +45,8 @@ export function handleError(
   if (apiError.code === 'internal') {
     request.log.error({err: error}, 'request failed');
   }
+  if (apiError.details?.retryAfterSeconds) {
+    response.set('Retry-After', String(apiError.details.retryAfterSeconds));
+  }
   response.status(apiError.status).json({error: apiError.toBody()});
 }

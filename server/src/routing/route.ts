@@ -43,6 +43,8 @@ export interface RouteInput<Params, Query, Body> {
   body: Body;
   /** Null unless the request has a body with one of `fileContentTypes`. */
   file: UploadedFile | null;
+  /** The client's address, as far as `TRUSTED_PROXY_COUNT` lets it be known. */
+  ipAddress: string;
   request: Request;
   response: Response;
 }
@@ -87,6 +89,7 @@ export function definePublicRoute<Params, Query, Body, Result = void>(
           file ? undefined : request.body,
         ),
         file,
+        ipAddress: request.ip ?? '',
         request,
         response,
       });

@@ -1,5 +1,6 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js';
 import * as v from 'valibot';
+import {ApiError} from '../errors.js';
 
 export interface NormalizedLogin {
   /** A lower-case e-mail address, an E.164 number, or the digits of a number typed without a country code. */
@@ -32,4 +33,39 @@ export function normalizeLogin(input: string): NormalizedLogin | null {
   return phoneNumber
     ? {login: phoneNumber.number, nationalNumber: phoneNumber.nationalNumber}
     : null;
+}
+
+export function parseLogin(input: string): NormalizedLogin {
+  const login = normalizeLogin(input);
+  if (!login) {
+    throw new ApiError(
+      'invalidLogin',
+      'login must be a phone number or an e-mail address',
+      {field: 'login'},
+    );
+  }
+  return login;
+}
+
+/** Returns a key that is equal for a phone number with and without its country code. */
+export function getLoginKey({login, nationalNumber}: NormalizedLogin): string {
+  return nationalNumber ?? login;
+}
+
+/** Returns the `where` condition for the rows that can satisfy `isSameLogin`. */
+export function buildLoginFilter({
+  login,
+  nationalNumber,
+}: NormalizedLogin): Partial<NormalizedLogin> {
+  return nationalNumber === null ? {login} : {nationalNumber};
+}
+
+/** Phone numbers also match by national number, unless both have a country code. */
+export function isSameLogin(
+  first: NormalizedLogin,
+  second: NormalizedLogin,
+): boolean {
+  return first.login.startsWith('+') && second.login.startsWith('+')
+    ? first.login === second.login
+    : getLoginKey(first) === getLoginKey(second);
 }

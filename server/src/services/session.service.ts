@@ -1,7 +1,7 @@
 import {SignJWT, jwtVerify} from 'jose';
 import type {Knex} from 'knex';
 import {v7 as createId} from 'uuid';
-import type {ServerContext} from '../context.js';
+import type {DatabaseContext, ServerContext} from '../context.js';
 import {ApiError} from '../errors.js';
 import type {Tokens} from '../schemas/auth.js';
 import type {Role} from '../schemas/enums.js';
@@ -17,21 +17,32 @@ export interface Session {
   deviceCode: string;
 }
 
-type SessionContext = Pick<ServerContext, 'config' | 'database'>;
-
 const REFRESH_TOKEN_LIFETIME_MS = 180 * 86_400_000;
 
-async function getSession(database: Knex, deviceId: string): Promise<Session> {
-  const session: Session | undefined = await database('device')
+function queryActiveDevices(database: Knex): Knex.QueryBuilder {
+  return database('device')
     .join('member', {
       'member.shopId': 'device.shopId',
       'member.id': 'device.userId',
     })
-    .where({
-      'device.id': deviceId,
-      'device.revokedAt': null,
-      'member.active': true,
-    })
+    .where({'device.revokedAt': null, 'member.active': true});
+}
+
+export function filterActiveDeviceIds(
+  database: Knex,
+  deviceIds: string[],
+): Promise<string[]> {
+  return queryActiveDevices(database)
+    .whereRaw('device.id = any(?)', [deviceIds])
+    .pluck('device.id');
+}
+
+export async function getSession(
+  database: Knex,
+  deviceId: string,
+): Promise<Session> {
+  const session: Session | undefined = await queryActiveDevices(database)
+    .where({'device.id': deviceId})
     .first(
       'device.userId',
       'device.shopId',
@@ -48,8 +59,20 @@ async function getSession(database: Knex, deviceId: string): Promise<Session> {
   return session;
 }
 
+/** Runs `readRows` on one snapshot, with the device's session as it is in that snapshot. */
+export function readSnapshot<Result>(
+  database: Knex,
+  deviceId: string,
+  readRows: (snapshot: Knex.Transaction, session: Session) => Promise<Result>,
+): Promise<Result> {
+  return database.transaction(
+    async snapshot => readRows(snapshot, await getSession(snapshot, deviceId)),
+    {isolationLevel: 'repeatable read', readOnly: true},
+  );
+}
+
 async function issueTokens(
-  {config, database}: SessionContext,
+  {config, database}: DatabaseContext,
   deviceId: string,
   parentTokenHash: string | null,
 ): Promise<Tokens> {
@@ -71,7 +94,7 @@ async function issueTokens(
 
 /** Registers a device under the shop's next device code, and starts its family of refresh tokens. */
 export function createDeviceSession(
-  {config, database}: SessionContext,
+  {config, database}: DatabaseContext,
   {
     shopId,
     userId,
@@ -100,7 +123,7 @@ export function createDeviceSession(
  * that revokes the device.
  */
 export async function refreshSession(
-  context: SessionContext,
+  context: ServerContext,
   refreshToken: string,
 ): Promise<Tokens> {
   const {database} = context;
@@ -122,7 +145,7 @@ export async function refreshSession(
     )
     .update({lastUsedTokenHash: tokenHash, lastSeenAt: new Date()});
   if (updatedRowCount === 0) {
-    await revokeDevice(database, token.deviceId);
+    await endSession(context, token.deviceId);
     throw new ApiError(
       'unauthenticated',
       'refreshToken was reused after its successor',
@@ -140,8 +163,16 @@ export async function revokeDevice(
     .update({revokedAt: new Date()});
 }
 
+export async function endSession(
+  {database, notifier}: ServerContext,
+  deviceId: string,
+): Promise<void> {
+  await revokeDevice(database, deviceId);
+  notifier.disconnectSockets(deviceId);
+}
+
 export async function authenticateAccessToken(
-  {config, database}: SessionContext,
+  {config, database}: DatabaseContext,
   accessToken: string,
 ): Promise<Session> {
   const {payload} = await jwtVerify<Session>(

@@ -3,7 +3,7 @@ import type {Knex} from 'knex';
 import {ENTITY_NAMES} from '../../schemas/entities/index.js';
 import {auditEntrySchema} from '../../schemas/sync.js';
 import {getPermission, listReadableFields} from '../permissions.js';
-import type {Session} from '../session.service.js';
+import {type Session, readSnapshot} from '../session.service.js';
 import {INITIAL_CURSOR, formatCursor, verifyCursor} from './cursor.js';
 import {type RecordSelection, selectRecordsAsJson} from './recordSql.js';
 
@@ -79,34 +79,31 @@ function listSelections(
 /** Returns the JSON text of the page after `since`, read from one snapshot and filtered by the caller's role. */
 export function pullRecords(
   database: Knex,
-  session: Session,
+  {deviceId}: Session,
   since?: string,
 ): Promise<string> {
-  return database.transaction(
-    async transaction => {
-      const sinceSequence = await verifyCursor(
-        transaction,
-        session.shopId,
-        since,
-      );
-      const pageEnd = await findPageEnd(
-        transaction,
-        session.shopId,
-        sinceSequence,
-      );
-      if (!pageEnd) {
-        return JSON.stringify({
-          records: {},
-          cursor: since ?? INITIAL_CURSOR,
-          hasMore: false,
-        });
-      }
-      const records = await selectRecordsAsJson(
-        transaction,
-        listSelections(session, sinceSequence, pageEnd.sequence),
-      );
-      return `{"records":${records},"cursor":"${formatCursor(pageEnd)}","hasMore":${pageEnd.hasMore}}`;
-    },
-    {isolationLevel: 'repeatable read', readOnly: true},
-  );
+  return readSnapshot(database, deviceId, async (transaction, session) => {
+    const sinceSequence = await verifyCursor(
+      transaction,
+      session.shopId,
+      since,
+    );
+    const pageEnd = await findPageEnd(
+      transaction,
+      session.shopId,
+      sinceSequence,
+    );
+    if (!pageEnd) {
+      return JSON.stringify({
+        records: {},
+        cursor: since ?? INITIAL_CURSOR,
+        hasMore: false,
+      });
+    }
+    const records = await selectRecordsAsJson(
+      transaction,
+      listSelections(session, sinceSequence, pageEnd.sequence),
+    );
+    return `{"records":${records},"cursor":"${formatCursor(pageEnd)}","hasMore":${pageEnd.hasMore}}`;
+  });
 }

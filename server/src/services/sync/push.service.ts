@@ -20,7 +20,7 @@ import {
   matchesRowFilter,
 } from '../permissions.js';
 import {checkConsistency} from '../rules/index.js';
-import type {Session} from '../session.service.js';
+import {type Session, getSession} from '../session.service.js';
 import {
   authorizeMergedChange,
   requireWritePermission,
@@ -219,8 +219,14 @@ export async function pushMutations(
   );
   const response = await context.database.transaction(async transaction => {
     const writer = await ShopWriter.lockShop(transaction, session.shopId);
+    // The role can change while the push waits for the lock.
+    const currentSession = await getSession(transaction, session.deviceId);
     await verifyCursor(transaction, session.shopId, request.cursor);
-    const pushResponse = await applyMutations(writer, session, parsedMutations);
+    const pushResponse = await applyMutations(
+      writer,
+      currentSession,
+      parsedMutations,
+    );
     await writer.flush();
     return pushResponse;
   });

@@ -1,0 +1,5 @@
+import {deleteExpiredRowsJob} from './deleteExpiredRows.job.js';
+import type {Job} from './job.js';
+import {sendResetEmailJob} from './sendResetEmail.job.js';
+
+export const jobs: Job[] = [deleteExpiredRowsJob, sendResetEmailJob];
