@@ -39,12 +39,10 @@ async function waitForStableState(): Promise<BleState> {
  * ready. Starting prompts the user on iOS, so it is deferred until first use.
  */
 export async function prepareBluetooth(): Promise<PrinterFailureCode | null> {
-  const permission = await requestBluetoothPermission();
-  if (permission === 'denied') {
+  // iOS also answers `unavailable` when Bluetooth is off, so the manager's state
+  // decides that case.
+  if ((await requestBluetoothPermission()) === 'denied') {
     return 'permissionDenied';
-  }
-  if (permission === 'unavailable') {
-    return 'bluetoothUnavailable';
   }
   if (!(await BleManager.isStarted())) {
     try {
