@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import pg from 'pg';
 
 export const DEVELOPMENT_DATABASE_URL =
@@ -49,6 +50,16 @@ export async function createDatabaseIfMissing(
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
     );
   }
+}
+
+/** Creates an empty database with a random name, and returns its URL. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = replaceDatabaseName(
+    DEVELOPMENT_DATABASE_URL,
+    `weftbook_test_${randomUUID().slice(0, 8)}`,
+  );
+  await createDatabaseIfMissing(databaseUrl);
+  return databaseUrl;
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -1,13 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import {loadConfig} from '../src/config.js';
 import type {MailMessage} from '../src/mailer.js';
 import {type RunningServer, startServer} from '../src/server.js';
-import {
-  DEVELOPMENT_DATABASE_URL,
-  createDatabaseIfMissing,
-  dropDatabase,
-  replaceDatabaseName,
-} from './database.js';
+import {createTemporaryDatabase, dropDatabase} from './database.js';
 import {developmentEnvironment} from './environment.js';
 
 export interface TemporaryServer extends RunningServer {
@@ -18,11 +12,7 @@ export interface TemporaryServer extends RunningServer {
 export async function startTemporaryServer(
   environment: Record<string, string> = {},
 ): Promise<TemporaryServer> {
-  const databaseUrl = replaceDatabaseName(
-    DEVELOPMENT_DATABASE_URL,
-    `weftbook_test_${randomUUID().slice(0, 8)}`,
-  );
-  await createDatabaseIfMissing(databaseUrl);
+  const databaseUrl = await createTemporaryDatabase();
   const sentMessages: MailMessage[] = [];
   const server = await startServer(
     loadConfig({

@@ -1,16 +1,16 @@
 import {decodeJwt} from 'jose';
-import request from 'supertest';
 import {describe, expect, it} from 'vitest';
 import {
   PASSWORD,
   buildSignupRequest,
+  postJson,
   signUpOwner,
   useTestServer,
 } from './support/testServer.js';
 
 const server = useTestServer();
-const postJson = (path, body) => request(server.url).post(path).send(body);
-const refreshTokens = refreshToken => postJson('/auth/refresh', {refreshToken});
+const refreshTokens = refreshToken =>
+  postJson(server, '/auth/refresh', {refreshToken});
 
 describe('signup', () => {
   it('makes the user the owner of a new shop', async () => {
@@ -25,6 +25,7 @@ describe('signup', () => {
   it('rejects a taken login in another letter case', async () => {
     await signUpOwner(server, {login: 'taken@example.com'});
     const response = await postJson(
+      server,
       '/auth/signup',
       buildSignupRequest({login: 'Taken@Example.com'}),
     );
@@ -33,6 +34,7 @@ describe('signup', () => {
 
   it('rejects a login that is neither a phone number nor an e-mail address', async () => {
     const response = await postJson(
+      server,
       '/auth/signup',
       buildSignupRequest({login: 'mei'}),
     );
@@ -41,6 +43,7 @@ describe('signup', () => {
 
   it('names the field of a blank name', async () => {
     const response = await postJson(
+      server,
       '/auth/signup',
       buildSignupRequest({name: ' '}),
     );
@@ -59,7 +62,7 @@ describe('login', () => {
     ['13800138003', '0086 138 0013 8003'],
   ])('accepts %s typed as %s', async (login, typedLogin) => {
     const owner = await signUpOwner(server, {login});
-    const response = await postJson('/auth/login', {
+    const response = await postJson(server, '/auth/login', {
       login: typedLogin,
       password: PASSWORD,
     });
@@ -68,7 +71,7 @@ describe('login', () => {
 
   it('gives each sign-in its own device code', async () => {
     const owner = await signUpOwner(server, {login: 'devices@example.com'});
-    const response = await postJson('/auth/login', {
+    const response = await postJson(server, '/auth/login', {
       login: 'devices@example.com',
       password: PASSWORD,
     });
@@ -80,11 +83,11 @@ describe('login', () => {
 
   it('answers a wrong password and an unknown login identically', async () => {
     await signUpOwner(server, {login: 'known@example.com'});
-    const wrongPassword = await postJson('/auth/login', {
+    const wrongPassword = await postJson(server, '/auth/login', {
       login: 'known@example.com',
       password: 'incorrect',
     });
-    const unknownLogin = await postJson('/auth/login', {
+    const unknownLogin = await postJson(server, '/auth/login', {
       login: 'unknown@example.com',
       password: 'incorrect',
     });

@@ -1,6 +1,6 @@
-import {io} from 'socket.io-client';
-import {expect, it, onTestFinished, vi} from 'vitest';
+import {expect, it, vi} from 'vitest';
 import {buildProductChange} from './support/changes.js';
+import {connectSocket} from './support/sockets.js';
 import {
   buildMutation,
   signUpOwner,
@@ -49,14 +49,9 @@ it('ends a page between mutations', async () => {
 
 it("notifies the shop's connected devices of a change", async () => {
   const owner = await signUpOwner(server);
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: {token: owner.tokens.accessToken},
-  });
-  onTestFinished(() => void socket.close());
+  const socket = await connectSocket(server, owner);
   const handleChanges = vi.fn();
   socket.on('changes', handleChanges);
-  await new Promise(resolve => socket.once('connect', resolve));
 
   server.context.notifier.notifyChanges(owner.shopId);
   await vi.waitFor(() => expect(handleChanges).toHaveBeenCalledWith(), 10_000);

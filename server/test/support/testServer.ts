@@ -19,9 +19,13 @@ export function useTestServer(environment = {}) {
   return server;
 }
 
+export function createLogin() {
+  return `${randomUUID()}@example.com`;
+}
+
 export function buildSignupRequest(overrides = {}) {
   return {
-    login: `${randomUUID()}@example.com`,
+    login: createLogin(),
     password: PASSWORD,
     name: 'Mei',
     shop: {name: 'Jinfeng Fabrics', currency: 'CNY', timeZone: 'Asia/Shanghai'},
@@ -52,10 +56,49 @@ export function createClient(server, tokens) {
   };
 }
 
-export async function signUpOwner(server, overrides = {}) {
-  const response = await request(server.url)
-    .post('/auth/signup')
-    .send(buildSignupRequest(overrides))
+export function postJson(server, path, body) {
+  return request(server.url).post(path).send(body);
+}
+
+async function signUp(server, signupRequest) {
+  const response = await postJson(server, '/auth/signup', signupRequest).expect(
+    200,
+  );
+  return {...createClient(server, response.body), login: signupRequest.login};
+}
+
+export function signUpOwner(server, overrides = {}) {
+  return signUp(server, buildSignupRequest(overrides));
+}
+
+export async function createInvite(owner, role, login = createLogin()) {
+  const response = await owner.http
+    .post('/auth/invite')
+    .send({login, role})
     .expect(200);
+  return {...response.body, login};
+}
+
+export function buildJoinRequest({login, code}) {
+  return buildSignupRequest({login, inviteCode: code, shop: undefined});
+}
+
+/** Invites a new user to the shop of `owner`, and returns that user's client. */
+export async function signUpMember(server, owner, role) {
+  return signUp(server, buildJoinRequest(await createInvite(owner, role)));
+}
+
+export function postLogin(server, login, password = PASSWORD) {
+  return postJson(server, '/auth/login', {login, password});
+}
+
+/** Returns a client for a new device of `user`. */
+export async function logInDevice(server, user) {
+  const response = await postLogin(server, user.login).expect(200);
   return createClient(server, response.body);
+}
+
+export async function findAuditEntry(owner, action) {
+  const {records} = await owner.pull();
+  return records.auditEntry.findLast(entry => entry.action === action);
 }
