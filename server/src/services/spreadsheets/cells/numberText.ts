@@ -1,8 +1,8 @@
 import type {DecimalMark} from '../../../schemas/importPreview.js';
 
 const CURRENCY_CODES = [...Intl.supportedValuesOf('currency'), 'RMB'].join('|');
-const CURRENCY_SIGN = new RegExp(
-  `(?:US|HK|NT|CN|JP|[ACRS])?\\p{Sc}|人民币|[元圆円块]|Rs\\.?|(?<![A-Z])(?:${CURRENCY_CODES})(?![A-Z])`,
+export const CURRENCY_SIGN = new RegExp(
+  `(?:US|HK|NT|CN|JP|[ACRS])?\\p{Sc}|人民币|[元圆円块](?!\\d)|Rs\\.?|(?<![A-Z])(?:${CURRENCY_CODES})(?![A-Z])`,
   'u',
 );
 /** Signs of currencies that are written with a decimal point. */

@@ -1,4 +1,6 @@
 import {ApiError} from '../../../errors.js';
+import {isUnitText} from '../cells/numberParsers.js';
+import {CURRENCY_SIGN, parseNumberText} from '../cells/numberText.js';
 import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from '../files/limits.js';
 import {
   type CellValue,
@@ -9,7 +11,7 @@ import {
 } from '../files/sheet.js';
 
 const TOTALS_LABEL =
-  /^((grand|sub-?)?totals?|sum|(本页)?[合总總小共][计計]|汇总):?(\(.*\)|\d+(items|rows|项|条|家)?)?$/i;
+  /^((grand|sub-?)?totals?|(本页)?[合总總小共][计計]|汇总):?(\(.*\)|\d+(items|rows|项|条|家)?)?$/i;
 
 export interface Table {
   sheetName: string | null;
@@ -18,15 +20,28 @@ export interface Table {
   skippedRowNumbers: number[];
 }
 
-function isTotalsRow({cells}: SheetRow): boolean {
-  const labels = cells.filter(
-    cell => typeof cell === 'string' && /^\p{L}/u.test(cell),
-  );
-  const [label] = labels;
+function isTotalsLabel(text: string): boolean {
+  return TOTALS_LABEL.test(text.normalize('NFKC').replace(/\s/g, ''));
+}
+
+function isAmountOrUnit(text: string): boolean {
   return (
-    labels.length === 1 &&
-    TOTALS_LABEL.test(formatCell(label).normalize('NFKC').replace(/\s/g, ''))
+    !/\p{L}/u.test(text) || isUnitText(text) || parseNumberText(text) !== null
   );
+}
+
+function isTotalsRow({cells}: SheetRow): boolean {
+  const [label = '', ...otherTexts] = cells.filter(hasValue).map(formatCell);
+  return isTotalsLabel(label) && otherTexts.every(isAmountOrUnit);
+}
+
+function isUnitsRow({cells}: SheetRow): boolean {
+  return cells.every(cell => {
+    const text = formatCell(cell)
+      .replace(CURRENCY_SIGN, '')
+      .replace(/[()[\]（）]/g, '');
+    return text === '' || isUnitText(text);
+  });
 }
 
 function hasSameCells(row: SheetRow, otherRow: SheetRow): boolean {
@@ -59,7 +74,12 @@ export function findTable(
   const dataRows: SheetRow[] = [];
   const skippedRowNumbers: number[] = [];
   for (const row of sheet.rows.slice(index + 1)) {
-    if (isTotalsRow(row) || hasSameCells(row, headerRow)) {
+    const isBelowHeader = row.rowNumber === headerRow.rowNumber + 1;
+    if (
+      (isBelowHeader && isUnitsRow(row)) ||
+      isTotalsRow(row) ||
+      hasSameCells(row, headerRow)
+    ) {
       skippedRowNumbers.push(row.rowNumber);
     } else {
       dataRows.push(row);

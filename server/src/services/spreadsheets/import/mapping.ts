@@ -5,6 +5,7 @@ import {
   getImportFields,
 } from '../../../schemas/importRows.js';
 import {isUnitText} from '../cells/numberParsers.js';
+import {CURRENCY_SIGN} from '../cells/numberText.js';
 import {createLookup} from '../cells/vocabulary.js';
 import {type CellValue, formatCell} from '../files/sheet.js';
 import {HEADER_TERMS} from './headerTerms.js';
@@ -27,7 +28,9 @@ function splitHeader(header: CellValue): string[] {
 
 /** Returns the unit that `header` names after its name, or an empty string. */
 export function findHeaderUnit(header: CellValue): string {
-  const annotations = splitHeader(header).slice(1);
+  const annotations = splitHeader(header)
+    .slice(1)
+    .map(annotation => annotation.replace(CURRENCY_SIGN, ''));
   return [annotations.join('/'), ...annotations].find(isUnitText) ?? '';
 }
 
