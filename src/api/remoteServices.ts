@@ -1,0 +1,50 @@
+import type {ApiResponse, ApiRequest} from '../../models';
+import type {ApiClient} from './client';
+import {type SyncServer, createSyncServer} from './syncServer';
+
+interface MediaFile {
+  content: Uint8Array;
+  contentType: string;
+}
+
+export interface OrderRecognizer {
+  recognizeAudio(file: MediaFile): Promise<ApiResponse<'VOICE'>>;
+  parseTranscript(transcript: string): Promise<ApiResponse<'VOICE'>>;
+}
+
+export interface LabelReader {
+  readLabel(file: MediaFile): Promise<ApiResponse<'PHOTO'>>;
+}
+
+export interface RestockAdvisor {
+  suggestRestock(request: ApiRequest<'RESTOCK'>): Promise<ApiResponse<'RESTOCK'>>;
+}
+
+export interface PriceIndexSource {
+  fetchPriceIndex(): Promise<ApiResponse<'PRICES'>>;
+}
+
+/** The server features that tests can replace with the fakes in `dev/`. */
+export interface RemoteServices {
+  syncServer: SyncServer;
+  orderRecognizer: OrderRecognizer;
+  labelReader: LabelReader;
+  restockAdvisor: RestockAdvisor;
+  priceIndexSource: PriceIndexSource;
+}
+
+/** For the requests that have a local fallback. */
+const SHORT_TIMEOUT_MS = 8000;
+
+export function createRemoteServices(client: ApiClient): RemoteServices {
+  return {
+    syncServer: createSyncServer(client),
+    orderRecognizer: {
+      recognizeAudio: file => client.requestJson('post', '/ai/voice-order', {file}),
+      parseTranscript: transcript => client.requestJson('post', '/ai/voice-order', {body: {transcript}}),
+    },
+    labelReader: {readLabel: file => client.requestJson('post', '/ai/fabric-photo', {file})},
+    restockAdvisor: {suggestRestock: body => client.requestJson('post', '/ai/restock', {body, timeoutMs: SHORT_TIMEOUT_MS})},
+    priceIndexSource: {fetchPriceIndex: () => client.requestJson('get', '/price-index', {timeoutMs: SHORT_TIMEOUT_MS})},
+  };
+}

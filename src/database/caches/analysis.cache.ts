@@ -1,0 +1,3 @@
+import type {CacheDefinition} from './definition';
+
+export const analysisCaches: CacheDefinition[] = [];
