@@ -1,0 +1,99 @@
+import {
+  type Box,
+  clusterBoxes,
+  getHorizontalGap,
+  getVerticalOverlap,
+  mergeBoxes,
+  padBox,
+} from './box.js';
+import {type Glyph, findGlyphs} from './glyphs.js';
+import {type GreyImage, createPipeline, renderPipeline} from './greyImage.js';
+import {flattenLight} from './ink.js';
+import {eraseTableRules} from './tableRules.js';
+import {TEXT_HEIGHT} from './textRegion.js';
+
+/** A run of characters without a wide gap: one line, or one table cell. */
+export interface TextSegment extends Box {
+  darkness: GreyImage;
+  peakDarkness: number;
+}
+
+const MAX_SEGMENT_COUNT = 60;
+const MAX_WORD_GAP = TEXT_HEIGHT * 1.6;
+const RENDER_MARGIN = 12;
+
+/** Rejects the remains of rules and of the label's edge, and graphics. */
+function isCharacterShaped({width, height, pixelIndexes}: Glyph): boolean {
+  const isVerticalLine = height > TEXT_HEIGHT * 1.7 && width < height / 5;
+  const isHorizontalLine =
+    width > TEXT_HEIGHT * 1.7 && height < TEXT_HEIGHT / 3;
+  const isOutline =
+    height > TEXT_HEIGHT * 1.7 && pixelIndexes.length < width * height * 0.15;
+  return (
+    height <= TEXT_HEIGHT * 3.5 &&
+    !isVerticalLine &&
+    !isHorizontalLine &&
+    !isOutline
+  );
+}
+
+function areAdjacent(first: Box, second: Box): boolean {
+  return (
+    getVerticalOverlap(first, second) > 0.5 &&
+    getHorizontalGap(first, second) < MAX_WORD_GAP
+  );
+}
+
+/** A row of dots is mostly gaps. */
+function isDenseAsText(glyphs: Glyph[]): boolean {
+  const inkWidth = glyphs.reduce((sum, {width}) => sum + width, 0);
+  return inkWidth > mergeBoxes(glyphs).width * 0.45;
+}
+
+/** Returns the segments of a straightened image, widest first. */
+export async function findTextSegments(
+  image: GreyImage,
+): Promise<TextSegment[]> {
+  const ink = await flattenLight(image);
+  eraseTableRules(ink);
+  return clusterBoxes(findGlyphs(ink).filter(isCharacterShaped), areAdjacent)
+    .filter(isDenseAsText)
+    .map(glyphs => ({
+      ...mergeBoxes(glyphs),
+      darkness: ink.darkness,
+      peakDarkness: Math.max(...glyphs.map(glyph => glyph.peakDarkness)),
+    }))
+    .filter(
+      ({width, height}) =>
+        height >= TEXT_HEIGHT * 0.45 &&
+        height <= TEXT_HEIGHT * 4 &&
+        width >= height * 0.7,
+    )
+    .sort((first, second) => second.width - first.width)
+    .slice(0, MAX_SEGMENT_COUNT);
+}
+
+/** Returns a PNG of the segment alone, as black on white, `height` pixels high without its margin. */
+export async function renderSegment(
+  segment: TextSegment,
+  height: number,
+): Promise<Buffer> {
+  const gain = 300 / segment.peakDarkness;
+  const line = await renderPipeline(
+    createPipeline(segment.darkness)
+      .extract(padBox(segment, 3, segment.darkness))
+      .resize({height})
+      .linear(-gain, 290),
+  );
+  return createPipeline(line)
+    .extend({
+      top: RENDER_MARGIN,
+      bottom: RENDER_MARGIN,
+      left: RENDER_MARGIN,
+      right: RENDER_MARGIN,
+      background: 'white',
+    })
+    .toColourspace('b-w')
+    .png({compressionLevel: 0})
+    .toBuffer();
+}

@@ -1,0 +1,96 @@
+import {FIBRE_TERM} from '../parser/fibres.js';
+
+interface Correction {
+  /** Restricts the correction to lines that match. */
+  context?: RegExp;
+  pattern: RegExp;
+  replacement: string;
+}
+
+const WEIGHT_CAPTION = /weight|克重/i;
+const WIDTH_CAPTION = /width|门幅|幅宽/i;
+const YARN_CAPTION = /yarn|纱支/i;
+const FIBRE_PATTERN = new RegExp(FIBRE_TERM, 'i');
+
+/** Look-alike characters, each corrected only where the other reading has no meaning. */
+const CORRECTIONS: Correction[] = [
+  {pattern: /(?<=\p{sc=Han}) (?=\p{sc=Han})/gu, replacement: ''},
+  {pattern: /(?<=[涤锦氨腈])[给绝纷伦论轮纳络]/g, replacement: '纶'},
+  {pattern: /(?<=\d[sd]? ?)[x×*]{2,3}(?= ?\d)/gi, replacement: '×'},
+  {pattern: /(?<=\d ?)g\/m(?:z2|[?*°'’"”^®z])/gi, replacement: 'g/m2'},
+  {
+    context: /克重/,
+    pattern: /(?<=\d ?)g\/[mnr]\S{0,2}$/gi,
+    replacement: 'g/m2',
+  },
+  {
+    context: WEIGHT_CAPTION,
+    pattern: /(?<=\d ?)(?:0o?|o0)z\b/gi,
+    replacement: 'oz',
+  },
+  {
+    context: WEIGHT_CAPTION,
+    pattern: /(?<=\d)[lI](?=\d| ?[gG])/g,
+    replacement: '1',
+  },
+  {context: WIDTH_CAPTION, pattern: /(?<=\d\d)[°'’*™]$/g, replacement: '"'},
+  {
+    context: YARN_CAPTION,
+    pattern: /(?<=\d)(?:[s$§]{2}|[$§])/gi,
+    replacement: 's',
+  },
+  // "455×205" and "455s": cotton counts of three digits do not end in 5 or 8.
+  {
+    context: YARN_CAPTION,
+    pattern:
+      /(?<=(?:count|纱支)\W*(?:\d\d[58]?s? ?[x×*] ?)?\d\d)[58]s?(?= ?[x×*]|$)/gi,
+    replacement: 's',
+  },
+];
+
+/** Digits followed by a percent sign, or by its usual misreadings: "06", "96" and "9%6". */
+const SHARE_PATTERN = /(?<![\d.])\d[\d%]{1,6}/g;
+const MISREAD_PERCENT_SIGN = /^(?:[09]{0,2}%+[069]{0,2}|[09]{1,2}[06]{1,2})$/;
+const MAX_SHARE_COUNT = 5;
+
+/** Returns each way to read `tokens` as percentages that sum to `total`. */
+function findPercentSplits(
+  [token, ...otherTokens]: string[],
+  total: number,
+): number[][] {
+  if (token === undefined) {
+    return total === 0 ? [[]] : [];
+  }
+  return [1, 2, 3]
+    .filter(digitCount => MISREAD_PERCENT_SIGN.test(token.slice(digitCount)))
+    .map(digitCount => Number(token.slice(0, digitCount)))
+    .flatMap(percent =>
+      findPercentSplits(otherTokens, total - percent).map(rest => [
+        percent,
+        ...rest,
+      ]),
+    );
+}
+
+/** Restores misread percent signs when exactly one reading totals 100. */
+function restorePercentSigns(line: string): string {
+  const tokens = line.match(SHARE_PATTERN) ?? [];
+  if (tokens.length > MAX_SHARE_COUNT || !FIBRE_PATTERN.test(line)) {
+    return line;
+  }
+  const [percents, alternative] = findPercentSplits(tokens, 100);
+  return percents && !alternative
+    ? line.replace(SHARE_PATTERN, () => `${percents.shift()}%`)
+    : line;
+}
+
+/** Corrects Tesseract's systematic errors in one line. */
+export function correctLine(line: string): string {
+  return CORRECTIONS.reduce(
+    (text, {context, pattern, replacement}) =>
+      !context || context.test(text)
+        ? text.replace(pattern, replacement)
+        : text,
+    restorePercentSigns(line),
+  );
+}
