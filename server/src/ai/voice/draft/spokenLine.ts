@@ -1,0 +1,107 @@
+import {
+  type Amount,
+  type ColourTerm,
+  type ProductTerm,
+  type Term,
+  hasKind,
+  hasRole,
+  isAmount,
+} from '../parser/terms.js';
+
+/** An order line in the speaker's own units. */
+export interface SpokenLine {
+  productTerms: ProductTerm[];
+  colourTerm?: ColourTerm;
+  /** The total, or one amount per roll. */
+  quantities: Amount[];
+  rollCount?: Amount;
+  price?: Amount;
+  hasUnknownWords: boolean;
+}
+
+/** Separates the price from the quantities when no keyword marks it: it is the last number. */
+function inferPrice(
+  amounts: Amount[],
+  rollCount?: Amount,
+): Pick<SpokenLine, 'quantities' | 'price'> {
+  const lastAmount = amounts.at(-1);
+  const quantities = amounts.slice(0, -1);
+  if (
+    !lastAmount ||
+    quantities.length === 0 ||
+    lastAmount.role === 'rollQuantity'
+  ) {
+    return {quantities: amounts};
+  }
+  if (lastAmount.role === 'quantity') {
+    return lastAmount.perUnitValue
+      ? {quantities, price: {...lastAmount, value: lastAmount.perUnitValue}}
+      : {quantities: amounts};
+  }
+  const isUnmarkedList = quantities.every(amount => amount.role === null);
+  if (isUnmarkedList && amounts.length < (rollCount?.value ?? 0)) {
+    return {quantities: amounts};
+  }
+  const isDoubtful =
+    lastAmount.isDoubtful || (isUnmarkedList && quantities.length > 1);
+  return {quantities, price: {...lastAmount, isDoubtful}};
+}
+
+/** Keeps the quantity that has a unit when other numbers stand apart from it, and are therefore not its roll list. */
+function discardStrayNumbers(quantities: Amount[], terms: Term[]): Amount[] {
+  const indexes = quantities.map(amount => terms.indexOf(amount));
+  const isContiguous = terms
+    .slice(indexes[0], indexes.at(-1))
+    .every(
+      term =>
+        hasKind(term, 'separator', 'conjunction') ||
+        (isAmount(term) && term.role !== 'price'),
+    );
+  const listedRolls = quantities.filter(
+    amount => amount.role === 'rollQuantity',
+  );
+  const total = quantities.find(amount => amount.role === 'quantity');
+  if (listedRolls.length > 0 && total) {
+    const sum = listedRolls.reduce(
+      (partialSum, amount) => partialSum + amount.value,
+      0,
+    );
+    const isDoubtful = Math.abs(sum - total.value) > 0.001;
+    return listedRolls.map(amount => ({
+      ...amount,
+      unit: amount.unit ?? total.unit,
+      isDoubtful,
+    }));
+  }
+  const quantity = total ?? quantities[0];
+  return isContiguous || !quantity
+    ? quantities
+    : [{...quantity, isDoubtful: true}];
+}
+
+export function readSpokenLine(terms: Term[]): SpokenLine {
+  const amounts = terms.filter(isAmount);
+  const rollCount = amounts.find(amount => amount.role === 'rollCount');
+  const prices = amounts.filter(amount => amount.role === 'price');
+  const otherAmounts = amounts
+    .filter(amount => hasRole(amount, null, 'quantity', 'rollQuantity'))
+    // In 三十米，一米二十二块 the second quantity only names the unit of the price.
+    .filter((amount, index) => index === 0 || amount.perUnitValue !== 0);
+  const {quantities, price} = prices[0]
+    ? {
+        quantities: otherAmounts,
+        price: {
+          ...prices[0],
+          isDoubtful: prices[0].isDoubtful || prices.length > 1,
+        },
+      }
+    : inferPrice(otherAmounts, rollCount);
+  return {
+    productTerms: terms.filter(term => term.kind === 'product'),
+    colourTerm: terms.find(term => term.kind === 'colour'),
+    quantities: discardStrayNumbers(quantities, terms),
+    rollCount,
+    price,
+    hasUnknownWords: terms.some(term => term.kind === 'unknown'),
+  };
+}

@@ -1,0 +1,81 @@
+import {createRequire} from 'node:module';
+import type {Decoder} from 'soundswallower';
+import {convertToPinyin} from '../catalogue/nameKeys.js';
+import {isChinese} from '../tokens.js';
+import {convertIpaToPhones} from './phones.js';
+import {convertPinyinToPhones} from './pinyinPhones.js';
+
+// The ES module build of phonemize imports JSON without an import attribute, which Node rejects.
+const {toIPA}: {toIPA(text: string): string} = createRequire(import.meta.url)(
+  'phonemize',
+);
+
+const MAX_PRONUNCIATION_COUNT = 4;
+
+/** Fabric terms that the dictionary lacks and whose spelling misleads the letter-to-sound rules. */
+const TRADE_PRONUNCIATIONS = new Map([
+  ['jacquard', 'JH AE K AA R D'],
+  ['pique', 'P IY K EY'],
+  ['ponte', 'P AA N T IY'],
+  ['boucle', 'B UW K L EY'],
+  ['voile', 'V W AA L'],
+  ['ecru', 'EH K R UW'],
+  ['seersucker', 'S IH R S AH K ER'],
+  ['lyocell', 'L AY OW S EH L'],
+  ['tulle', 'T UW L'],
+  ['chambray', 'SH AE M B R EY'],
+]);
+
+/** Derives pronunciations, as space-separated phones, for the words of a catalogue. */
+export class Lexicon {
+  private readonly cache = new Map<string, string[]>();
+
+  constructor(private readonly decoder: Decoder) {}
+
+  listPronunciations(words: string[]): string[] {
+    return words
+      .reduce(
+        (prefixes, word) =>
+          prefixes
+            .flatMap(prefix =>
+              this.getWordPronunciations(word).map(phones =>
+                `${prefix} ${phones}`.trim(),
+              ),
+            )
+            .slice(0, MAX_PRONUNCIATION_COUNT),
+        [''],
+      )
+      .filter(phones => phones !== '');
+  }
+
+  private getWordPronunciations(word: string): string[] {
+    const pronunciations =
+      this.cache.get(word) ??
+      [...new Set(this.derivePronunciations(word))].filter(
+        phones => phones !== null,
+      );
+    this.cache.set(word, pronunciations);
+    return pronunciations;
+  }
+
+  private derivePronunciations(word: string): (string | null)[] {
+    if (isChinese(word)) {
+      return [convertPinyinToPhones(convertToPinyin(word))];
+    }
+    const dictionaryEntries = [word, `${word}(2)`, `${word}(3)`].flatMap(
+      entry => this.decoder.lookup_word(entry) ?? [],
+    );
+    const isInDictionary = dictionaryEntries.length > 0;
+    const isMonosyllable = /^[^aeiou]*[aeiou]+[^aeiou]*$/.test(word);
+    const isAbbreviation =
+      !isInDictionary && /^[b-df-hj-np-tv-xz]{2,4}$/.test(word);
+    return [
+      ...(isInDictionary
+        ? dictionaryEntries
+        : [convertIpaToPhones(toIPA(word))]),
+      ...(isAbbreviation ? this.listPronunciations([...word]) : []),
+      isMonosyllable || !isInDictionary ? convertPinyinToPhones(word) : null,
+      TRADE_PRONUNCIATIONS.get(word) ?? null,
+    ];
+  }
+}
