@@ -1,5 +1,5 @@
 import type {Knex} from 'knex';
-import {addAppendOnlyTrigger} from './tableBuilders.js';
+import {addAppendOnlyTrigger, addShopIndex} from './tableBuilders.js';
 
 export async function up(knex: Knex): Promise<void> {
   // An append-only row can be deleted only after its whole tenant has been.
@@ -77,8 +77,8 @@ export async function up(knex: Knex): Promise<void> {
     table.json('differences');
     table.json('rejected_changes');
     table.primary(['shop_id', 'id']);
-    table.unique(['shop_id', 'sequence']);
   });
+  await addShopIndex(knex, 'mutation', 'sequence', {isUnique: true});
   await addAppendOnlyTrigger(knex, 'mutation');
 
   await knex.schema.createTable('socket_io_attachments', table => {

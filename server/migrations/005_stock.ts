@@ -1,6 +1,7 @@
 import type {Knex} from 'knex';
 import {
   addReference,
+  addShopIndex,
   createAppendOnlyTable,
   createMergedTable,
 } from './tableBuilders.js';
@@ -42,8 +43,8 @@ export async function up(knex: Knex): Promise<void> {
     addReference(table, 'reverses_id', 'stock_move');
     table.date('business_date').notNullable();
     table.bigInteger('occurred_at').notNullable();
-    table.index(['shop_id', 'batch_id']);
   });
+  await addShopIndex(knex, 'stock_move', 'batch_id');
   await createAppendOnlyTable(knex, 'cost_entry', table => {
     addReference(table, 'batch_id', 'batch').notNullable();
     table.bigInteger('quantity').notNullable();

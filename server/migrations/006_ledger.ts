@@ -1,5 +1,9 @@
 import type {Knex} from 'knex';
-import {addReference, createAppendOnlyTable} from './tableBuilders.js';
+import {
+  addReference,
+  addShopIndex,
+  createAppendOnlyTable,
+} from './tableBuilders.js';
 
 export async function up(knex: Knex): Promise<void> {
   await createAppendOnlyTable(knex, 'ledger_entry', table => {
@@ -46,8 +50,8 @@ export async function up(knex: Knex): Promise<void> {
     table.date('business_date').notNullable();
     addReference(table, 'created_by', 'member').notNullable();
     table.bigInteger('created_at').notNullable();
-    table.index(['shop_id', 'party_id']);
   });
+  await addShopIndex(knex, 'ledger_entry', 'party_id');
 }
 
 export async function down(knex: Knex): Promise<void> {

@@ -18,7 +18,9 @@ export async function up(knex: Knex): Promise<void> {
   });
   await knex('shop_median_refresh').insert({refreshed_at: new Date(0)});
   await knex.schema.alterTable('sales_order', table => {
-    table.index(['shop_id', 'business_date'], 'sales_order_by_date');
+    table.index(['shop_id', 'business_date'], 'sales_order_by_date', {
+      predicate: knex.whereNotNull('business_date'),
+    });
   });
 }
 

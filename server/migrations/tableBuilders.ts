@@ -3,6 +3,22 @@ import type {Knex} from 'knex';
 
 type AddColumns = (table: Knex.CreateTableBuilder) => void;
 
+/**
+ * Indexes `columnName` within a shop. The predicate keeps the index out of queries that do not filter on that column.
+ * Without it, a lookup by id in a shop that has no statistics yet can use this index, and scan the whole shop.
+ */
+export async function addShopIndex(
+  knex: Knex,
+  tableName: string,
+  columnName: string,
+  {isUnique = false} = {},
+): Promise<void> {
+  await knex.raw(
+    `create ${isUnique ? 'unique index' : 'index'} on :tableName: (shop_id, :columnName:) where :columnName: is not null`,
+    {tableName, columnName},
+  );
+}
+
 async function createSyncedTable(
   knex: Knex,
   tableName: string,
@@ -16,9 +32,9 @@ async function createSyncedTable(
       .notNullable()
       .comment('Sequence number of the last mutation that wrote the row');
     table.primary(['shop_id', 'id']);
-    table.index(['shop_id', 'sequence']);
     addColumns(table);
   });
+  await addShopIndex(knex, tableName, 'sequence');
 }
 
 /** Creates the table of an entity whose fields merge by last writer wins. */

@@ -1,7 +1,7 @@
-import {camelCase, snakeCase} from 'change-case';
 import knex, {type Knex} from 'knex';
 import pg from 'pg';
 import {migrationSource} from '../../migrations/index.js';
+import {toCamelCase, toSnakeCase} from './identifiers.js';
 
 // Amounts are bounded below 2^53. A date stays text, because a `Date` would shift it by the process's time zone.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -13,7 +13,7 @@ function convertRowKeys(row: unknown): unknown {
     return row;
   }
   return Object.fromEntries(
-    Object.entries(row).map(([column, value]) => [camelCase(column), value]),
+    Object.entries(row).map(([column, value]) => [toCamelCase(column), value]),
   );
 }
 
@@ -26,7 +26,7 @@ export function connectDatabase(databaseUrl: string): Knex {
     // Keeps bound values, which can be secrets, out of error messages and logs.
     compileSqlOnError: false,
     wrapIdentifier: (identifier, quote) =>
-      quote(identifier === '*' ? identifier : snakeCase(identifier)),
+      quote(identifier === '*' ? identifier : toSnakeCase(identifier)),
     postProcessResponse: result =>
       Array.isArray(result)
         ? result.map(convertRowKeys)

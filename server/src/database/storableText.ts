@@ -19,9 +19,7 @@ export function isStorableJson(value: unknown, maxDepth = 16): boolean {
   }
   return (
     maxDepth > 0 &&
-    Object.entries(value).every(
-      ([key, item]) =>
-        isStorableText(key) && isStorableJson(item, maxDepth - 1),
-    )
+    (Array.isArray(value) || Object.keys(value).every(isStorableText)) &&
+    Object.values(value).every(item => isStorableJson(item, maxDepth - 1))
   );
 }

@@ -43,6 +43,7 @@ export async function getSession(
 ): Promise<Session> {
   const session: Session | undefined = await queryActiveDevices(database)
     .where({'device.id': deviceId})
+    .options({name: 'get_session'})
     .first(
       'device.userId',
       'device.shopId',

@@ -21,7 +21,11 @@ export type Author = Pick<LogEntry, 'userId' | 'deviceCode'>;
 const MAX_ERROR_MESSAGE_LENGTH = 500;
 
 export function pickFields(record: Fields, fields: string[]): Fields {
-  return Object.fromEntries(fields.map(field => [field, record[field]]));
+  const pickedFields: Fields = {};
+  for (const field of fields) {
+    pickedFields[field] = record[field];
+  }
+  return pickedFields;
 }
 
 /** A new document or append-only row has no difference: the log references it, because it never changes. */

@@ -66,12 +66,11 @@ function createRecord(change: Change, mutation: MutationStamp): MergedChange {
   return {
     entity,
     before: undefined,
-    after: {
-      ...fields,
+    after: Object.assign(fields, {
       id,
       version: isLocked ? mutation.id : null,
       baseTimestamp: mutation.timestamp,
-    },
+    }),
     changedFields: Object.keys(change.fields).filter(
       field => !isDeepStrictEqual(fields[field], defaults[field]),
     ),

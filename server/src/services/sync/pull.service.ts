@@ -1,11 +1,15 @@
-import {snakeCase} from 'change-case';
 import type {Knex} from 'knex';
+import {toSnakeCase} from '../../database/identifiers.js';
 import {ENTITY_NAMES} from '../../schemas/entities/index.js';
 import {auditEntrySchema} from '../../schemas/sync.js';
 import {getPermission, listReadableFields} from '../permissions.js';
 import {type Session, readSnapshot} from '../session.service.js';
 import {INITIAL_CURSOR, formatCursor, verifyCursor} from './cursor.js';
-import {type RecordSelection, selectRecordsAsJson} from './recordSql.js';
+import {
+  type RecordSelection,
+  buildSelectStatement,
+  selectRecordsAsJson,
+} from './recordSql.js';
 
 /** A page ends with the mutation that reaches this many rows, counting one row for its log entry. */
 const PAGE_ROW_COUNT = 4000;
@@ -21,8 +25,9 @@ async function findPageEnd(
   shopId: string,
   sinceSequence: number,
 ): Promise<PageEnd | undefined> {
-  const {rows} = await database.raw<{rows: PageEnd[]}>(
-    `select id, sequence, sequence < (select last_sequence from tenant where shop_id = :shopId) as "hasMore"
+  const {rows} = await database
+    .raw<{rows: PageEnd[]}>(
+      `select id, sequence, sequence < (select last_sequence from tenant where shop_id = :shopId) as "hasMore"
      from (
        select id, sequence, sum(change_count + 1) over (order by sequence) - (change_count + 1) as preceding_row_count
        from mutation
@@ -30,13 +35,14 @@ async function findPageEnd(
      ) candidate
      where preceding_row_count < :pageRowCount
      order by sequence desc limit 1`,
-    {
-      shopId,
-      sinceSequence,
-      maxSequence: sinceSequence + PAGE_ROW_COUNT / 2,
-      pageRowCount: PAGE_ROW_COUNT,
-    },
-  );
+      {
+        shopId,
+        sinceSequence,
+        maxSequence: sinceSequence + PAGE_ROW_COUNT / 2,
+        pageRowCount: PAGE_ROW_COUNT,
+      },
+    )
+    .options({name: 'find_page_end'});
   return rows[0];
 }
 
@@ -53,23 +59,27 @@ function listSelections(
       return [];
     }
     const filters = Object.entries(permission.rows ?? {});
+    const filterConditions = filters.map(
+      ([field]) => `"${toSnakeCase(field)}" = any(?)`,
+    );
     return {
       key: entity,
-      table: entity,
-      fields: listReadableFields(entity, permission),
-      condition: [
-        condition,
-        ...filters.map(([field]) => `"${snakeCase(field)}" = any(?)`),
-      ].join(' and '),
+      sql: buildSelectStatement(
+        entity,
+        listReadableFields(entity, permission),
+        [condition, ...filterConditions].join(' and '),
+      ),
       bindings: [...bindings, ...filters.map(([, values = []]) => [...values])],
     };
   });
   if (role === 'owner') {
     selections.push({
       key: 'auditEntry',
-      table: 'mutation',
-      fields: Object.keys(auditEntrySchema.entries),
-      condition,
+      sql: buildSelectStatement(
+        'mutation',
+        Object.keys(auditEntrySchema.entries),
+        condition,
+      ),
       bindings,
     });
   }
@@ -103,6 +113,7 @@ export function pullRecords(
     const records = await selectRecordsAsJson(
       transaction,
       listSelections(session, sinceSequence, pageEnd.sequence),
+      `pull_${session.role}`,
     );
     return `{"records":${records},"cursor":"${formatCursor(pageEnd)}","hasMore":${pageEnd.hasMore}}`;
   });

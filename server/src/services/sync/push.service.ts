@@ -32,6 +32,7 @@ import {
   createRejectedLogEntry,
   pickFields,
 } from './logEntry.js';
+import {selectRecordsById} from './recordSql.js';
 import {checkReferences, listRequiredRecords} from './references.js';
 import {type LogEntry, type RecordKey, ShopWriter} from './shopWriter.js';
 import type {MergedChange} from './mergeChange.js';
@@ -135,10 +136,11 @@ async function loadStoredResults(
   {transaction, shopId}: ShopWriter,
   ids: string[],
 ): Promise<Map<string, StoredResult>> {
-  const results: StoredResult[] = await transaction('mutation')
-    .where({shopId})
-    .whereRaw('id = any(?)', [ids])
-    .select('id', 'status', 'error');
+  const {mutation: results = []} = await selectRecordsById<StoredResult>(
+    transaction,
+    shopId,
+    [{table: 'mutation', fields: ['id', 'status', 'error'], ids}],
+  );
   return new Map(results.map(result => [result.id, result]));
 }
 

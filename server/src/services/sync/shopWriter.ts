@@ -5,7 +5,7 @@ import {type EntityName, entities} from '../../schemas/entities/index.js';
 import {type AuditEntry, auditEntrySchema} from '../../schemas/sync.js';
 import {
   type RecordWrite,
-  selectRecordsAsJson,
+  selectRecordsById,
   writeRecords,
 } from './recordSql.js';
 
@@ -82,18 +82,15 @@ export class ShopWriter {
         );
       }
     }
-    const json = await selectRecordsAsJson(
+    const recordsByEntity = await selectRecordsById<StoredRecord>(
       this.transaction,
+      this.shopId,
       [...idsByEntity].map(([entity, ids]) => ({
-        key: entity,
         table: entity,
         fields: listStoredFields(entity),
-        condition: 'shop_id = ? and id = any(?)',
-        bindings: [this.shopId, [...ids]],
+        ids: [...ids],
       })),
     );
-    const recordsByEntity: Partial<Record<EntityName, StoredRecord[]>> =
-      JSON.parse(json);
     for (const entity of idsByEntity.keys()) {
       for (const record of recordsByEntity[entity] ?? []) {
         this.getEntries(entity).set(record.id, {
@@ -116,15 +113,12 @@ export class ShopWriter {
     writes: {entity: EntityName; after: StoredRecord}[],
   ): void {
     const sequence = ++this.lastSequence;
-    this.unwrittenLog.push({...logEntry, sequence, changeCount: writes.length});
+    this.unwrittenLog.push({sequence, changeCount: writes.length, ...logEntry});
     for (const {entity, after} of writes) {
       const entries = this.getEntries(entity);
       const isPersisted = entries.get(after.id)?.isPersisted ?? false;
-      entries.set(after.id, {
-        record: {...after, sequence},
-        isPersisted,
-        isDirty: true,
-      });
+      after.sequence = sequence;
+      entries.set(after.id, {record: after, isPersisted, isDirty: true});
     }
   }
 
