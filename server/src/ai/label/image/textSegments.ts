@@ -11,6 +11,7 @@ import {type GreyImage, createPipeline, renderPipeline} from './greyImage.js';
 import {flattenLight} from './ink.js';
 import {eraseTableRules} from './tableRules.js';
 import {TEXT_HEIGHT} from './textRegion.js';
+import {getQuantile} from './words.js';
 
 /** A run of characters without a wide gap: one line, or one table cell. */
 export interface TextSegment extends Box {
@@ -20,6 +21,7 @@ export interface TextSegment extends Box {
 
 const MAX_SEGMENT_COUNT = 60;
 const MAX_WORD_GAP = TEXT_HEIGHT * 1.6;
+const BASELINE_TOLERANCE = 2;
 const RENDER_MARGIN = 12;
 
 /** Rejects the remains of rules and of the label's edge, and graphics. */
@@ -50,7 +52,17 @@ function isDenseAsText(glyphs: Glyph[]): boolean {
   return inkWidth > mergeBoxes(glyphs).width * 0.45;
 }
 
-/** Returns the segments of a straightened image, widest first. */
+/** Returns a score that is high for many glyphs on one baseline, and low for the motifs of a print. */
+function scoreAlignment(glyphs: Glyph[]): number {
+  const bottoms = glyphs.map(({top, height}) => top + height);
+  const baseline = getQuantile(bottoms, 0.6);
+  const alignedCount = bottoms.filter(
+    bottom => Math.abs(bottom - baseline) <= BASELINE_TOLERANCE,
+  ).length;
+  return alignedCount * (alignedCount / glyphs.length) ** 2;
+}
+
+/** Returns the segments of a straightened image, best aligned first. */
 export async function findTextSegments(
   image: GreyImage,
 ): Promise<TextSegment[]> {
@@ -58,6 +70,7 @@ export async function findTextSegments(
   eraseTableRules(ink);
   return clusterBoxes(findGlyphs(ink).filter(isCharacterShaped), areAdjacent)
     .filter(isDenseAsText)
+    .sort((first, second) => scoreAlignment(second) - scoreAlignment(first))
     .map(glyphs => ({
       ...mergeBoxes(glyphs),
       darkness: ink.darkness,
@@ -69,8 +82,23 @@ export async function findTextSegments(
         height <= TEXT_HEIGHT * 4 &&
         width >= height * 0.7,
     )
-    .sort((first, second) => second.width - first.width)
+
     .slice(0, MAX_SEGMENT_COUNT);
+}
+
+/** Rotates `segments`, which share one image, by 180 degrees. */
+export function rotateSegments(segments: TextSegment[]): TextSegment[] {
+  const image = segments[0]?.darkness;
+  if (!image) {
+    return [];
+  }
+  const darkness = {...image, pixels: image.pixels.toReversed()};
+  return segments.map(segment => ({
+    ...segment,
+    darkness,
+    left: image.width - segment.left - segment.width,
+    top: image.height - segment.top - segment.height,
+  }));
 }
 
 /** Returns a PNG of the segment alone, as black on white, `height` pixels high without its margin. */

@@ -1,4 +1,5 @@
 import {FIBRE_TERM} from '../parser/fibres.js';
+import {correctFabricTerms} from './correctFabricTerms.js';
 
 interface Correction {
   /** Restricts the correction to lines that match. */
@@ -14,8 +15,22 @@ const FIBRE_PATTERN = new RegExp(FIBRE_TERM, 'i');
 
 /** Look-alike characters, each corrected only where the other reading has no meaning. */
 const CORRECTIONS: Correction[] = [
-  {pattern: /(?<=\p{sc=Han}) (?=\p{sc=Han})/gu, replacement: ''},
-  {pattern: /(?<=[涤锦氨腈])[给绝纷伦论轮纳络]/g, replacement: '纶'},
+  // Full-width digits are read with spaces between them.
+  {pattern: /(?<![\w.])(\d) (\d) ?(\d?) ?%/g, replacement: '$1$2$3%'},
+  {pattern: /(?<=\/yd?)[?*°'’"”^®z](?!2)/gi, replacement: '2'},
+  // A "g" is also read as a digit before it, as in "2208g".
+  {pattern: /(?<=(?<![\d.])\d{3})[89](?=g)/g, replacement: ''},
+  // "45s×45s" before a density.
+  {
+    pattern:
+      /(?<!\d)([2-8]\d)[5s]{1,2} ?[x×*] ?(\d\d)[5s]{1,2}(?=[ /]+\d+ ?[x×*])/gi,
+    replacement: '$1s×$2s',
+  },
+  {
+    context: /yarn|density|纱支|密度/i,
+    pattern: /(?<=\d[sd]? ?)[x×*]?[%#][x×*]?(?= ?\d)/gi,
+    replacement: '×',
+  },
   {pattern: /(?<=\d[sd]? ?)[x×*]{2,3}(?= ?\d)/gi, replacement: '×'},
   {pattern: /(?<=\d ?)g\/m(?:z2|[?*°'’"”^®z])/gi, replacement: 'g/m2'},
   {
@@ -91,6 +106,8 @@ export function correctLine(line: string): string {
       !context || context.test(text)
         ? text.replace(pattern, replacement)
         : text,
-    restorePercentSigns(line),
+    restorePercentSigns(
+      correctFabricTerms(line.replace(/(?<=\p{sc=Han}) (?=\p{sc=Han})/gu, '')),
+    ),
   );
 }

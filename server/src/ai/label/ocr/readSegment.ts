@@ -1,4 +1,6 @@
+import Tesseract from 'tesseract.js';
 import {type TextSegment, renderSegment} from '../image/textSegments.js';
+import {correctLine} from './correctLine.js';
 import {
   type Engines,
   type LineReading,
@@ -8,12 +10,24 @@ import {
 
 export type SegmentReading = TextSegment & Reading;
 
-/** Tesseract's errors vary with scale, so a doubtful segment is read again at the next height. */
-const LINE_HEIGHTS = [40, 30, 54] as const;
+interface Rendering {
+  lineHeight: number;
+  mode: Tesseract.PSM;
+}
+
+const FIRST_RENDERING: Rendering = {
+  lineHeight: 40,
+  mode: Tesseract.PSM.SINGLE_LINE,
+};
+/** Tesseract's errors vary with scale and segmentation mode, so these give independent readings. */
+const OTHER_RENDERINGS: Rendering[] = [
+  {lineHeight: 48, mode: Tesseract.PSM.RAW_LINE},
+  {lineHeight: 28, mode: Tesseract.PSM.SINGLE_LINE},
+  {lineHeight: 30, mode: Tesseract.PSM.RAW_LINE},
+];
 const CERTAIN_CONFIDENCE = 93;
-const RETRY_CONFIDENCE = 85;
-/** Below this, the segment is a graphic and another attempt is wasted. */
-export const MIN_CONFIDENCE = 30;
+/** Below this, the segment is a graphic. */
+export const MIN_CONFIDENCE = 50;
 /** Each model is more reliable in its own script than its confidence shows. */
 const SCRIPT_BONUS = 15;
 
@@ -56,38 +70,69 @@ function replaceLatinSuffix(chinese: Reading, english: LineReading): Reading {
     : chinese;
 }
 
-export async function readSegment(
+async function recognizeBothScripts(
   engines: Engines,
-  segment: TextSegment,
-  lineHeight: number = LINE_HEIGHTS[0],
+  png: Buffer,
+  mode: Tesseract.PSM,
 ): Promise<Reading> {
-  const png = await renderSegment(segment, lineHeight);
-  const english = await recognizeLine(engines.english, png);
+  const english = await recognizeLine(engines.english, png, mode);
   if (english.confidence >= CERTAIN_CONFIDENCE && english.text) {
     return english;
   }
-  const chinese = await recognizeLine(engines.chinese, png);
+  const chinese = await recognizeLine(engines.chinese, png, mode);
   const bonus = /\p{sc=Han}/u.test(chinese.text) ? SCRIPT_BONUS : -SCRIPT_BONUS;
   return chinese.confidence + bonus > english.confidence
     ? replaceLatinSuffix(chinese, english)
     : english;
 }
 
-/** Returns the most confident of the segment's reading and those at other heights. */
-export async function refineReading(
+export async function readSegment(
+  engines: Engines,
+  segment: TextSegment,
+  {lineHeight, mode}: Rendering = FIRST_RENDERING,
+): Promise<Reading> {
+  const png = await renderSegment(segment, lineHeight);
+  const {text, confidence} = await recognizeBothScripts(engines, png, mode);
+  return {text: correctLine(text), confidence: text ? confidence : 0};
+}
+
+function getDigits({text}: Reading): string {
+  return text.match(/\d+(?:\.\d+)?/g)?.join(' ') ?? '';
+}
+
+/** Returns the readings with the digits that have the highest total confidence, most confident first. */
+function selectMajority(readings: Reading[]): Reading[] {
+  const sumConfidence = (group: Reading[]): number =>
+    group.reduce((sum, {confidence}) => sum + confidence, 0);
+  const [majority = []] = readings
+    .map(reading =>
+      readings.filter(
+        other =>
+          other.confidence >= MIN_CONFIDENCE &&
+          getDigits(other) === getDigits(reading),
+      ),
+    )
+    .sort((first, second) => sumConfidence(second) - sumConfidence(first));
+  return majority.sort((first, second) => second.confidence - first.confidence);
+}
+
+/** Reads a doubtful segment again until two readings have the same digits. Returns null for a graphic. */
+export async function verifyReading(
   engines: Engines,
   segment: SegmentReading,
-): Promise<Reading> {
-  let best: Reading = segment;
-  for (const lineHeight of LINE_HEIGHTS.slice(1)) {
+): Promise<Reading | null> {
+  const readings: Reading[] = [segment];
+  for (const rendering of OTHER_RENDERINGS) {
+    const [best, confirmation] = selectMajority(readings);
+    const isGraphic = !best && readings.length > 1;
     if (
-      best.confidence >= RETRY_CONFIDENCE ||
-      best.confidence < MIN_CONFIDENCE
+      isGraphic ||
+      confirmation ||
+      (best && best.confidence >= CERTAIN_CONFIDENCE)
     ) {
       break;
     }
-    const reading = await readSegment(engines, segment, lineHeight);
-    best = reading.confidence > best.confidence ? reading : best;
+    readings.push(await readSegment(engines, segment, rendering));
   }
-  return best;
+  return selectMajority(readings)[0] ?? null;
 }

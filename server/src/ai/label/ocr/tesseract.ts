@@ -28,7 +28,6 @@ async function createEngine({
     cacheMethod: 'none',
   });
   await engine.setParameters({
-    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
     tessedit_do_invert: '0',
     preserve_interword_spaces: '1',
     user_defined_dpi: '300',
@@ -47,7 +46,9 @@ export async function createEngines(): Promise<Engines> {
 export async function recognizeLine(
   engine: Tesseract.Worker,
   png: Buffer,
+  mode: Tesseract.PSM,
 ): Promise<LineReading> {
+  await engine.setParameters({tessedit_pageseg_mode: mode});
   const {data} = await engine.recognize(png, {}, {text: true, blocks: true});
   const words = (data.blocks ?? [])
     .flatMap(block => block.paragraphs)

@@ -12,7 +12,7 @@ const NUMBER_SUFFIX = String.raw`\.? ?(?:no|nr|number|code|#)`;
 const PATTERNS_BY_FIELD = {
   ignored: {
     chinese:
-      '[颜顏]色(?:名称|编号)?|(?:色|缸|批|卷|匹|[订訂]?[单單])[号號]|[净淨毛卷匹总]重量?|[长長]度|匹长|米数|码数|[数數]量|[单單][价價]|价格|日期|[电電][话話]|手机|传真|地址|缩水率?|缩率|[备備][注註]|花回|尺寸|(?:公司|客户|厂家|订单)(?:名称|编号)|用途|产地|等级|组织|后整理',
+      '[颜顏]色(?:名称|编号)?|(?:色|缸|批|卷|匹|[订訂]?[单單])[号號]|[净淨毛卷匹总]重量?|[长長]度|匹长|出米率?|[一每]公斤|米数|码数|[数數]量|[单單][价價]|价格|日期|[电電][话話]|手机|传真|地址|缩水率?|缩率|[备備][注註]|花回|尺寸|(?:公司|客户|厂家|订单)(?:名称|编号)|用途|产地|等级|组织|后整理',
     english: String.raw`(?:colou?r|col|lot|batch|roll|order|po|hs|shade)(?:${NUMBER_SUFFIX}| name)|(?:net|gross|roll|total) ?(?:weight|wt)|[ng]\. ?w|(?:company|customer|buyer|supplier|mill|brand) name|length|quantity|qty|moq|price|date|tel|phone|fax|shrinkage|repeat|remarks?`,
     ambiguous:
       'colou?r|col|shade|lot|batch|roll|size|finish(?:ing)?|weave|usage|origin|grade|address|customer|supplier',
@@ -28,10 +28,11 @@ const PATTERNS_BY_FIELD = {
     ambiguous: 'material|fib(?:re|er)s?|blend',
   },
   width: {
-    chinese: '(?:有效)?(?:[门門]幅|幅[宽寬]|布[宽寬幅封]|[宽寬][度幅]|封度)',
+    chinese:
+      '(?:有效)?(?:[门門]幅|幅[宽寬]|布[宽寬幅封]|[宽寬][度幅]|封度|[宽寬](?=:? ?\\d))',
     english:
       '(?:fabric |cuttable |usable |finished |full )?(?<!open )width|wdth',
-    ambiguous: 'open width|wd|w(?=: ?[\\d./-]+ ?(?:cm|in|"))',
+    ambiguous: 'width|wd|w(?=: ?[\\d./-]+ ?(?:cm|in|"))',
   },
   linearWeight: {
     // In "1.8米克重", 米 is the unit of the previous value.
@@ -67,7 +68,7 @@ const PATTERNS_BY_FIELD = {
 } satisfies Record<string, CaptionPatterns>;
 
 export type Field = keyof typeof PATTERNS_BY_FIELD;
-export const FIELDS = Object.keys(PATTERNS_BY_FIELD) as Field[];
+const FIELDS = Object.keys(PATTERNS_BY_FIELD) as Field[];
 
 /** Matches any caption, in a group named after its field. */
 export const CAPTION_PATTERN = new RegExp(
@@ -79,3 +80,12 @@ export const CAPTION_PATTERN = new RegExp(
     .join('|'),
   'gim',
 );
+
+/** `match` must come from `CAPTION_PATTERN`. */
+export function getCaptionField(match: RegExpMatchArray): Field {
+  return FIELDS.find(field => match.groups?.[field]) as Field;
+}
+
+export function listCaptionFields(text: string): Field[] {
+  return [...text.matchAll(CAPTION_PATTERN)].map(getCaptionField);
+}

@@ -15,6 +15,9 @@ const LINE_BREAK_DISTANCE = 30;
 const QUALIFIER_GAP = /^[^\d]{0,28}$/;
 const PUNCTUATION_GAP = /^[ :.()=-]{0,3}$/;
 const ABBREVIATION = /^[a-z]{1,2}$/;
+/** Words that contain a fibre's name but describe a finish or an imitation. */
+const NON_FIBRE_WORDS =
+  /毛[圈巾]|[磨拉抓起]毛|棉毛布|弹力(?![丝纤])|[高微面]弹|仿真?[丝棉麻毛]|[棉麻毛丝]手?感|丝光(?!棉)|(?:cotton|linen|silk|wool)[ -](?:look|like|feel|touch)/g;
 const PURE_PREFIX = /(?:[全纯純]|\b(?:pure|all)[ -])$/;
 
 /** Pairs the fibres of one group with the numbers of the other, in either order. */
@@ -24,6 +27,10 @@ function pairGroups(
   second: TokenGroup,
 ): Blend | null {
   const percents = [...first.percents, ...second.percents];
+  if (first.text === 'cvc' || second.text === 'cvc') {
+    // "Chief value cotton" has the larger share, whichever is printed first.
+    percents.sort((left, right) => right - left);
+  }
   // A single share belongs to the nearest fibre, as in "100% polyester linen look".
   const fibres =
     percents.length === 1
@@ -114,12 +121,16 @@ function findPureFibre(text: string): FibreShare[] | null {
   return fibre && !text.includes('%') ? [{fibre, percent: 100}] : null;
 }
 
+function prepareText(text: string): string {
+  return text.toLowerCase().replace(NON_FIBRE_WORDS, '_');
+}
+
 /** Returns the first blend whose shares total 100, in printed order. */
 export function parseComposition(sections: Section[]): FibreShare[] | null {
-  const captionedText = getValues(sections, 'composition')
-    .join('\n')
-    .toLowerCase();
-  const fullText = getSpecificationText(sections).toLowerCase();
+  const captionedText = prepareText(
+    getValues(sections, 'composition').join('\n'),
+  );
+  const fullText = prepareText(getSpecificationText(sections));
   return (
     findBlend(captionedText) ??
     findPureFibre(captionedText) ??

@@ -23,7 +23,9 @@ export function findTokenGroups(text: string): TokenGroup[] {
     const terms = groupText.match(FIBRE_PATTERN) ?? [];
     return {
       fibres: terms.flatMap(term => FIBRES_BY_TERM.get(term) ?? []),
-      percents: (groupText.match(/[\d.]+/g) ?? []).map(Number),
+      percents: (
+        groupText.replace(FIBRE_PATTERN, '').match(/[\d.]+/g) ?? []
+      ).map(Number),
       text: groupText,
       start: index,
       end: index + groupText.length,

@@ -16,15 +16,17 @@ const YARN_PATTERN = new RegExp(
   'gi',
 );
 const YARN_MARKER = new RegExp(
-  String.raw`\d${YARN_UNIT}|^n[em]|\df|/\d${TIMES}|${TIMES}\d+/\d`,
+  String.raw`\d${YARN_UNIT}|^n[em]|${TIMES}(?:j?c|oe)|\df|/\d${TIMES}|${TIMES}\d+/\d`,
   'i',
 );
+/** From 5 to 299, which excludes the "2×2" of a rib. */
+const COUNT = String.raw`(?:[12]?\d\d|[5-9])`;
 const PAIR_PATTERN = new RegExp(
-  String.raw`${START}\d{1,3}${TIMES}\d{1,3}${END}`,
+  String.raw`${START}${COUNT}${TIMES}${COUNT}${END}`,
   'gi',
 );
 const CAPTIONED_DENSITY_PATTERN = /(?<!\d)\d{2,3} ?[x×*/] ?\d{2,3}(?!\d)/i;
-const THREAD_COUNT_PATTERN = /(?<![\w.-])[1-9]\d0 ?T(?![a-z/])/i;
+const THREAD_COUNT_PATTERN = /(?<![\w.-])[1-4]\d\d ?T(?![a-z/])/i;
 /** A pair with a larger number cannot be a cotton count. */
 const MAX_UNITLESS_YARN_COUNT = 100;
 
@@ -42,6 +44,12 @@ function formatDensity(density: string): string {
     .replaceAll(' ', '')
     .replace(/[x×*/]/i, ' × ')
     .toUpperCase();
+}
+
+/** A weave has more ends than picks. A pair such as 185×220 is a knit's width and weight. */
+function isDensityPair(pair: string): boolean {
+  const [ends = 0, picks = 0] = pair.split(/[x×*]/i).map(Number);
+  return ends > MAX_UNITLESS_YARN_COUNT && ends > picks;
 }
 
 function findYarnCount(sections: Section[], text: string): string | undefined {
@@ -74,9 +82,7 @@ export function parseConstruction(sections: Section[]): Construction {
     CAPTIONED_DENSITY_PATTERN.exec(densityText)?.[0] ??
     remainingText
       .match(PAIR_PATTERN)
-      ?.find(
-        pair => yarnCount || parseInt(pair, 10) > MAX_UNITLESS_YARN_COUNT,
-      ) ??
+      ?.find(pair => yarnCount || isDensityPair(pair)) ??
     THREAD_COUNT_PATTERN.exec(remainingText)?.[0];
   return {
     yarnCount: yarnCount ? formatYarnCount(yarnCount) : null,

@@ -2,12 +2,12 @@
 const NAMES_BY_FIBRE: Record<string, string> = {
   cotton: 'coton cotone algodon baumwolle cott ctn 棉 棉花 丝光棉',
   polyester:
-    'poly polyster poliester poliestere terylene dacron rpet 涤 滌 涤纶 滌綸 涤丝 聚酯 聚脂',
+    'poly polyster poliester poliestere terylene dacron rpet pbt 涤 滌 涤纶 滌綸 涤丝 聚酯 聚脂',
   viscose:
     'rayon viscosa visc vis 粘 黏 粘胶 黏胶 粘纤 黏纤 人棉 人造棉 人造丝 人丝 嫘縈',
   nylon: 'polyamide polyamid poliammide 锦 錦 锦纶 錦綸 尼龙 尼龍 聚酰胺',
   spandex:
-    'elastane elastan elasthane lycra span spdx spx 氨 氨纶 氨綸 莱卡 萊卡 拉架 弹性纤维 彈性纖維',
+    'elastane elastan elasthane elastic lycra span spdx spx 弹 弹力丝 弹力纤维 氨 氨纶 氨綸 莱卡 萊卡 拉架 弹性纤维 彈性纖維',
   wool: 'merino lambswool lana 毛 羊毛',
   cashmere: '羊绒 羊絨',
   silk: 'seta 丝 絲 真丝 真絲 蚕丝 蠶絲 桑蚕丝 绢丝',
@@ -28,7 +28,10 @@ const NAMES_BY_FIBRE: Record<string, string> = {
   angora: '兔毛',
   polyurethane: '聚氨酯',
   polypropylene: '丙纶',
+  pvc: '聚氯乙烯',
   aramid: '芳纶',
+  elastomultiester: 't400',
+  cellulose: '再生纤维素',
   metallic: 'lurex metal 金属 金属丝 金银丝 金银线',
   other: 'others 其他 其它',
 };

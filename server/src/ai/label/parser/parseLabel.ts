@@ -1,31 +1,25 @@
 import type {FabricLabel} from '../../../schemas/fabricPhoto.js';
 import {parseComposition} from './composition.js';
 import {parseConstruction} from './construction.js';
+import {parseCode, parseName} from './identity.js';
 import {roundToTenth} from './measurements.js';
 import {normalizeText} from './normalizeText.js';
-import {type Section, getValues, splitSections} from './sections.js';
+import {splitSections} from './sections.js';
+import {transposeTables} from './tables.js';
 import {parseGsm} from './weight.js';
 import {parseWidthCm} from './width.js';
 
-const NAME_PATTERN = /^[^;|]{0,99}[\p{L}\d)]/u;
-const CODE_PATTERN =
-  /^(?:[A-Z]{1,4} (?=\d))?(?=[\w./#-]*\d)[\w./#-]{0,39}[A-Za-z\d]/;
-
-function findCaptionedMatch(
-  sections: Section[],
-  field: 'name' | 'code',
-  pattern: RegExp,
-): string | null {
-  return (
-    getValues(sections, field).flatMap(
-      value => value.match(pattern) ?? [],
-    )[0] ?? null
-  );
-}
+/** A tab after a single character is letter spacing, as in "品\t名". */
+const CELL_BOUNDARY = /(?<=\S\S)\t/g;
 
 /** Parses the English or Chinese text of a label. A field that is not printed is null. */
 export function parseLabel(text: string): FabricLabel {
-  const sections = splitSections(normalizeText(text));
+  const lines = transposeTables(text);
+  const sections = splitSections(normalizeText(lines));
+  // A name ends with its cell, while a number's unit may be in the next cell.
+  const cellSections = splitSections(
+    normalizeText(lines.replace(CELL_BOUNDARY, '|')),
+  );
   const widthCm = parseWidthCm(sections);
   const gsm = parseGsm(sections, widthCm);
   return {
@@ -34,7 +28,13 @@ export function parseLabel(text: string): FabricLabel {
     widthCm: widthCm === null ? null : roundToTenth(widthCm),
     gsm: gsm === null ? null : roundToTenth(gsm),
     ...parseConstruction(sections),
-    name: findCaptionedMatch(sections, 'name', NAME_PATTERN),
-    code: findCaptionedMatch(sections, 'code', CODE_PATTERN),
+    name: parseName(cellSections),
+    code: parseCode(sections),
   };
+}
+
+export function countLabelFields(text: string): number {
+  return Object.values({...parseLabel(text), text: null}).filter(
+    value => value !== null,
+  ).length;
 }

@@ -1,4 +1,4 @@
-import {CAPTION_PATTERN, FIELDS, type Field} from './captions.js';
+import {CAPTION_PATTERN, type Field, getCaptionField} from './captions.js';
 
 /** A caption and the text after it, up to the next caption or the end of the line. */
 export interface Section {
@@ -22,7 +22,7 @@ export function splitSections(text: string): Section[] {
       .slice(match.index + match[0].length, matches[index + 1]?.index)
       .replace(LEADING_PUNCTUATION, '')
       .split('\n');
-    const field = FIELDS.find(name => match.groups?.[name]) ?? null;
+    const field = getCaptionField(match);
     sections.push(
       {field, caption: match[0], value: value.trim()},
       {field: null, caption: '', value: followingLines.join('\n')},
@@ -31,7 +31,7 @@ export function splitSections(text: string): Section[] {
   return sections.filter(({value}) => /[\p{L}\d]/u.test(value));
 }
 
-export function getValues(sections: Section[], field: Field): string[] {
+export function getValues(sections: Section[], field: Field | null): string[] {
   return sections
     .filter(section => section.field === field)
     .map(({value}) => value);

@@ -19,11 +19,11 @@ const METRE = '(?:m|mtr?|met(?:re|er)|米)';
 const YARD = '(?:y|yds?|yard|[码碼])';
 const SQUARE = String.raw`(?:sq\.?|square|平方?) ?`;
 const LINEAR = '(?:l|linear |running )?';
-const SQUARED = String.raw`\^?2`;
+const SQUARED = String.raw`(?:\^?2| 2(?![\d./x×*%]))`;
 /** A slash before a number separates two values, as in "220g/180cm". */
 const NO_DIVISOR = String.raw`(?!\.?${PER}[^\d ])`;
 
-const GSM = String.raw`g\.?s\.?m|g/sm|g ?m-?2|${GRAM}${PER}(?:${METRE}${SQUARED}|${SQUARE}${METRE}?)`;
+const GSM = String.raw`g\.?s\.?m|gr?/(?:sm|mq)|g ?m-?2|${GRAM}${PER}(?:${METRE}${SQUARED}|${SQUARE}${METRE}?)`;
 const OUNCES_PER_SQUARE_YARD = `osy|${OUNCE}(?:${PER}(?:${YARD}${SQUARED}|${SQUARE}${YARD})|${NO_DIVISOR})`;
 const PER_METRE = `${PER}${LINEAR}${METRE}(?!${SQUARED})`;
 const PER_YARD = `${PER}${LINEAR}${YARD}(?!${SQUARED})`;
@@ -76,7 +76,7 @@ export function parseGsm(
     candidates.push(
       ...values.map(value =>
         Number(
-          /^(?:\d+[/-])?([\d.]+)(?:$|[,;]| (?!kg|lb|oz|公斤|千克))/i.exec(
+          /^(?:\d+[/-])?([\d.]+)(?:$|[,;]| (?!kg|lb|oz|mm|g\w* ?\/|公斤|千克))/i.exec(
             value,
           )?.[1],
         ),

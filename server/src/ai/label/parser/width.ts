@@ -9,11 +9,15 @@ import {type Section, getSpecificationText, getValues} from './sections.js';
 const CM_PER_INCH = 2.54;
 const CENTIMETRE = 'cms?|centimet(?:re|er)s?|厘米|公分';
 const INCH = String.raw`"(?:[a-z]+)?|inch(?:es)?|in(?! [a-z]{2})|in(?= (?:wide|tub|open|cut))|ins|英寸|英吋|吋|寸`;
-const METRE = 'm(?!/m)|met(?:re|er)s?|mtrs?|米';
+/** Excludes momme ("m/m") and yield ("m/kg"). */
+const METRE =
+  '(?:m|met(?:re|er)s?|mtr?s?|米)(?! ?(?:/|per|每) ?(?:m|kg|公斤|千克))';
 const MILLIMETRE = 'mm|毫米';
 const TUBULAR_PATTERN =
-  /\btub(?:ular|e)\b|[圆圓]筒|筒[状狀径]|(?:"|cm) ?[x×*] ?2(?![\d.])/i;
+  /(?<![a-z])tubular|[圆圓]筒|筒[状狀径]|(?:"|cm|inch)(?:[ (]{0,2}tub(?:e|\b)|t$| ?[x×*] ?2(?![\d.]))/im;
 const OPEN_WIDTH_PATTERN = /\bopen\b(?![ -]end)|[开開剖]幅/i;
+/** Covers a conversion between inches and centimetres. */
+const ROUNDING_TOLERANCE_CM = 4;
 
 const CAPTIONED_RANGE_CM: Range = {min: 1, max: 400};
 /** Narrower, because a length without a caption may describe a swatch or a roll. */
@@ -31,7 +35,9 @@ function findWidthsCm(text: string): number[] {
 /** The usual widths in metres, inches and centimetres do not overlap. */
 function findUnitlessWidthsCm(value: string): number[] {
   return findMeasurements(
-    /^[\d./-]+(?![\d./-]| ?(?:%|g|oz|克))/i.exec(value)?.[0] ?? '',
+    /^[\d./-]+(?![\d./-]| ?(?:[%克米码]|g|oz|[cm]?m\b|y(?:ar)?ds?\b))/i.exec(
+      value,
+    )?.[0] ?? '',
     '',
   )
     .map(width => {
@@ -41,6 +47,17 @@ function findUnitlessWidthsCm(value: string): number[] {
       return width < 85 ? width * CM_PER_INCH : width;
     })
     .filter(widthCm => isInRange(widthCm, UNCAPTIONED_RANGE_CM));
+}
+
+/** On a label that gives both forms, the tubular width is half of another width. */
+function isTubularWidth(widthCm: number, text: string): boolean {
+  const isHalfOfAnother = findWidthsCm(text).some(
+    otherCm => Math.abs(otherCm - widthCm * 2) < ROUNDING_TOLERANCE_CM,
+  );
+  return (
+    TUBULAR_PATTERN.test(text) &&
+    (isHalfOfAnother || !OPEN_WIDTH_PATTERN.test(text))
+  );
 }
 
 /** Returns the unrounded open width: twice the printed width of a tubular knit. */
@@ -56,7 +73,5 @@ export function parseWidthCm(sections: Section[]): number | null {
   if (widthCm === undefined) {
     return null;
   }
-  const isTubular =
-    TUBULAR_PATTERN.test(text) && !OPEN_WIDTH_PATTERN.test(text);
-  return isTubular ? widthCm * 2 : widthCm;
+  return isTubularWidth(widthCm, text) ? widthCm * 2 : widthCm;
 }
