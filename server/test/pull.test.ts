@@ -1,8 +1,10 @@
 import {expect, it, vi} from 'vitest';
+import {pullRecords} from '../src/services/sync/pull.service.js';
 import {buildProductChange} from './support/changes.js';
 import {connectSocket} from './support/sockets.js';
 import {
   buildMutation,
+  signUpMember,
   signUpOwner,
   useTestServer,
 } from './support/testServer.js';
@@ -45,6 +47,16 @@ it('ends a page between mutations', async () => {
   const page = await owner.pull();
   expect(page.hasMore).toBe(true);
   expect(page.records.product.length % 2500).toBe(0);
+});
+
+it('returns no records under a role that the caller lost after authentication', async () => {
+  const owner = await signUpOwner(server);
+  const salesperson = await signUpMember(server, owner, 'sales');
+  const staleSession = {...salesperson, role: 'owner'};
+
+  const page = await pullRecords(server.context.database, staleSession);
+
+  expect(JSON.parse(page)).toEqual({records: {}, cursor: '0', hasMore: false});
 });
 
 it("notifies the shop's connected devices of a change", async () => {

@@ -1,14 +1,11 @@
 // Set-based SQL for any entity. Identifiers come from the entity registry, never from a request.
 import type {Knex} from 'knex';
 import {toSnakeCase} from '../../database/identifiers.js';
+import {runPreparedQuery} from '../../database/preparedQuery.js';
 import type {Fields} from '../../schemas/entities/defineEntity.js';
 
-export interface RecordSelection {
-  /** The key of the rows in the result. */
-  key: string;
-  sql: string;
-  bindings: Knex.RawBinding[];
-}
+/** A plan that was made while a table was small scans it once per id, until PostgreSQL next analyses the table. */
+const MAX_IDS_WITH_REUSED_PLAN = 50;
 
 export function buildSelectStatement(
   table: string,
@@ -20,55 +17,35 @@ export function buildSelectStatement(
 }
 
 /**
- * Runs all `selections` in one statement, and returns the JSON text of `{[key]: rows}` without the empty keys.
- * With `statementName`, each connection prepares the statement once, so the name must always go with the same SQL.
- */
-export async function selectRecordsAsJson(
-  database: Knex,
-  selections: RecordSelection[],
-  statementName?: string,
-): Promise<string> {
-  if (selections.length === 0) {
-    return '{}';
-  }
-  const subqueries = selections.map(
-    ({key, sql}) =>
-      `(select json_agg(record)::text from (${sql}) record) as "${key}"`,
-  );
-  const {rows} = await database
-    .raw<{rows: [Record<string, string | null>]}>(
-      `select ${subqueries.join(', ')}`,
-      selections.flatMap(selection => selection.bindings),
-    )
-    .options({name: statementName});
-  const members = Object.entries(rows[0]).flatMap(([key, json]) =>
-    json === null ? [] : `"${key}":${json}`,
-  );
-  return `{${members.join(',')}}`;
-}
-
-/**
- * Returns the found rows by table. The lateral subquery forces one primary-key lookup per id. With `id = any(?)`,
- * PostgreSQL scans every row of a shop that its statistics do not know yet.
+ * Returns the found rows by table, in one statement. The lateral subquery forces one primary-key lookup per id: with
+ * `id = any(?)`, PostgreSQL scans every row of a shop that has no statistics yet. The subquery around the array hides
+ * its length from the planner, which would otherwise plan each call again.
  */
 export async function selectRecordsById<Row>(
   database: Knex,
   shopId: string,
   lookups: {table: string; fields: string[]; ids: string[]}[],
 ): Promise<Partial<Record<string, Row[]>>> {
-  const selections = lookups.map(({table, fields, ids}) => {
+  if (lookups.length === 0) {
+    return {};
+  }
+  const subqueries = lookups.map(({table, fields}) => {
     const lookup = buildSelectStatement(
       table,
       fields,
       'shop_id = ? and id = lookup_id',
     );
-    return {
-      key: table,
-      sql: `select found.* from unnest(?::uuid[]) lookup_id, lateral (${lookup} limit 1) found`,
-      bindings: [ids, shopId],
-    };
+    return `(select coalesce(json_agg(record), '[]')
+      from unnest((select ?::uuid[])) lookup_id, lateral (${lookup} limit 1) record) as "${table}"`;
   });
-  return JSON.parse(await selectRecordsAsJson(database, selections));
+  const idCount = lookups.reduce((count, {ids}) => count + ids.length, 0);
+  const [rowsByTable = {}] = await runPreparedQuery<Record<string, Row[]>>(
+    database,
+    `select ${subqueries.join(', ')}`,
+    lookups.flatMap(({ids}) => [ids, shopId]),
+    {reusesPlan: idCount <= MAX_IDS_WITH_REUSED_PLAN},
+  );
+  return rowsByTable;
 }
 
 export interface RecordWrite {
@@ -118,7 +95,8 @@ export async function writeRecords(
   const statements = writes.map(
     (write, index) => `write_${index} as (${buildWriteStatement(write)})`,
   );
-  await database.raw(
+  await runPreparedQuery(
+    database,
     `with ${statements.join(', ')} update tenant set last_sequence = ? where shop_id = ?`,
     [
       ...writes.flatMap(write => [shopId, serializeRows(write)]),
