@@ -1,11 +1,17 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {withNativeWind} = require('nativewind/metro');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const serverDirectory = path.join(__dirname, 'server', path.sep);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+const config = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    blockList: [new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`)],
+  },
+});
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -3,7 +3,9 @@ import {writeFileSync} from 'node:fs';
 import {readMigrationFiles} from 'drizzle-orm/migrator';
 
 const migrationsDirectory = 'src/database/migrations';
-const migrations = readMigrationFiles({migrationsFolder: migrationsDirectory}).map(migration => migration.sql.map(statement => statement.trim()));
+const migrations = readMigrationFiles({
+  migrationsFolder: migrationsDirectory,
+}).map(migration => migration.sql.map(statement => statement.trim()));
 
 writeFileSync(
   `${migrationsDirectory}/statements.generated.ts`,

@@ -1,4 +1,9 @@
-import axios, {type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError} from 'axios';
+import axios, {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 import {jwtDecode} from 'jwt-decode';
 import type {RequestBodyOf, ResponseBodyOf, Tokens} from '../../models';
 import type {paths} from '../../models/api.generated';
@@ -9,7 +14,11 @@ import type {TokenStorage} from '../platform/tokenStorage';
 import {convertHttpError} from './httpErrors';
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
-type ParametersOf<Operation> = Operation extends {parameters: {path?: infer Path; query?: infer Query}} ? {path?: Path; query?: Query} : never;
+type ParametersOf<Operation> = Operation extends {
+  parameters: {path?: infer Path; query?: infer Query};
+}
+  ? {path?: Path; query?: Query}
+  : never;
 
 interface RequestOptions {
   path?: unknown;
@@ -20,7 +29,8 @@ interface RequestOptions {
   timeoutMs?: number;
 }
 
-type OperationOptions<Operation> = RequestOptions & ParametersOf<Operation> & {body?: RequestBodyOf<Operation>};
+type OperationOptions<Operation> = RequestOptions &
+  ParametersOf<Operation> & {body?: RequestBodyOf<Operation>};
 
 export interface ApiClientOptions {
   apiUrl: string;
@@ -30,11 +40,17 @@ export interface ApiClientOptions {
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 
-function buildRequestConfig(method: Method, pathTemplate: string, options: RequestOptions): AxiosRequestConfig {
+function buildRequestConfig(
+  method: Method,
+  pathTemplate: string,
+  options: RequestOptions,
+): AxiosRequestConfig {
   const {path, query, body, file, timeoutMs = DEFAULT_TIMEOUT_MS} = options;
   return {
     method,
-    url: pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(Object(path)[name])),
+    url: pathTemplate.replace(/\{(\w+)\}/g, (_, name: string) =>
+      encodeURIComponent(Object(path)[name]),
+    ),
     params: query,
     // axios sends a view's whole buffer, so the bytes are copied into one of their own.
     data: file ? new Uint8Array(file.content).buffer : body,
@@ -47,7 +63,9 @@ function buildRequestConfig(method: Method, pathTemplate: string, options: Reque
 export class ApiClient {
   private readonly options: ApiClientOptions;
   private readonly http: AxiosInstance;
-  private readonly sessionListeners = new Set<(session: Session | null) => void>();
+  private readonly sessionListeners = new Set<
+    (session: Session | null) => void
+  >();
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
 
@@ -68,7 +86,9 @@ export class ApiClient {
     if (!this.tokens) {
       return null;
     }
-    const {userId, shopId, role, deviceId, deviceCode} = jwtDecode<Session>(this.tokens.accessToken);
+    const {userId, shopId, role, deviceId, deviceCode} = jwtDecode<Session>(
+      this.tokens.accessToken,
+    );
     return {userId, shopId, role, deviceId, deviceCode};
   }
 
@@ -83,7 +103,12 @@ export class ApiClient {
 
   async setTokens(tokens: Tokens | null): Promise<void> {
     const {tokenStorage} = this.options;
-    await (tokens ? tokenStorage.saveTokens({accessToken: tokens.accessToken, refreshToken: tokens.refreshToken}) : tokenStorage.clearTokens());
+    await (tokens
+      ? tokenStorage.saveTokens({
+          accessToken: tokens.accessToken,
+          refreshToken: tokens.refreshToken,
+        })
+      : tokenStorage.clearTokens());
     this.tokens = tokens;
     this.sessionListeners.forEach(listener => listener(this.getSession()));
   }
@@ -101,7 +126,11 @@ export class ApiClient {
     path: Path,
     options?: OperationOptions<paths[Path][Verb]>,
   ): Promise<ResponseBodyOf<paths[Path][Verb]>> {
-    return (await this.sendWithRefresh(buildRequestConfig(method, path, options ?? {}))).data;
+    return (
+      await this.sendWithRefresh(
+        buildRequestConfig(method, path, options ?? {}),
+      )
+    ).data;
   }
 
   async requestBytes<Path extends keyof paths, Verb extends Method>(
@@ -110,12 +139,19 @@ export class ApiClient {
     options?: OperationOptions<paths[Path][Verb]>,
   ): Promise<Uint8Array> {
     const config = buildRequestConfig(method, path, options ?? {});
-    return new Uint8Array((await this.sendWithRefresh({...config, responseType: 'arraybuffer'})).data);
+    return new Uint8Array(
+      (await this.sendWithRefresh({...config, responseType: 'arraybuffer'}))
+        .data,
+    );
   }
 
   private async exchangeRefreshToken(): Promise<void> {
     const tokens = this.tokens;
-    const response = await this.sendRequest(buildRequestConfig('post', '/auth/refresh', {body: {refreshToken: tokens?.refreshToken}})).catch(error => {
+    const response = await this.sendRequest(
+      buildRequestConfig('post', '/auth/refresh', {
+        body: {refreshToken: tokens?.refreshToken},
+      }),
+    ).catch(error => {
       if (isUnauthenticated(error)) {
         return null;
       }
@@ -127,13 +163,19 @@ export class ApiClient {
     }
   }
 
-  private async sendWithRefresh(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  private async sendWithRefresh(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     const deviceId = this.getSession()?.deviceId;
     try {
       return await this.sendRequest(config);
     } catch (error) {
       // A request is never repeated with the tokens of a later sign-in.
-      if (!isUnauthenticated(error) || !deviceId || this.getSession()?.deviceId !== deviceId) {
+      if (
+        !isUnauthenticated(error) ||
+        !deviceId ||
+        this.getSession()?.deviceId !== deviceId
+      ) {
         throw error;
       }
       await this.refreshTokens();
@@ -144,13 +186,20 @@ export class ApiClient {
     }
   }
 
-  private async sendRequest(config: AxiosRequestConfig): Promise<AxiosResponse> {
+  private async sendRequest(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse> {
     if (!this.options.connectivity.isOnline()) {
       throw new AppError('needsNetwork');
     }
-    const authorization = this.tokens && {Authorization: `Bearer ${this.tokens.accessToken}`};
+    const authorization = this.tokens && {
+      Authorization: `Bearer ${this.tokens.accessToken}`,
+    };
     try {
-      return await this.http.request({...config, headers: {...config.headers, ...authorization}});
+      return await this.http.request({
+        ...config,
+        headers: {...config.headers, ...authorization},
+      });
     } catch (error) {
       throw isAxiosError(error) ? convertHttpError(error) : error;
     }

@@ -11,10 +11,19 @@ const ERROR_CODE_BY_STATUS: Record<number, ErrorCode> = {
   429: 'rateLimited',
 };
 
-export function convertHttpError({code, response}: AxiosError<{error?: ServerError} | undefined>): AppError {
+export function convertHttpError({
+  code,
+  response,
+}: AxiosError<{error?: ServerError} | undefined>): AppError {
   if (!response) {
-    return new AppError(code === 'ECONNABORTED' || code === 'ETIMEDOUT' ? 'timeout' : 'needsNetwork');
+    return new AppError(
+      code === 'ECONNABORTED' || code === 'ETIMEDOUT'
+        ? 'timeout'
+        : 'needsNetwork',
+    );
   }
   const serverError = response.data?.error;
-  return serverError?.code ? new AppError(serverError.code, serverError.details) : new AppError(ERROR_CODE_BY_STATUS[response.status] ?? 'unavailable');
+  return serverError?.code
+    ? new AppError(serverError.code, serverError.details)
+    : new AppError(ERROR_CODE_BY_STATUS[response.status] ?? 'unavailable');
 }

@@ -8,20 +8,22 @@ interface MediaFile {
 }
 
 export interface OrderRecognizer {
-  recognizeAudio(file: MediaFile): Promise<ApiResponse<'VOICE'>>;
-  parseTranscript(transcript: string): Promise<ApiResponse<'VOICE'>>;
+  recognizeAudio(file: MediaFile): Promise<ApiResponse<'draftVoiceOrder'>>;
+  parseTranscript(transcript: string): Promise<ApiResponse<'draftVoiceOrder'>>;
 }
 
 export interface LabelReader {
-  readLabel(file: MediaFile): Promise<ApiResponse<'PHOTO'>>;
+  readLabel(file: MediaFile): Promise<ApiResponse<'recognizeFabricPhoto'>>;
 }
 
 export interface RestockAdvisor {
-  suggestRestock(request: ApiRequest<'RESTOCK'>): Promise<ApiResponse<'RESTOCK'>>;
+  suggestRestock(
+    request: ApiRequest<'suggestRestock'>,
+  ): Promise<ApiResponse<'suggestRestock'>>;
 }
 
 export interface PriceIndexSource {
-  fetchPriceIndex(): Promise<ApiResponse<'PRICES'>>;
+  fetchPriceIndex(): Promise<ApiResponse<'getPriceIndex'>>;
 }
 
 /** The server features that tests can replace with the fakes in `dev/`. */
@@ -40,11 +42,26 @@ export function createRemoteServices(client: ApiClient): RemoteServices {
   return {
     syncServer: createSyncServer(client),
     orderRecognizer: {
-      recognizeAudio: file => client.requestJson('post', '/ai/voice-order', {file}),
-      parseTranscript: transcript => client.requestJson('post', '/ai/voice-order', {body: {transcript}}),
+      recognizeAudio: file =>
+        client.requestJson('post', '/ai/voice-order', {file}),
+      parseTranscript: transcript =>
+        client.requestJson('post', '/ai/voice-order', {body: {transcript}}),
     },
-    labelReader: {readLabel: file => client.requestJson('post', '/ai/fabric-photo', {file})},
-    restockAdvisor: {suggestRestock: body => client.requestJson('post', '/ai/restock', {body, timeoutMs: SHORT_TIMEOUT_MS})},
-    priceIndexSource: {fetchPriceIndex: () => client.requestJson('get', '/price-index', {timeoutMs: SHORT_TIMEOUT_MS})},
+    labelReader: {
+      readLabel: file => client.requestJson('post', '/ai/fabric-photo', {file}),
+    },
+    restockAdvisor: {
+      suggestRestock: body =>
+        client.requestJson('post', '/ai/restock', {
+          body,
+          timeoutMs: SHORT_TIMEOUT_MS,
+        }),
+    },
+    priceIndexSource: {
+      fetchPriceIndex: () =>
+        client.requestJson('get', '/price-index', {
+          timeoutMs: SHORT_TIMEOUT_MS,
+        }),
+    },
   };
 }

@@ -9,7 +9,10 @@ export interface ChangeSubscription {
 }
 
 export interface SyncServer {
-  pushMutations(request: {cursor?: string; mutations: Mutation[]}): Promise<ApiResponse<'pushMutations'>>;
+  pushMutations(request: {
+    cursor?: string;
+    mutations: Mutation[];
+  }): Promise<ApiResponse<'pushMutations'>>;
   pullRecords(since?: string): Promise<ApiResponse<'pullRecords'>>;
   /** Calls `listener` whenever the server may have changes to pull. */
   subscribeToChanges(listener: () => void): ChangeSubscription;
@@ -18,14 +21,19 @@ export interface SyncServer {
 export function createSyncServer(client: ApiClient): SyncServer {
   return {
     pushMutations: body => client.requestJson('post', '/sync/push', {body}),
-    pullRecords: since => client.requestJson('get', '/sync/pull', {query: {since}}),
+    pullRecords: since =>
+      client.requestJson('get', '/sync/pull', {query: {since}}),
     subscribeToChanges(listener) {
       const socket = io(client.apiUrl, {
         transports: ['websocket'],
         forceNew: true,
-        auth: provideCredentials => provideCredentials({token: client.accessToken}),
+        auth: provideCredentials =>
+          provideCredentials({token: client.accessToken}),
       });
-      socket.on('connect', listener).on('changes', listener).on('disconnect', listener);
+      socket
+        .on('connect', listener)
+        .on('changes', listener)
+        .on('disconnect', listener);
       return {
         reconnect() {
           if (!socket.active) {

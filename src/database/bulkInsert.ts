@@ -30,11 +30,17 @@ export async function insertRows(
     const parameters: SqlValue[] = [];
     for (const row of chunk) {
       for (const [field, column] of columns) {
-        const value: unknown = Reflect.get(row, field) ?? column.default ?? null;
-        parameters.push(value === null ? null : (column.mapToDriverValue(value) as SqlValue));
+        const value: unknown =
+          Reflect.get(row, field) ?? column.default ?? null;
+        parameters.push(
+          value === null ? null : (column.mapToDriverValue(value) as SqlValue),
+        );
       }
     }
     const values = chunk.map(() => rowPlaceholders).join(',');
-    await connection.execute(`insert into "${getTableName(table)}" (${columnNames.join(',')}) values ${values} ${conflictClause}`, parameters);
+    await connection.execute(
+      `insert into "${getTableName(table)}" (${columnNames.join(',')}) values ${values} ${conflictClause}`,
+      parameters,
+    );
   }
 }

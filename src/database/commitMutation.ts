@@ -27,35 +27,67 @@ function checkStorable(changes: Change[]): void {
     if (typeof value === 'number' && !isStorableNumber(value)) {
       throw new AppError('numberTooLarge');
     }
-    if (typeof value === 'string' && (value.includes('\0') || /[\ud800-\udfff]/u.test(value))) {
+    if (
+      typeof value === 'string' &&
+      (value.includes('\0') || /[\ud800-\udfff]/u.test(value))
+    ) {
       throw new AppError('invalidCharacters');
     }
     return value;
   });
-  if (changes.length > MAX_MUTATION_CHANGES || json.length > MAX_MUTATION_JSON_LENGTH) {
+  if (
+    changes.length > MAX_MUTATION_CHANGES ||
+    json.length > MAX_MUTATION_JSON_LENGTH
+  ) {
     throw new AppError('documentTooLarge');
   }
 }
 
 /** Writes the `changes` of one entity, and returns those that created their record. */
-async function writeEntityChanges(transaction: Transaction, entity: EntityName, changes: Change[], mutationId: string): Promise<Change[]> {
+async function writeEntityChanges(
+  transaction: Transaction,
+  entity: EntityName,
+  changes: Change[],
+  mutationId: string,
+): Promise<Change[]> {
   const {db} = transaction;
   const table = entityTables[entity];
   const isUpdatable = 'version' in table;
-  const existingRows = isUpdatable ? await db.select({id: table.id}).from(table).where(isAnyOf(table.id, changes.map(change => change.id))) : [];
+  const existingRows = isUpdatable
+    ? await db
+        .select({id: table.id})
+        .from(table)
+        .where(
+          isAnyOf(
+            table.id,
+            changes.map(change => change.id),
+          ),
+        )
+    : [];
   const existingIds = new Set(existingRows.map(row => row.id));
   const creations: Change[] = [];
   const updates: Change[] = [];
   for (const change of changes) {
-    (isUpdatable && existingIds.has(change.id) ? updates : creations).push(change);
+    (isUpdatable && existingIds.has(change.id) ? updates : creations).push(
+      change,
+    );
     existingIds.add(change.id);
   }
 
-  await insertRows(transaction, table, creations.map(change => ({...getWrittenFields(change, mutationId), id: change.id})));
+  await insertRows(
+    transaction,
+    table,
+    creations.map(change => ({
+      ...getWrittenFields(change, mutationId),
+      id: change.id,
+    })),
+  );
   for (const change of updates) {
-    await db.update(table).set(getWrittenFields(change, mutationId)).where(eq(table.id, change.id));
+    await db
+      .update(table)
+      .set(getWrittenFields(change, mutationId))
+      .where(eq(table.id, change.id));
   }
-  transaction.changedTopics.add(entity);
   return creations;
 }
 
@@ -63,20 +95,34 @@ async function writeEntityChanges(transaction: Transaction, entity: EntityName, 
  * The only way for a command to change a record. It writes the rows, their outbox entry and the caches in the caller's
  * transaction. The first change names the mutation's subject in the audit log.
  */
-export async function commitMutation(transaction: Transaction & {now: number}, action: MutationAction, allChanges: Change[]): Promise<void> {
+export async function commitMutation(
+  transaction: Transaction & {now: number},
+  action: MutationAction,
+  allChanges: Change[],
+): Promise<void> {
   const id = createId();
-  const changes = allChanges.filter(change => Object.keys(getWrittenFields(change, id)).length > 0);
+  const changes = allChanges.filter(
+    change => Object.keys(getWrittenFields(change, id)).length > 0,
+  );
   if (changes.length === 0) {
     return;
   }
   checkStorable(changes);
 
   const creations = new Set<Change>();
-  for (const [entity, entityChanges] of groupBy(changes, change => change.entity)) {
-    (await writeEntityChanges(transaction, entity, entityChanges, id)).forEach(change => creations.add(change));
+  for (const [entity, entityChanges] of groupBy(
+    changes,
+    change => change.entity,
+  )) {
+    (await writeEntityChanges(transaction, entity, entityChanges, id)).forEach(
+      change => creations.add(change),
+    );
   }
-  const creationIndexes = changes.flatMap((change, index) => (creations.has(change) ? index : []));
-  await insertRows(transaction, outboxTable, [{id, action, timestamp: transaction.now, changes, creationIndexes}]);
-  transaction.changedTopics.add('outbox');
+  const creationIndexes = changes.flatMap((change, index) =>
+    creations.has(change) ? index : [],
+  );
+  await insertRows(transaction, outboxTable, [
+    {id, action, timestamp: transaction.now, changes, creationIndexes},
+  ]);
   await refreshCaches(transaction);
 }

@@ -14,17 +14,33 @@ import {stocktakeTables} from './schema/stocktakes';
 
 /** Fails to compile when a table lacks a field of the server's record, or gives it another type. */
 type TablesMatchingServer = {
-  [Name in Exclude<keyof ServerRecords, 'auditEntry'>]: {$inferSelect: Required<NonNullable<ServerRecords[Name]>[number]>};
+  [Name in Exclude<keyof ServerRecords, 'auditEntry'>]: {
+    $inferSelect: Required<NonNullable<ServerRecords[Name]>[number]>;
+  };
 };
 
 /** The table of every synced entity. */
 export const entityTables = {
-  ...shopTables, ...catalogueTables, ...partyTables, ...stockTables, ...ledgerTables, ...salesTables,
-  ...returnTables, ...purchaseTables, ...processingTables, ...stocktakeTables, ...statementTables, ...reminderTables,
+  ...shopTables,
+  ...catalogueTables,
+  ...partyTables,
+  ...stockTables,
+  ...ledgerTables,
+  ...salesTables,
+  ...returnTables,
+  ...purchaseTables,
+  ...processingTables,
+  ...stocktakeTables,
+  ...statementTables,
+  ...reminderTables,
 } satisfies TablesMatchingServer;
 
 export type EntityName = keyof typeof entityTables;
-export type EntityRecord<Name extends EntityName> = (typeof entityTables)[Name]['$inferSelect'];
-export type NewRecord<Name extends EntityName> = Omit<(typeof entityTables)[Name]['$inferInsert'], 'version'>;
+export type EntityRecord<Name extends EntityName> =
+  (typeof entityTables)[Name]['$inferSelect'];
+export type NewRecord<Name extends EntityName> = Omit<
+  (typeof entityTables)[Name]['$inferInsert'],
+  'version'
+>;
 
 export const ENTITY_NAMES = Object.keys(entityTables) as EntityName[];

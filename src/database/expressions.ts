@@ -8,7 +8,10 @@ export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 }
 
-export function isInDateRange(column: SQLWrapper, {fromDate, toDate}: DateRange): SQL {
+export function isInDateRange(
+  column: SQLWrapper,
+  {fromDate, toDate}: DateRange,
+): SQL {
   return between(column, fromDate, toDate);
 }
 
@@ -22,8 +25,14 @@ export function coalesceToZero(expression: SQLWrapper): SQL<number> {
 }
 
 /** Matches the records that contain every term of `query`. Undefined for a blank query, which `and` ignores. */
-export function matchesSearch(entity: (typeof searchTextTable.$inferSelect)['entity'], idColumn: SQLWrapper, query: string): SQL | undefined {
-  const termConditions = parseSearchTerms(query).map(term => sql`instr(${searchTextTable.text}, ${term}) > 0`);
+export function matchesSearch(
+  entity: (typeof searchTextTable.$inferSelect)['entity'],
+  idColumn: SQLWrapper,
+  query: string,
+): SQL | undefined {
+  const termConditions = parseSearchTerms(query).map(
+    term => sql`instr(${searchTextTable.text}, ${term}) > 0`,
+  );
   if (termConditions.length === 0) {
     return undefined;
   }

@@ -3,25 +3,40 @@ import {drizzle} from 'drizzle-orm/sqlite-proxy';
 import type {SqliteConnection} from '../platform/sqlite';
 import {installCaches} from './caches';
 import {migrateSchema} from './migrate';
-import type {ChangeTopic, Reader, Transaction} from './transaction';
+import {listWrittenTables} from './tableAccess';
+import type {Reader, Transaction} from './transaction';
 
-type ChangeListener = (topics: ChangeTopic[]) => void;
+type CommitListener = (writtenTables: string[]) => void;
+
+function createReader(driverConnection: SqliteConnection): Reader {
+  const executedStatements = new Set<string>();
+  const connection: SqliteConnection = {
+    ...driverConnection,
+    execute(sql, parameters) {
+      executedStatements.add(sql);
+      return driverConnection.execute(sql, parameters);
+    },
+  };
+  const db = drizzle(
+    async (sql, parameters, method) => {
+      const rows = await connection.execute(sql, parameters);
+      return {rows: method === 'get' ? rows[0] : rows};
+    },
+    // The driver reads `casing` only from its third parameter.
+    undefined,
+    {casing: 'snake_case'},
+  );
+  return {db, connection, executedStatements};
+}
 
 /** One user's copy of one shop. It has one connection, so reads and transactions run one at a time. */
 export class LocalDatabase {
   private readonly reader: Reader;
   private readonly mutex = new Mutex();
-  private readonly listeners = new Set<ChangeListener>();
+  private readonly listeners = new Set<CommitListener>();
 
   private constructor(connection: SqliteConnection) {
-    const db = drizzle(
-      async (sql, parameters, method) => {
-        const rows = await connection.execute(sql, parameters);
-        return {rows: method === 'get' ? rows[0] : rows};
-      },
-      {casing: 'snake_case'},
-    );
-    this.reader = {db, connection};
+    this.reader = createReader(connection);
   }
 
   static async open(connection: SqliteConnection): Promise<LocalDatabase> {
@@ -32,22 +47,31 @@ export class LocalDatabase {
     return database;
   }
 
-  read<Result>(operation: (reader: Reader) => Promise<Result>): Promise<Result> {
-    return this.mutex.runExclusive(() => operation(this.reader));
+  read<Result>(
+    operation: (reader: Reader) => Promise<Result>,
+  ): Promise<Result> {
+    return this.mutex.runExclusive(() => {
+      this.reader.executedStatements.clear();
+      return operation(this.reader);
+    });
   }
 
   /** Runs `operation` in a transaction, and notifies the listeners once it has committed. */
-  async write<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    const changedTopics = new Set<ChangeTopic>();
-    const result = await this.read(reader => reader.db.transaction(() => operation({...reader, changedTopics})));
-    if (changedTopics.size > 0) {
-      this.listeners.forEach(listener => listener([...changedTopics]));
-    }
-    return result;
+  write<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.read(async reader => {
+      const result = await reader.db.transaction(() =>
+        operation({...reader, isWritable: true}),
+      );
+      const writtenTables = listWrittenTables(reader.executedStatements);
+      this.listeners.forEach(listener => listener(writtenTables));
+      return result;
+    });
   }
 
   /** Returns the function that unsubscribes `listener`. */
-  subscribe(listener: ChangeListener): () => void {
+  subscribe(listener: CommitListener): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
   }

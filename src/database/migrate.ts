@@ -3,7 +3,9 @@ import type {SqliteConnection} from '../platform/sqlite';
 import {MIGRATIONS} from './migrations/statements.generated';
 
 /** Applies the migrations after `user_version`, inside the caller's transaction. Returns the schema version. */
-export async function migrateSchema(connection: SqliteConnection): Promise<number> {
+export async function migrateSchema(
+  connection: SqliteConnection,
+): Promise<number> {
   const [[userVersion]] = await connection.execute('pragma user_version');
   const appliedCount = Number(userVersion);
   if (appliedCount > MIGRATIONS.length) {

@@ -12,10 +12,18 @@ export interface DateRange {
 const DAY_MS = 86_400_000;
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
-export function getBusinessDate(instant: number, timeZone: string): BusinessDate {
+export function getBusinessDate(
+  instant: number,
+  timeZone: string,
+): BusinessDate {
   let dateFormat = dateFormats.get(timeZone);
   if (!dateFormat) {
-    dateFormat = new Intl.DateTimeFormat('en-US', {timeZone, year: 'numeric', month: '2-digit', day: '2-digit'});
+    dateFormat = new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
     dateFormats.set(timeZone, dateFormat);
   }
   const [month, day, year] = dateFormat.format(instant).split('/');
@@ -39,11 +47,16 @@ export function getEndOfDay(date: BusinessDate, timeZone: string): number {
 }
 
 export function addDays(date: BusinessDate, dayCount: number): BusinessDate {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * DAY_MS)
+    .toISOString()
+    .slice(0, 10);
 }
 
 /** Negative when `toDate` precedes `fromDate`. */
-export function countDaysBetween(fromDate: BusinessDate, toDate: BusinessDate): number {
+export function countDaysBetween(
+  fromDate: BusinessDate,
+  toDate: BusinessDate,
+): number {
   return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }
 
@@ -55,6 +68,12 @@ export function getMonthEnd(date: BusinessDate): BusinessDate {
   return addDays(getMonthStart(addDays(getMonthStart(date), 31)), -1);
 }
 
-export function calculateDueDate(businessDate: BusinessDate, terms: {dueDays: number; dueBasis: DueBasis}): BusinessDate {
-  return addDays(terms.dueBasis === 'monthEnd' ? getMonthEnd(businessDate) : businessDate, terms.dueDays);
+export function calculateDueDate(
+  businessDate: BusinessDate,
+  terms: {dueDays: number; dueBasis: DueBasis},
+): BusinessDate {
+  return addDays(
+    terms.dueBasis === 'monthEnd' ? getMonthEnd(businessDate) : businessDate,
+    terms.dueDays,
+  );
 }

@@ -24,9 +24,16 @@ export class AppError extends Error implements ErrorDescription {
 
 /** Whether `error` is an `AppError` or its description. */
 export function isErrorDescription(error: unknown): error is ErrorDescription {
-  return typeof error === 'object' && error !== null && 'code' in error && 'details' in error;
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'code' in error &&
+    'details' in error
+  );
 }
 
 export function describeError(error: unknown): ErrorDescription {
-  return isErrorDescription(error) ? {code: error.code, details: error.details} : {code: 'unexpected', details: {}};
+  return isErrorDescription(error)
+    ? {code: error.code, details: error.details}
+    : {code: 'unexpected', details: {}};
 }

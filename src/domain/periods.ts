@@ -1,6 +1,12 @@
-import {type BusinessDate, type DateRange, addDays, getMonthStart} from './dates';
+import {
+  type BusinessDate,
+  type DateRange,
+  addDays,
+  getMonthStart,
+} from './dates';
 
-export type PeriodPreset = 'all' | 'today' | 'last7Days' | 'last30Days' | 'month' | 'lastMonth';
+export type PeriodPreset =
+  'all' | 'today' | 'last7Days' | 'last30Days' | 'month' | 'lastMonth';
 export type Period = PeriodPreset | DateRange;
 
 export function resolvePeriod(period: Period, today: BusinessDate): DateRange {

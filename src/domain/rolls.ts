@@ -32,10 +32,15 @@ export function parseRollList(text: string): ParsedRollList {
     .filter(Boolean);
   const quantities: Quantity[] = [];
   for (const entry of entries) {
-    const [, quantityText = '', countText = '1'] = /^([\d.。]+)(?:\*(\d+))?$/.exec(entry) ?? [];
+    const [, quantityText = '', countText = '1'] =
+      /^([\d.。]+)(?:\*(\d+))?$/.exec(entry) ?? [];
     const quantity = parseDecimal(quantityText, QUANTITY_SCALE);
     const rollCount = Number(countText);
-    if (!quantity || rollCount === 0 || quantities.length + rollCount > MAX_ROLLS_PER_LINE) {
+    if (
+      !quantity ||
+      rollCount === 0 ||
+      quantities.length + rollCount > MAX_ROLLS_PER_LINE
+    ) {
       return {quantities, invalidEntry: entry};
     }
     quantities.push(...Array<Quantity>(rollCount).fill(quantity));

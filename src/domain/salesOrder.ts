@@ -1,6 +1,12 @@
 import {sumBy} from '../utils/collections';
 import type {LengthUnit, SalesMode, Unit} from './enums';
-import {type Money, type Quantity, type UnitPrice, calculateLineAmount, multiplyAndDivide} from './numbers';
+import {
+  type Money,
+  type Quantity,
+  type UnitPrice,
+  calculateLineAmount,
+  multiplyAndDivide,
+} from './numbers';
 import type {StockLine} from './stockLine';
 
 export const FULL_BILLING_BASIS_POINTS = 10_000;
@@ -23,20 +29,42 @@ export function countLineRolls(line: SalesLineInput): number {
 
 /** Returns (quantity − rolls × per-roll deduction) × percent + adjustment. */
 export function calculateBilledQuantity(line: SalesLineInput): Quantity {
-  const {quantity, rollDeduction = 0, billingBasisPoints = FULL_BILLING_BASIS_POINTS, billingAdjustment = 0} = line;
+  const {
+    quantity,
+    rollDeduction = 0,
+    billingBasisPoints = FULL_BILLING_BASIS_POINTS,
+    billingAdjustment = 0,
+  } = line;
   const netQuantity = quantity - countLineRolls(line) * rollDeduction;
-  return multiplyAndDivide(netQuantity, billingBasisPoints, FULL_BILLING_BASIS_POINTS) + billingAdjustment;
+  return (
+    multiplyAndDivide(
+      netQuantity,
+      billingBasisPoints,
+      FULL_BILLING_BASIS_POINTS,
+    ) + billingAdjustment
+  );
 }
 
 export function calculateSalesLineAmount(line: SalesLineInput): Money {
   return calculateLineAmount(calculateBilledQuantity(line), line.unitPrice);
 }
 
-export function calculateOrderTotal(order: {lines: SalesLineInput[]; discount: Money; otherCharges: Money}): Money {
-  return sumBy(order.lines, calculateSalesLineAmount) - order.discount + order.otherCharges;
+export function calculateOrderTotal(order: {
+  lines: SalesLineInput[];
+  discount: Money;
+  otherCharges: Money;
+}): Money {
+  return (
+    sumBy(order.lines, calculateSalesLineAmount) -
+    order.discount +
+    order.otherCharges
+  );
 }
 
-export function deriveOrderState(order: {state: 'confirmed' | 'voided'; total: Money}, openAmount: Money): OrderState {
+export function deriveOrderState(
+  order: {state: 'confirmed' | 'voided'; total: Money},
+  openAmount: Money,
+): OrderState {
   if (order.state === 'voided') {
     return 'voided';
   }

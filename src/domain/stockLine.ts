@@ -43,14 +43,26 @@ export interface BatchStock {
 }
 
 /** Returns the line's quantity in the product's unit, or null when the units do not convert and none was typed. */
-export function getStockQuantity(line: StockLine, product: StockProduct): Quantity | null {
+export function getStockQuantity(
+  line: StockLine,
+  product: StockProduct,
+): Quantity | null {
   if (line.unit === product.unit) {
     return line.quantity;
   }
-  return line.stockQuantity ?? convertQuantity(line.quantity, line.unit, product.unit, product);
+  return (
+    line.stockQuantity ??
+    convertQuantity(line.quantity, line.unit, product.unit, product)
+  );
 }
 
 /** Finds the unnumbered batch that holds goods of `colour` sold before their receipt. */
-export function findBackorderBatch(batches: BatchStock[], colour: string): BatchStock | undefined {
-  return batches.find(batch => batch.colour === colour && batch.batchNumber === '' && batch.quantity < 0);
+export function findBackorderBatch(
+  batches: BatchStock[],
+  colour: string,
+): BatchStock | undefined {
+  return batches.find(
+    batch =>
+      batch.colour === colour && batch.batchNumber === '' && batch.quantity < 0,
+  );
 }

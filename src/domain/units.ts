@@ -7,7 +7,10 @@ export interface FabricMeasurements {
 }
 
 /** The metres in one `unit`, as an integer fraction. */
-function getMetresPerUnit(unit: Unit, {gsm, widthCm}: FabricMeasurements): {numerator: number; denominator: number} | null {
+function getMetresPerUnit(
+  unit: Unit,
+  {gsm, widthCm}: FabricMeasurements,
+): {numerator: number; denominator: number} | null {
   const milligramsPerMetre = Math.round((gsm ?? 0) * (widthCm ?? 0) * 10);
   switch (unit) {
     case 'm':
@@ -15,23 +18,43 @@ function getMetresPerUnit(unit: Unit, {gsm, widthCm}: FabricMeasurements): {nume
     case 'yd':
       return {numerator: 9144, denominator: 10_000};
     case 'kg':
-      return milligramsPerMetre > 0 ? {numerator: 1_000_000, denominator: milligramsPerMetre} : null;
+      return milligramsPerMetre > 0
+        ? {numerator: 1_000_000, denominator: milligramsPerMetre}
+        : null;
     case 'pcs':
       return null;
   }
 }
 
 /** Returns null for pieces, and for kg without a GSM and a width. A conversion through kg is an estimate. */
-export function convertQuantity(quantity: Quantity, fromUnit: Unit, toUnit: Unit, fabric: FabricMeasurements): Quantity | null {
+export function convertQuantity(
+  quantity: Quantity,
+  fromUnit: Unit,
+  toUnit: Unit,
+  fabric: FabricMeasurements,
+): Quantity | null {
   if (fromUnit === toUnit) {
     return quantity;
   }
   const source = getMetresPerUnit(fromUnit, fabric);
   const target = getMetresPerUnit(toUnit, fabric);
-  return source && target && multiplyAndDivide(quantity, source.numerator * target.denominator, source.denominator * target.numerator);
+  return (
+    source &&
+    target &&
+    multiplyAndDivide(
+      quantity,
+      source.numerator * target.denominator,
+      source.denominator * target.numerator,
+    )
+  );
 }
 
 /** Converts a price per `fromUnit` to a price per `toUnit`, which scales inversely to a quantity. */
-export function convertUnitPrice(unitPrice: UnitPrice, fromUnit: Unit, toUnit: Unit, fabric: FabricMeasurements): UnitPrice | null {
+export function convertUnitPrice(
+  unitPrice: UnitPrice,
+  fromUnit: Unit,
+  toUnit: Unit,
+  fabric: FabricMeasurements,
+): UnitPrice | null {
   return convertQuantity(unitPrice, toUnit, fromUnit, fabric);
 }

@@ -16,15 +16,24 @@ export interface QueryContext extends Reader {
 /** A command reads, validates and writes in one transaction, and may call other commands with its context. */
 export type CommandContext = QueryContext & Transaction;
 
-export type Query<Input, Result> = (context: QueryContext, input: Input) => Promise<Result>;
-export type Command<Input, Result> = (context: CommandContext, input: Input) => Promise<Result>;
+export type Query<Input, Result> = (
+  context: QueryContext,
+  input: Input,
+) => Promise<Result>;
+export type Command<Input, Result> = (
+  context: CommandContext,
+  input: Input,
+) => Promise<Result>;
 
 export interface Page {
   limit: number;
   offset: number;
 }
 
-export function requirePermission({session}: QueryContext, permission: Permission): void {
+export function requirePermission(
+  {session}: QueryContext,
+  permission: Permission,
+): void {
   if (!hasPermission(session.role, permission)) {
     throw new AppError('forbidden');
   }

@@ -15,7 +15,11 @@ export function getReversalId(originalId: string): string {
 }
 
 /** Builds the entry that negates `entry`, dated today. */
-export function buildLedgerReversal(context: CommandContext, entry: LedgerEntry, reason: string): Change {
+export function buildLedgerReversal(
+  context: CommandContext,
+  entry: LedgerEntry,
+  reason: string,
+): Change {
   return buildLedgerEntry(context, {
     ...entry,
     id: getReversalId(entry.id),
@@ -29,13 +33,40 @@ export function buildLedgerReversal(context: CommandContext, entry: LedgerEntry,
 }
 
 /** Builds the reversals, dated today, of every stock move and ledger entry that `documentId` posted. */
-export async function buildDocumentReversals(context: CommandContext, documentId: string, reason: string): Promise<Change[]> {
+export async function buildDocumentReversals(
+  context: CommandContext,
+  documentId: string,
+  reason: string,
+): Promise<Change[]> {
   const {db, today, now} = context;
-  const moves = await db.select().from(stockMoveTable).where(and(eq(stockMoveTable.documentId, documentId), isNull(stockMoveTable.reversesId)));
-  const entries = await db.select().from(ledgerEntryTable).where(and(eq(ledgerEntryTable.documentId, documentId), isNull(ledgerEntryTable.reversesId)));
+  const moves = await db
+    .select()
+    .from(stockMoveTable)
+    .where(
+      and(
+        eq(stockMoveTable.documentId, documentId),
+        isNull(stockMoveTable.reversesId),
+      ),
+    );
+  const entries = await db
+    .select()
+    .from(ledgerEntryTable)
+    .where(
+      and(
+        eq(ledgerEntryTable.documentId, documentId),
+        isNull(ledgerEntryTable.reversesId),
+      ),
+    );
   return [
     ...moves.map(move =>
-      buildCreation('stockMove', {...move, id: getReversalId(move.id), reversesId: move.id, quantity: -move.quantity, businessDate: today, occurredAt: now}),
+      buildCreation('stockMove', {
+        ...move,
+        id: getReversalId(move.id),
+        reversesId: move.id,
+        quantity: -move.quantity,
+        businessDate: today,
+        occurredAt: now,
+      }),
     ),
     ...entries.map(entry => buildLedgerReversal(context, entry, reason)),
   ];

@@ -7,34 +7,55 @@ import {auditEntryTable, outboxTable} from '../database/schema/local';
 import type {Reader, Transaction} from '../database/transaction';
 
 /** Returns the fields of every unsent change, keyed by entity name and record id. */
-async function loadPendingFields({db}: Reader): Promise<Map<string, Change['fields']>> {
+async function loadPendingFields({
+  db,
+}: Reader): Promise<Map<string, Change['fields']>> {
   const pendingFields = new Map<string, Change['fields']>();
-  const entries = await db.select({id: outboxTable.id, changes: outboxTable.changes}).from(outboxTable).where(eq(outboxTable.state, 'pending')).orderBy(outboxTable.sequence);
+  const entries = await db
+    .select({id: outboxTable.id, changes: outboxTable.changes})
+    .from(outboxTable)
+    .where(eq(outboxTable.state, 'pending'))
+    .orderBy(outboxTable.sequence);
   for (const entry of entries) {
     for (const change of entry.changes) {
       const key = change.entity + change.id;
-      pendingFields.set(key, {...pendingFields.get(key), ...getWrittenFields(change, entry.id)});
+      pendingFields.set(key, {
+        ...pendingFields.get(key),
+        ...getWrittenFields(change, entry.id),
+      });
     }
   }
   return pendingFields;
 }
 
 /** Stores the server's rows. A field with an unsent change keeps its local value. Unknown entities and fields are ignored. */
-export async function applyServerRecords(transaction: Transaction, records: ServerRecords): Promise<void> {
+export async function applyServerRecords(
+  transaction: Transaction,
+  records: ServerRecords,
+): Promise<void> {
   const entities = ENTITY_NAMES.filter(entity => records[entity]?.length);
-  const pendingFields = entities.length > 0 ? await loadPendingFields(transaction) : undefined;
+  const pendingFields =
+    entities.length > 0 ? await loadPendingFields(transaction) : undefined;
   for (const entity of entities) {
     const table = entityTables[entity];
     const rows: {id: string}[] = records[entity] ?? [];
     if ('version' in table) {
-      await insertRows(transaction, table, rows.map(row => ({...row, ...pendingFields?.get(entity + row.id)})), 'replace');
+      await insertRows(
+        transaction,
+        table,
+        rows.map(row => ({...row, ...pendingFields?.get(entity + row.id)})),
+        'replace',
+      );
     } else {
       await insertRows(transaction, table, rows, 'ignore');
     }
-    transaction.changedTopics.add(entity);
   }
   if (records.auditEntry) {
-    await insertRows(transaction, auditEntryTable, records.auditEntry, 'ignore');
-    transaction.changedTopics.add('auditEntry');
+    await insertRows(
+      transaction,
+      auditEntryTable,
+      records.auditEntry,
+      'ignore',
+    );
   }
 }

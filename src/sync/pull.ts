@@ -6,12 +6,19 @@ import {applyServerRecords} from './applyServerRecords';
 import {pullState} from './syncState';
 
 /** Pulls until the server has no more. Each page commits with its cursor, so an interrupted pull resumes. */
-export async function pullChanges({database}: Workspace, server: SyncServer, onPageStored?: (recordCount: number) => void): Promise<void> {
+export async function pullChanges(
+  {database}: Workspace,
+  server: SyncServer,
+  onPageStored?: (recordCount: number) => void,
+): Promise<void> {
   let state = await database.read(pullState.read);
-  for (let hasMore = true; hasMore; ) {
+  for (let hasMore = true; hasMore;) {
     const page = await server.pullRecords(state.cursor);
     hasMore = page.hasMore;
-    const nextState = {cursor: page.cursor, isRestored: state.isRestored || !hasMore};
+    const nextState = {
+      cursor: page.cursor,
+      isRestored: state.isRestored || !hasMore,
+    };
     await database.write(async transaction => {
       await applyServerRecords(transaction, page.records);
       await pullState.write(transaction, nextState);
@@ -21,6 +28,8 @@ export async function pullChanges({database}: Workspace, server: SyncServer, onP
       }
     });
     state = nextState;
-    onPageStored?.(sumBy(Object.values(page.records), records => records.length));
+    onPageStored?.(
+      sumBy(Object.values(page.records), records => records.length),
+    );
   }
 }

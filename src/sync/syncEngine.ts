@@ -22,14 +22,25 @@ export interface SyncEngineOptions {
   onUnexpectedError(error: unknown): void;
 }
 
-export const INITIAL_SYNC_STATUS: SyncStatus = {isSyncing: false, errorCode: null, isRestored: false, pulledRecordCount: 0};
+export const INITIAL_SYNC_STATUS: SyncStatus = {
+  isSyncing: false,
+  errorCode: null,
+  isRestored: false,
+  pulledRecordCount: 0,
+};
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
 /** Exponential backoff. `jitter`, from 0 to 1, keeps a market's phones from retrying together. */
-export function calculateRetryDelay(failureCount: number, jitter: number): number {
-  return Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount) * (0.5 + jitter / 2);
+export function calculateRetryDelay(
+  failureCount: number,
+  jitter: number,
+): number {
+  return (
+    Math.min(MAX_RETRY_DELAY_MS, MIN_RETRY_DELAY_MS * 2 ** failureCount) *
+    (0.5 + jitter / 2)
+  );
 }
 
 /** Decides when to sync: after a commit, a server notification or a network change, and again after a failure. */
@@ -49,13 +60,21 @@ export class SyncEngine {
   }
 
   async start(): Promise<void> {
-    const {workspace: {database}, server, connectivity} = this.options;
-    this.updateStatus({isRestored: (await database.read(pullState.read)).isRestored});
-    this.serverSubscription = server.subscribeToChanges(() => this.requestSync());
+    const {
+      workspace: {database},
+      server,
+      connectivity,
+    } = this.options;
+    this.updateStatus({
+      isRestored: (await database.read(pullState.read)).isRestored,
+    });
+    this.serverSubscription = server.subscribeToChanges(() =>
+      this.requestSync(),
+    );
     this.unsubscribeCallbacks = [
       connectivity.subscribe(() => this.requestSync()),
-      database.subscribe(topics => {
-        if (topics.includes('outbox')) {
+      database.subscribe(writtenTables => {
+        if (writtenTables.includes('outbox')) {
           this.requestSyncIfPending().catch(this.options.onUnexpectedError);
         }
       }),
@@ -89,7 +108,8 @@ export class SyncEngine {
   }
 
   private async requestSyncIfPending(): Promise<void> {
-    const {pendingCount} = await this.options.workspace.database.read(getOutboxCounts);
+    const {pendingCount} =
+      await this.options.workspace.database.read(getOutboxCounts);
     if (pendingCount > 0) {
       this.requestSync();
     }
@@ -104,7 +124,11 @@ export class SyncEngine {
     this.updateStatus({isSyncing: true});
     try {
       await pushOutbox(workspace, server);
-      await pullChanges(workspace, server, recordCount => this.updateStatus({pulledRecordCount: this.status.pulledRecordCount + recordCount}));
+      await pullChanges(workspace, server, recordCount =>
+        this.updateStatus({
+          pulledRecordCount: this.status.pulledRecordCount + recordCount,
+        }),
+      );
     } catch (error) {
       this.handleFailure(error);
       throw error;
@@ -125,7 +149,10 @@ export class SyncEngine {
       this.options.onUnexpectedError(error);
     }
     this.updateStatus({isSyncing: false, errorCode: code});
-    this.retryTimer = setTimeout(() => this.requestSync(), calculateRetryDelay(this.failureCount++, Math.random()));
+    this.retryTimer = setTimeout(
+      () => this.requestSync(),
+      calculateRetryDelay(this.failureCount++, Math.random()),
+    );
   }
 
   private updateStatus(update: Partial<SyncStatus>): void {

@@ -10,7 +10,9 @@ export interface PullState {
   isRestored: boolean;
 }
 
-export const pullState = defineLocalValue<PullState>('pull', {isRestored: false});
+export const pullState = defineLocalValue<PullState>('pull', {
+  isRestored: false,
+});
 
 export interface OutboxCounts {
   pendingCount: number;
@@ -23,6 +25,10 @@ export async function getOutboxCounts({db}: Reader): Promise<OutboxCounts> {
     .from(outboxTable)
     .where(inArray(outboxTable.state, ['pending', 'rejected']))
     .groupBy(outboxTable.state);
-  const getCount = (state: string): number => rows.find(row => row.state === state)?.rowCount ?? 0;
-  return {pendingCount: getCount('pending'), rejectedCount: getCount('rejected')};
+  const getCount = (state: string): number =>
+    rows.find(row => row.state === state)?.rowCount ?? 0;
+  return {
+    pendingCount: getCount('pending'),
+    rejectedCount: getCount('rejected'),
+  };
 }

@@ -1,8 +1,14 @@
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {
     const key = getKey(item);
@@ -16,8 +22,13 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
   return groups;
 }
 
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize));
+export function splitIntoChunks<Item>(
+  items: readonly Item[],
+  chunkSize: number,
+): Item[][] {
+  return Array.from({length: Math.ceil(items.length / chunkSize)}, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
 }
 
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {

@@ -14,13 +14,17 @@ const NUMBER_PATTERNS = [
 export function parseDecimal(text: string, scale: number): number | null {
   const signedText = text.normalize('NFKC').replaceAll('。', '.').trim();
   const unsignedText = signedText.replace(/^[-−+]/, '');
-  const match = NUMBER_PATTERNS.find(pattern => pattern.test(unsignedText))?.exec(unsignedText);
+  const match = NUMBER_PATTERNS.find(pattern =>
+    pattern.test(unsignedText),
+  )?.exec(unsignedText);
   if (!match || !/\d/.test(unsignedText)) {
     return null;
   }
   const [, wholeDigits, fractionDigits = ''] = match;
   const fraction = fractionDigits.replace(/0+$/, '');
-  const magnitude = Number(wholeDigits.replace(/\D/g, '') + fraction.padEnd(scale, '0'));
+  const magnitude = Number(
+    wholeDigits.replace(/\D/g, '') + fraction.padEnd(scale, '0'),
+  );
   if (fraction.length > scale || magnitude > MAX_MAGNITUDE) {
     return null;
   }
@@ -33,12 +37,23 @@ interface DecimalFormat {
 }
 
 /** Formats `value` exactly, without the trailing zeros beyond `minFractionDigits`. */
-export function formatDecimal(value: number, scale: number, {minFractionDigits = 0, isGrouped = false}: DecimalFormat = {}): string {
+export function formatDecimal(
+  value: number,
+  scale: number,
+  {minFractionDigits = 0, isGrouped = false}: DecimalFormat = {},
+): string {
   const digits = String(Math.abs(Math.round(value))).padStart(scale + 1, '0');
   const whole = digits.slice(0, digits.length - scale);
-  const fraction = digits.slice(whole.length).replace(/0+$/, '').padEnd(minFractionDigits, '0');
+  const fraction = digits
+    .slice(whole.length)
+    .replace(/0+$/, '')
+    .padEnd(minFractionDigits, '0');
   const sign = value < 0 ? '−' : '';
-  return sign + (isGrouped ? whole.replace(/\B(?=(\d{3})+$)/g, ',') : whole) + (fraction && `.${fraction}`);
+  return (
+    sign +
+    (isGrouped ? whole.replace(/\B(?=(\d{3})+$)/g, ',') : whole) +
+    (fraction && `.${fraction}`)
+  );
 }
 
 /** Whether `value` is within the range that the server stores. */

@@ -8,7 +8,8 @@ export interface Scales {
 export const QUANTITY_SCALE = 3;
 
 // ISO 4217 exponents. `Intl` is not used, because its data differs between phones and would rescale stored amounts.
-const ZERO_DIGIT_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const ZERO_DIGIT_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 function getMinorDigitCount(currency: string): number {

@@ -17,33 +17,79 @@ interface SearchableRecord {
   values: string[];
 }
 
-async function listProductValues(reader: Reader, ids: string[]): Promise<SearchableRecord[]> {
+async function listProductValues(
+  reader: Reader,
+  ids: string[],
+): Promise<SearchableRecord[]> {
   const batches = await reader.db
-    .select({productId: batchTable.productId, colour: batchTable.colour, batchNumber: batchTable.batchNumber})
+    .select({
+      productId: batchTable.productId,
+      colour: batchTable.colour,
+      batchNumber: batchTable.batchNumber,
+    })
     .from(batchTable)
     .where(isAnyOf(batchTable.productId, ids))
     .orderBy(batchTable.productId, batchTable.colour, batchTable.batchNumber);
   const batchesByProduct = groupBy(batches, batch => batch.productId);
-  return (await listRecordsById(reader, 'product', ids)).map(({id, name, code, category, composition, barcode, colours}) => ({
-    id,
-    values: [name, code, category, composition, barcode, ...colours, ...(batchesByProduct.get(id) ?? []).flatMap(batch => [batch.colour, batch.batchNumber])],
-  }));
+  return (await listRecordsById(reader, 'product', ids)).map(
+    ({id, name, code, category, composition, barcode, colours}) => ({
+      id,
+      values: [
+        name,
+        code,
+        category,
+        composition,
+        barcode,
+        ...colours,
+        ...(batchesByProduct.get(id) ?? []).flatMap(batch => [
+          batch.colour,
+          batch.batchNumber,
+        ]),
+      ],
+    }),
+  );
 }
 
-async function listPartyValues(reader: Reader, entity: 'customer' | 'supplier', ids: string[]): Promise<SearchableRecord[]> {
-  return (await listRecordsById(reader, entity, ids)).map(({id, name, phone}) => ({id, values: [name, phone]}));
+async function listPartyValues(
+  reader: Reader,
+  entity: 'customer' | 'supplier',
+  ids: string[],
+): Promise<SearchableRecord[]> {
+  return (await listRecordsById(reader, entity, ids)).map(
+    ({id, name, phone}) => ({id, values: [name, phone]}),
+  );
 }
 
-function defineSearchCache(entity: 'product' | 'customer' | 'supplier', keyColumns: SQLiteColumn[]): CacheDefinition {
+function defineSearchCache(
+  entity: 'product' | 'customer' | 'supplier',
+  keyColumns: SQLiteColumn[],
+): CacheDefinition {
   return {
     name: `${entity}_search`,
     revision: 1,
     tables: [searchTextTable],
     keyColumns,
     async refresh(transaction, ids) {
-      const records = await (entity === 'product' ? listProductValues(transaction, ids) : listPartyValues(transaction, entity, ids));
-      await transaction.db.delete(searchTextTable).where(and(eq(searchTextTable.entity, entity), isAnyOf(searchTextTable.recordId, ids)));
-      await insertRows(transaction, searchTextTable, records.map(({id, values}) => ({entity, recordId: id, text: buildSearchText(values)})));
+      const records = await (entity === 'product'
+        ? listProductValues(transaction, ids)
+        : listPartyValues(transaction, entity, ids));
+      await transaction.db
+        .delete(searchTextTable)
+        .where(
+          and(
+            eq(searchTextTable.entity, entity),
+            isAnyOf(searchTextTable.recordId, ids),
+          ),
+        );
+      await insertRows(
+        transaction,
+        searchTextTable,
+        records.map(({id, values}) => ({
+          entity,
+          recordId: id,
+          text: buildSearchText(values),
+        })),
+      );
     },
   };
 }

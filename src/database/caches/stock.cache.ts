@@ -11,19 +11,31 @@ export const stockCache: CacheDefinition = {
   keyColumns: [stockMoveTable.batchId, rollTable.batchId],
   async refresh({db}, batchIds) {
     const quantity = sumOrZero(stockMoveTable.quantity);
-    await db.delete(batchStockTable).where(isAnyOf(batchStockTable.batchId, batchIds));
+    await db
+      .delete(batchStockTable)
+      .where(isAnyOf(batchStockTable.batchId, batchIds));
     await db.insert(batchStockTable).select(
       db
-        .select({batchId: stockMoveTable.batchId, productId: stockMoveTable.productId, quantity: quantity.as('quantity')})
+        .select({
+          batchId: stockMoveTable.batchId,
+          productId: stockMoveTable.productId,
+          quantity: quantity.as('quantity'),
+        })
         .from(stockMoveTable)
         .where(isAnyOf(stockMoveTable.batchId, batchIds))
         .groupBy(stockMoveTable.batchId)
         .having(ne(quantity, 0)),
     );
-    await db.delete(rollStockTable).where(isAnyOf(rollStockTable.batchId, batchIds));
+    await db
+      .delete(rollStockTable)
+      .where(isAnyOf(rollStockTable.batchId, batchIds));
     await db.insert(rollStockTable).select(
       db
-        .select({rollId: rollTable.id, batchId: rollTable.batchId, quantity: quantity.as('quantity')})
+        .select({
+          rollId: rollTable.id,
+          batchId: rollTable.batchId,
+          quantity: quantity.as('quantity'),
+        })
         .from(rollTable)
         .innerJoin(stockMoveTable, eq(stockMoveTable.rollId, rollTable.id))
         .where(isAnyOf(rollTable.batchId, batchIds))

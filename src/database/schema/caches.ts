@@ -1,23 +1,41 @@
 // Derived tables. They are never synced; `../caches` computes them.
-import {index, integer, primaryKey, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 import {PARTY_TYPES} from '../../domain/enums';
 
 /** The keys that triggers marked for recomputation. */
-export const staleKeyTable = sqliteTable('stale_key', {cacheName: text().notNull(), key: text().notNull()}, table => [
-  primaryKey({columns: [table.cacheName, table.key]}),
-]);
+export const staleKeyTable = sqliteTable(
+  'stale_key',
+  {cacheName: text().notNull(), key: text().notNull()},
+  table => [primaryKey({columns: [table.cacheName, table.key]})],
+);
 
 /** The batches whose quantity is not 0. */
 export const batchStockTable = sqliteTable(
   'batch_stock',
-  {batchId: text().primaryKey(), productId: text().notNull(), quantity: integer().notNull()},
-  table => [index('batch_stock_by_product').on(table.productId, table.quantity)],
+  {
+    batchId: text().primaryKey(),
+    productId: text().notNull(),
+    quantity: integer().notNull(),
+  },
+  table => [
+    index('batch_stock_by_product').on(table.productId, table.quantity),
+  ],
 );
 
 /** The rolls whose quantity is not 0. */
 export const rollStockTable = sqliteTable(
   'roll_stock',
-  {rollId: text().primaryKey(), batchId: text().notNull(), quantity: integer().notNull()},
+  {
+    rollId: text().primaryKey(),
+    batchId: text().notNull(),
+    quantity: integer().notNull(),
+  },
   table => [index('roll_stock_by_batch').on(table.batchId)],
 );
 

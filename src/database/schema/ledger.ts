@@ -36,7 +36,10 @@ export const ledgerEntryTable = sqliteTable(
   },
   table => [
     index('ledger_entry_by_party').on(
-      table.partyId, table.businessDate, table.id, table.amount
+      table.partyId,
+      table.businessDate,
+      table.id,
+      table.amount,
     ),
     index('ledger_entry_by_bill').on(table.billId),
     index('ledger_entry_by_document').on(table.documentId),

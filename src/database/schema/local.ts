@@ -14,7 +14,9 @@ export const outboxTable = sqliteTable(
     id: text().notNull().unique(),
     action: text().notNull(),
     timestamp: integer().notNull(),
-    state: text({enum: ['pending', 'acknowledged', 'rejected']}).notNull().default('pending'),
+    state: text({enum: ['pending', 'acknowledged', 'rejected']})
+      .notNull()
+      .default('pending'),
     changes: text({mode: 'json'}).$type<Change[]>().notNull(),
     /** The indexes of the `changes` that created their record, which a rejection deletes again. */
     creationIndexes: text({mode: 'json'}).$type<number[]>().notNull(),
@@ -41,7 +43,9 @@ export const auditEntryTable = sqliteTable(
     status: integer().notNull(),
     error: text({mode: 'json'}).$type<ServerAuditEntry['error']>(),
     differences: text({mode: 'json'}).$type<ServerAuditEntry['differences']>(),
-    rejectedChanges: text({mode: 'json'}).$type<ServerAuditEntry['rejectedChanges']>(),
+    rejectedChanges: text({mode: 'json'}).$type<
+      ServerAuditEntry['rejectedChanges']
+    >(),
   },
   table => [index('audit_entry_by_sequence').on(table.sequence)],
 );

@@ -50,8 +50,14 @@ export const stockMoveTable = sqliteTable(
     occurredAt: integer().notNull(),
   },
   table => [
-    index('stock_move_by_batch').on(table.batchId, table.occurredAt, table.quantity),
- index('stock_move_by_roll').on(table.rollId).where(sql`roll_id is not null`),
+    index('stock_move_by_batch').on(
+      table.batchId,
+      table.occurredAt,
+      table.quantity,
+    ),
+    index('stock_move_by_roll')
+      .on(table.rollId)
+      .where(sql`roll_id is not null`),
     index('stock_move_by_product').on(table.productId, table.occurredAt),
     index('stock_move_by_document').on(table.documentId),
   ],

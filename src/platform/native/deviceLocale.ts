@@ -1,4 +1,9 @@
-import {getCurrencies, getLocales, getNumberFormatSettings, getTimeZone} from 'react-native-localize';
+import {
+  getCurrencies,
+  getLocales,
+  getNumberFormatSettings,
+  getTimeZone,
+} from 'react-native-localize';
 import type {DeviceLocale} from '../deviceLocale';
 
 export function getNativeDeviceLocale(): DeviceLocale {

@@ -8,7 +8,8 @@ export const nativeSqliteDriver: SqliteDriver = {
     // With `normal`, a power loss could undo the last saved entry.
     await database.execute('pragma synchronous = full');
     return {
-      execute: async (sql, parameters = []) => (await database.executeRaw(sql, parameters)).rawRows,
+      execute: async (sql, parameters = []) =>
+        (await database.executeRaw(sql, parameters)).rawRows,
       close: async () => database.close(),
       deleteFile: async () => database.delete(),
     };

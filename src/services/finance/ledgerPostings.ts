@@ -5,8 +5,18 @@ import type {NewRecord} from '../../database/entities';
 import type {CommandContext} from '../context';
 import {getAuthorFields} from '../documents';
 
-type LedgerEntryFields = Omit<NewRecord<'ledgerEntry'>, 'id' | 'createdBy' | 'createdAt'> & {id?: string};
+type LedgerEntryFields = Omit<
+  NewRecord<'ledgerEntry'>,
+  'id' | 'createdBy' | 'createdAt'
+> & {id?: string};
 
-export function buildLedgerEntry(context: CommandContext, {id = createId(), ...fields}: LedgerEntryFields): Change {
-  return buildCreation('ledgerEntry', {id, ...fields, ...getAuthorFields(context)});
+export function buildLedgerEntry(
+  context: CommandContext,
+  {id = createId(), ...fields}: LedgerEntryFields,
+): Change {
+  return buildCreation('ledgerEntry', {
+    id,
+    ...fields,
+    ...getAuthorFields(context),
+  });
 }

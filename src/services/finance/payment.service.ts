@@ -22,8 +22,19 @@ export interface PaymentInput {
  * Records money received from a customer or paid to a supplier. It is its own mutation and takes no lock, so it stands
  * as an advance even when its bill is rejected.
  */
-export async function recordPayment(context: CommandContext, input: PaymentInput): Promise<void> {
-  const {partyType, partyId, billId, amount, paymentMethod, note, businessDate = context.today} = input;
+export async function recordPayment(
+  context: CommandContext,
+  input: PaymentInput,
+): Promise<void> {
+  const {
+    partyType,
+    partyId,
+    billId,
+    amount,
+    paymentMethod,
+    note,
+    businessDate = context.today,
+  } = input;
   const isReceipt = partyType === 'customer';
   requirePermission(context, isReceipt ? 'sell' : 'manageFinance');
   if (!(amount > 0)) {
@@ -32,10 +43,14 @@ export async function recordPayment(context: CommandContext, input: PaymentInput
   await commitMutation(context, isReceipt ? 'recordReceipt' : 'recordPayment', [
     buildLedgerEntry(context, {
       kind: isReceipt ? 'receipt' : 'payment',
-      partyType, partyId, billId,
+      partyType,
+      partyId,
+      billId,
       amount: -amount,
       cashAmount: isReceipt ? amount : -amount,
-      paymentMethod, note, businessDate,
+      paymentMethod,
+      note,
+      businessDate,
     }),
   ]);
 }

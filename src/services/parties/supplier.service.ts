@@ -8,12 +8,17 @@ import {type CommandContext, requirePermission} from '../context';
 export type SupplierFields = Omit<NewRecord<'supplier'>, 'id'>;
 
 /** Returns the new supplier's id. */
-export async function createSupplier(context: CommandContext, fields: SupplierFields): Promise<string> {
+export async function createSupplier(
+  context: CommandContext,
+  fields: SupplierFields,
+): Promise<string> {
   requirePermission(context, 'managePurchases');
   if (fields.name.trim() === '') {
     throw new AppError('required', {field: 'name'});
   }
   const id = createId();
-  await commitMutation(context, 'createSupplier', [buildCreation('supplier', {id, ...fields})]);
+  await commitMutation(context, 'createSupplier', [
+    buildCreation('supplier', {id, ...fields}),
+  ]);
   return id;
 }

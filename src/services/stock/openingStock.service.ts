@@ -3,7 +3,12 @@ import type {Change} from '../../../models';
 import {buildCreation} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
 import {getRecord} from '../../database/records';
-import {type Quantity, type UnitPrice, calculateLineAmount} from '../../domain/numbers';
+import type {BusinessDate} from '../../domain/dates';
+import {
+  type Quantity,
+  type UnitPrice,
+  calculateLineAmount,
+} from '../../domain/numbers';
 import type {LineRoll} from '../../domain/rolls';
 import {type CommandContext, requirePermission} from '../context';
 import {buildInboundPosting} from './stockPostings';
@@ -16,22 +21,55 @@ export interface OpeningStock {
   rolls?: LineRoll[];
   /** Defaults to the product's cost. */
   unitCost?: UnitPrice | null;
+  businessDate?: BusinessDate;
 }
 
 /** Creates a batch for stock that the shop had before it used the app. Returns the batch's id. */
-export async function addOpeningStock(context: CommandContext, input: OpeningStock & {productId: string}): Promise<string> {
+export async function addOpeningStock(
+  context: CommandContext,
+  input: OpeningStock & {productId: string},
+): Promise<string> {
   requirePermission(context, 'manageProducts');
-  const {productId, colour, quantity, batchNumber = '', rolls = []} = input;
+  const {
+    productId,
+    colour,
+    quantity,
+    batchNumber = '',
+    rolls = [],
+    businessDate = context.today,
+  } = input;
   const product = await getRecord(context, 'product', productId);
   const batchId = createId();
   const batch = {productId, colour, batchNumber, source: 'adjustment'} as const;
-  const reference = {documentType: 'openingStock', documentId: batchId, businessDate: context.today} as const;
-  const posting = await buildInboundPosting(context, reference, {...batch, batchId, unit: product.unit, quantity, stockQuantity: null, rolls});
+  const reference = {
+    documentType: 'openingStock',
+    documentId: batchId,
+    businessDate,
+  } as const;
+  const posting = await buildInboundPosting(context, reference, {
+    ...batch,
+    batchId,
+    unit: product.unit,
+    quantity,
+    stockQuantity: null,
+    rolls,
+  });
 
-  const changes: Change[] = [buildCreation('batch', {...batch, id: batchId, receivedDate: context.today}), ...posting.changes];
+  const changes: Change[] = [
+    buildCreation('batch', {...batch, id: batchId, receivedDate: businessDate}),
+    ...posting.changes,
+  ];
   const unitCost = input.unitCost ?? product.cost;
   if (unitCost !== null) {
-    changes.push(buildCreation('costEntry', {id: createId(), ...reference, batchId, quantity, amount: calculateLineAmount(quantity, unitCost)}));
+    changes.push(
+      buildCreation('costEntry', {
+        id: createId(),
+        ...reference,
+        batchId,
+        quantity,
+        amount: calculateLineAmount(quantity, unitCost),
+      }),
+    );
   }
   await commitMutation(context, 'addOpeningStock', changes);
   return batchId;

@@ -10,7 +10,10 @@ import {groupBy, removeDuplicates} from '../../utils/collections';
 import type {QueryContext} from '../context';
 
 /** Pairs each of `products` with its batches and rolls in stock. */
-export async function attachStock({db}: QueryContext, products: Product[]): Promise<ProductStock<Product>[]> {
+export async function attachStock(
+  {db}: QueryContext,
+  products: Product[],
+): Promise<ProductStock<Product>[]> {
   const batches = await db
     .select({
       id: batchTable.id,
@@ -22,24 +25,48 @@ export async function attachStock({db}: QueryContext, products: Product[]): Prom
     })
     .from(batchStockTable)
     .innerJoin(batchTable, eq(batchTable.id, batchStockTable.batchId))
-    .where(isAnyOf(batchStockTable.productId, products.map(product => product.id)))
+    .where(
+      isAnyOf(
+        batchStockTable.productId,
+        products.map(product => product.id),
+      ),
+    )
     .orderBy(batchTable.receivedDate, batchTable.id);
   const rolls = await db
-    .select({id: rollTable.id, batchId: rollStockTable.batchId, rollNumber: rollTable.rollNumber, quantity: rollStockTable.quantity})
+    .select({
+      id: rollTable.id,
+      batchId: rollStockTable.batchId,
+      rollNumber: rollTable.rollNumber,
+      quantity: rollStockTable.quantity,
+    })
     .from(rollStockTable)
     .innerJoin(rollTable, eq(rollTable.id, rollStockTable.rollId))
-    .where(and(isAnyOf(rollStockTable.batchId, batches.map(batch => batch.id)), gt(rollStockTable.quantity, 0)))
+    .where(
+      and(
+        isAnyOf(
+          rollStockTable.batchId,
+          batches.map(batch => batch.id),
+        ),
+        gt(rollStockTable.quantity, 0),
+      ),
+    )
     .orderBy(rollTable.rollNumber);
 
   const rollsByBatch = groupBy(rolls, roll => roll.batchId);
   const batchesByProduct = groupBy(batches, batch => batch.productId);
   return products.map(product => ({
     product,
-    batches: (batchesByProduct.get(product.id) ?? []).map(batch => ({...batch, rolls: rollsByBatch.get(batch.id) ?? []})),
+    batches: (batchesByProduct.get(product.id) ?? []).map(batch => ({
+      ...batch,
+      rolls: rollsByBatch.get(batch.id) ?? [],
+    })),
   }));
 }
 
-export async function listProductStocks(context: QueryContext, productIds: string[]): Promise<ProductStock<Product>[]> {
+export async function listProductStocks(
+  context: QueryContext,
+  productIds: string[],
+): Promise<ProductStock<Product>[]> {
   const uniqueIds = removeDuplicates(productIds);
   const products = await listRecordsById(context, 'product', uniqueIds);
   if (products.length < uniqueIds.length) {
@@ -48,7 +75,10 @@ export async function listProductStocks(context: QueryContext, productIds: strin
   return attachStock(context, products);
 }
 
-export async function getProductStock(context: QueryContext, productId: string): Promise<ProductStock<Product>> {
+export async function getProductStock(
+  context: QueryContext,
+  productId: string,
+): Promise<ProductStock<Product>> {
   const [stock] = await listProductStocks(context, [productId]);
   return stock;
 }

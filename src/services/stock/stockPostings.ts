@@ -9,8 +9,17 @@ import {type Batch, rollTable} from '../../database/schema/stock';
 import {AppError} from '../../domain/errors';
 import {type Quantity, splitProportionally} from '../../domain/numbers';
 import type {LineRoll} from '../../domain/rolls';
-import {type AllocationPart, type ProductStock, allocateStock, sumQuantities} from '../../domain/stockAllocation';
-import {type StockLine, findBackorderBatch, getStockQuantity} from '../../domain/stockLine';
+import {
+  type AllocationPart,
+  type ProductStock,
+  allocateStock,
+  sumQuantities,
+} from '../../domain/stockAllocation';
+import {
+  type StockLine,
+  findBackorderBatch,
+  getStockQuantity,
+} from '../../domain/stockLine';
 import type {CommandContext} from '../context';
 import {type DocumentReference, getOccurredAt} from '../documents';
 import {getProductStock} from './stockLevels.service';
@@ -32,11 +41,16 @@ function requireStockQuantity(line: StockLine, product: Product): Quantity {
     throw new AppError('mustBePositive');
   }
   if (line.rolls.length > 0 && sumQuantities(line.rolls) !== line.quantity) {
-    throw new RangeError(`line.rolls must sum to line.quantity ${line.quantity}, received ${sumQuantities(line.rolls)}`);
+    throw new RangeError(
+      `line.rolls must sum to line.quantity ${line.quantity}, received ${sumQuantities(line.rolls)}`,
+    );
   }
   const stockQuantity = getStockQuantity(line, product);
   if (stockQuantity === null || stockQuantity <= 0) {
-    throw new AppError('stockQuantityRequired', {product: product.name, unit: product.unit});
+    throw new AppError('stockQuantityRequired', {
+      product: product.name,
+      unit: product.unit,
+    });
   }
   return stockQuantity;
 }
@@ -45,19 +59,42 @@ function requireStockQuantity(line: StockLine, product: Product): Quantity {
 export function buildStockMoves(
   context: CommandContext,
   reference: LineReference,
-  {productId, batchId, moves}: {productId: string; batchId: string; moves: LineRoll[]},
+  {
+    productId,
+    batchId,
+    moves,
+  }: {productId: string; batchId: string; moves: LineRoll[]},
   sign: 1 | -1,
 ): Change[] {
   const occurredAt = getOccurredAt(context, reference.businessDate);
   return moves.map(({rollId, quantity}) =>
-    buildCreation('stockMove', {id: createId(), ...reference, productId, batchId, rollId, quantity: sign * quantity, occurredAt}),
+    buildCreation('stockMove', {
+      id: createId(),
+      ...reference,
+      productId,
+      batchId,
+      rollId,
+      quantity: sign * quantity,
+      occurredAt,
+    }),
   );
 }
 
 /** It is its own mutation, because later documents use the batch even if this document is rejected. */
-async function createBackorderBatch(context: CommandContext, {productId, colour}: StockLine): Promise<string> {
+async function createBackorderBatch(
+  context: CommandContext,
+  {productId, colour}: StockLine,
+): Promise<string> {
   const id = createId();
-  await commitMutation(context, 'createBatch', [buildCreation('batch', {id, productId, colour, source: 'adjustment', receivedDate: context.today})]);
+  await commitMutation(context, 'createBatch', [
+    buildCreation('batch', {
+      id,
+      productId,
+      colour,
+      source: 'adjustment',
+      receivedDate: context.today,
+    }),
+  ]);
   return id;
 }
 
@@ -65,24 +102,46 @@ async function createBackorderBatch(context: CommandContext, {productId, colour}
 export async function allocateOutboundLines(
   context: CommandContext,
   lines: StockLine[],
-  {stocks, allowNegativeStock}: {stocks: ProductStock<Product>[]; allowNegativeStock: boolean},
+  {
+    stocks,
+    allowNegativeStock,
+  }: {stocks: ProductStock<Product>[]; allowNegativeStock: boolean},
 ): Promise<BatchAllocation[][]> {
-  const products = Object.fromEntries(stocks.map(({product}) => [product.id, product]));
+  const products = Object.fromEntries(
+    stocks.map(({product}) => [product.id, product]),
+  );
   const backorderBatchIds: Record<string, string> = {};
   const partsByLine: BatchAllocation[][] = [];
-  for (const [index, {parts, isShort, availableQuantity}] of allocateStock(lines, stocks).entries()) {
+  for (const [index, {parts, isShort, availableQuantity}] of allocateStock(
+    lines,
+    stocks,
+  ).entries()) {
     const line = lines[index];
     const product = products[line.productId];
     const requested = requireStockQuantity(line, product);
     if (isShort && !allowNegativeStock) {
-      const code = requested > availableQuantity ? 'insufficientStock' : 'rollUnavailable';
-      throw new AppError(code, {product: product.name, unit: product.unit, requested, available: availableQuantity});
+      const code =
+        requested > availableQuantity ? 'insufficientStock' : 'rollUnavailable';
+      throw new AppError(code, {
+        product: product.name,
+        unit: product.unit,
+        requested,
+        available: availableQuantity,
+      });
     }
     const colourKey = line.productId + line.colour;
     if (parts.some(part => part.batchId === null)) {
-      backorderBatchIds[colourKey] ??= await createBackorderBatch(context, line);
+      backorderBatchIds[colourKey] ??= await createBackorderBatch(
+        context,
+        line,
+      );
     }
-    partsByLine.push(parts.map(part => ({...part, batchId: part.batchId ?? backorderBatchIds[colourKey]})));
+    partsByLine.push(
+      parts.map(part => ({
+        ...part,
+        batchId: part.batchId ?? backorderBatchIds[colourKey],
+      })),
+    );
   }
   return partsByLine;
 }
@@ -100,7 +159,12 @@ export async function buildInboundPosting(
   const {productId, colour, batchNumber, source} = line;
   const {product, batches} = await getProductStock(context, productId);
   const stockQuantity = requireStockQuantity(line, product);
-  const backorderBatch = findBackorderBatch(batches.filter(batch => !earlierPostings.some(posting => posting.batchId === batch.id)), colour);
+  const backorderBatch = findBackorderBatch(
+    batches.filter(
+      batch => !earlierPostings.some(posting => posting.batchId === batch.id),
+    ),
+    colour,
+  );
   const batchId = line.batchId ?? backorderBatch?.id ?? createId();
 
   const changes: Change[] = [];
@@ -108,19 +172,49 @@ export async function buildInboundPosting(
     changes.push(
       backorderBatch
         ? buildUpdate('batch', backorderBatch, {batchNumber})
-        : buildCreation('batch', {id: batchId, productId, colour, batchNumber, source, receivedDate: reference.businessDate}),
+        : buildCreation('batch', {
+            id: batchId,
+            productId,
+            colour,
+            batchNumber,
+            source,
+            receivedDate: reference.businessDate,
+          }),
     );
   }
-  const earlierRolls = earlierPostings.flatMap(posting => (posting.batchId === batchId ? posting.rolls : []));
-  let rollNumber = earlierRolls.length + (await context.db.$count(rollTable, eq(rollTable.batchId, batchId)));
+  const earlierRolls = earlierPostings.flatMap(posting =>
+    posting.batchId === batchId ? posting.rolls : [],
+  );
+  let rollNumber =
+    earlierRolls.length +
+    (await context.db.$count(rollTable, eq(rollTable.batchId, batchId)));
   const rolls = line.rolls.map(roll => {
     const rollId = roll.rollId ?? createId();
     if (!roll.rollId) {
-      changes.push(buildCreation('roll', {id: rollId, batchId, rollNumber: ++rollNumber}));
+      changes.push(
+        buildCreation('roll', {id: rollId, batchId, rollNumber: ++rollNumber}),
+      );
     }
     return {...roll, rollId};
   });
-  const rollStockQuantities = splitProportionally(stockQuantity, rolls.map(roll => roll.quantity));
-  const moves = rolls.length > 0 ? rolls.map(({rollId}, index) => ({rollId, quantity: rollStockQuantities[index]})) : [{rollId: null, quantity: stockQuantity}];
-  return {batchId, stockQuantity, rolls, changes: [...changes, ...buildStockMoves(context, reference, {productId, batchId, moves}, 1)]};
+  const rollStockQuantities = splitProportionally(
+    stockQuantity,
+    rolls.map(roll => roll.quantity),
+  );
+  const moves =
+    rolls.length > 0
+      ? rolls.map(({rollId}, index) => ({
+          rollId,
+          quantity: rollStockQuantities[index],
+        }))
+      : [{rollId: null, quantity: stockQuantity}];
+  return {
+    batchId,
+    stockQuantity,
+    rolls,
+    changes: [
+      ...changes,
+      ...buildStockMoves(context, reference, {productId, batchId, moves}, 1),
+    ],
+  };
 }

@@ -1,0 +1,5 @@
+import {stopTemporaryServer} from '../../dev/serverProcess';
+
+export default function stopServer() {
+  return stopTemporaryServer(globalThis.testServer);
+}

@@ -1,0 +1,3 @@
+import type {DemoStep} from './demoShop';
+
+export const returnsSteps: DemoStep[] = [];

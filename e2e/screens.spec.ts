@@ -1,0 +1,50 @@
+import {expect, test} from '@playwright/test';
+import {MESSAGES} from '../src/i18n/messages';
+import {TOUR_STOPS} from './stops';
+import {defineTour} from './support/tour';
+
+/** A translation key, an unfilled placeholder or a JavaScript value that reached the screen. */
+const UNTRANSLATED_PATTERN = new RegExp(
+  `\\b(${Object.keys(MESSAGES.en).join('|')})\\.[a-z]\\w{4,}|{{|\\b(undefined|NaN|null)\\b`,
+);
+
+/** Lists the texts that extend past the screen's edges outside a horizontal scroller. */
+function listOverflowingTexts() {
+  const isInScroller = element =>
+    element &&
+    (getComputedStyle(element).overflowX === 'auto' ||
+      isInScroller(element.parentElement));
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter(element => {
+      const {left, right} = element.getBoundingClientRect();
+      return (
+        (left < -1 || right > window.innerWidth + 1) &&
+        !element.closest('[aria-hidden=true]') &&
+        !isInScroller(element)
+      );
+    })
+    .map(element => element.textContent);
+}
+
+const TOURS = [
+  ['owner', 'en'],
+  ['owner', 'zh'],
+  ['sales', 'en'],
+  ['plant', 'zh'],
+];
+
+for (const [role, language] of TOURS) {
+  test.describe(`${language}-${role} opens`, () => {
+    defineTour({
+      stops: TOUR_STOPS.filter(stop => stop.roles.includes(role)),
+      role,
+      language,
+      async inspectPage(page) {
+        expect(await page.locator('body').innerText()).not.toMatch(
+          UNTRANSLATED_PATTERN,
+        );
+        expect(await page.evaluate(listOverflowingTexts)).toEqual([]);
+      },
+    });
+  });
+}

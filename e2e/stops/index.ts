@@ -1,0 +1,34 @@
+import {analysisStops} from './analysis';
+import {customersStops} from './customers';
+import {documentsStops} from './documents';
+import {financeStops} from './finance';
+import {processingStops} from './processing';
+import {productsStops} from './products';
+import {purchasesStops} from './purchases';
+import {returnsStops} from './returns';
+import {salesStops} from './sales';
+import {settingsStops} from './settings';
+import {spreadsheetsStops} from './spreadsheets';
+import {staffStops} from './staff';
+import {statementsStops} from './statements';
+import {stockStops} from './stock';
+import {syncStops} from './sync';
+
+/** Every screen of the demo shop. */
+export const TOUR_STOPS = [
+  ...analysisStops,
+  ...customersStops,
+  ...documentsStops,
+  ...financeStops,
+  ...processingStops,
+  ...productsStops,
+  ...purchasesStops,
+  ...returnsStops,
+  ...salesStops,
+  ...settingsStops,
+  ...spreadsheetsStops,
+  ...staffStops,
+  ...statementsStops,
+  ...stockStops,
+  ...syncStops,
+];

@@ -1,0 +1,3 @@
+import type {TourStop} from '../support/tour';
+
+export const spreadsheetsStops: TourStop[] = [];

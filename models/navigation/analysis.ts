@@ -1,0 +1,5 @@
+export type AnalysisRoutes = {
+  AbcReport: undefined;
+  Restock: undefined;
+  PriceIndex: undefined;
+};

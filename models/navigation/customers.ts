@@ -1,0 +1,5 @@
+export type CustomersRoutes = {
+  Customers: undefined;
+  CustomerForm: {customerId: string} | undefined;
+  CustomerProfile: {customerId: string};
+};

@@ -1,0 +1,9 @@
+export type DocumentsRoutes = {
+  DocumentPreview: {
+    entity: 'salesOrder' | 'purchaseOrder' | 'processingOrder' | 'goodsReturn';
+    id: string;
+    intent: 'share' | 'print';
+  };
+  Labels: {batchIds: string[]};
+  Printer: undefined;
+};

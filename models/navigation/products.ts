@@ -1,0 +1,4 @@
+export type ProductsRoutes = {
+  Products: undefined;
+  ProductForm: {productId: string} | undefined;
+};

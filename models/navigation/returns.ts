@@ -1,0 +1,8 @@
+import type {ReturnKind} from '../../src/domain/enums';
+
+export type ReturnsRoutes = {
+  Returns: undefined;
+  /** `sourceId` is a sales order, a goods receipt or a processing order. */
+  ReturnForm: {kind: ReturnKind; sourceId: string};
+  ReturnDetail: {returnId: string};
+};

@@ -1,0 +1,7 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  Alerts: undefined;
+  ShopDetails: undefined;
+  Staff: undefined;
+  Account: undefined;
+};

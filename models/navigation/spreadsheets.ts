@@ -1,0 +1,4 @@
+export type SpreadsheetsRoutes = {
+  Import: undefined;
+  Export: undefined;
+};

@@ -1,0 +1,5 @@
+export type SyncRoutes = {
+  AuditLog: undefined;
+  RejectedChanges: undefined;
+  Backup: undefined;
+};

@@ -1,0 +1,481 @@
+CREATE TABLE `batch_stock` (
+	`batch_id` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`quantity` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `batch_stock_by_product` ON `batch_stock` (`product_id`,`quantity`);--> statement-breakpoint
+CREATE TABLE `open_bill` (
+	`bill_id` text PRIMARY KEY NOT NULL,
+	`party_id` text NOT NULL,
+	`party_type` text NOT NULL,
+	`entry_id` text NOT NULL,
+	`business_date` text NOT NULL,
+	`due_date` text NOT NULL,
+	`open_amount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `open_bill_by_party` ON `open_bill` (`party_id`,`business_date`);--> statement-breakpoint
+CREATE TABLE `party_balance` (
+	`party_id` text PRIMARY KEY NOT NULL,
+	`party_type` text NOT NULL,
+	`balance` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `roll_stock` (
+	`roll_id` text PRIMARY KEY NOT NULL,
+	`batch_id` text NOT NULL,
+	`quantity` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `roll_stock_by_batch` ON `roll_stock` (`batch_id`);--> statement-breakpoint
+CREATE TABLE `search_text` (
+	`entity` text NOT NULL,
+	`record_id` text NOT NULL,
+	`text` text NOT NULL,
+	PRIMARY KEY(`entity`, `record_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `stale_key` (
+	`cache_name` text NOT NULL,
+	`key` text NOT NULL,
+	PRIMARY KEY(`cache_name`, `key`)
+);
+--> statement-breakpoint
+CREATE TABLE `product` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`code` text NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`category` text DEFAULT '' NOT NULL,
+	`composition` text DEFAULT '' NOT NULL,
+	`width_cm` real,
+	`gsm` real,
+	`yarn_count` text DEFAULT '' NOT NULL,
+	`density` text DEFAULT '' NOT NULL,
+	`barcode` text DEFAULT '' NOT NULL,
+	`list_price` integer,
+	`cost` integer,
+	`colours` text DEFAULT '[]' NOT NULL,
+	`reorder_point` integer,
+	`photo_key` text,
+	`archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `product_by_code` ON `product` (code collate nocase);--> statement-breakpoint
+CREATE INDEX `product_by_name` ON `product` (`name`);--> statement-breakpoint
+CREATE INDEX `product_by_barcode` ON `product` (`barcode`);--> statement-breakpoint
+CREATE TABLE `ledger_entry` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`party_type` text,
+	`party_id` text,
+	`amount` integer NOT NULL,
+	`cash_amount` integer DEFAULT 0 NOT NULL,
+	`payment_method` text,
+	`category` text DEFAULT '' NOT NULL,
+	`document_type` text,
+	`document_id` text,
+	`bill_id` text,
+	`due_date` text,
+	`reverses_id` text,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `ledger_entry_by_party` ON `ledger_entry` (`party_id`,`business_date`,`id`,`amount`);--> statement-breakpoint
+CREATE INDEX `ledger_entry_by_bill` ON `ledger_entry` (`bill_id`);--> statement-breakpoint
+CREATE INDEX `ledger_entry_by_document` ON `ledger_entry` (`document_id`);--> statement-breakpoint
+CREATE INDEX `ledger_entry_by_business_date` ON `ledger_entry` (`business_date`);--> statement-breakpoint
+CREATE TABLE `audit_entry` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sequence` integer NOT NULL,
+	`user_id` text,
+	`device_code` text,
+	`action` text NOT NULL,
+	`entity` text,
+	`entity_id` text,
+	`occurred_at` integer NOT NULL,
+	`status` integer NOT NULL,
+	`error` text,
+	`differences` text,
+	`rejected_changes` text
+);
+--> statement-breakpoint
+CREATE INDEX `audit_entry_by_sequence` ON `audit_entry` (`sequence`);--> statement-breakpoint
+CREATE TABLE `local_state` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`action` text NOT NULL,
+	`timestamp` integer NOT NULL,
+	`state` text DEFAULT 'pending' NOT NULL,
+	`changes` text NOT NULL,
+	`creation_indexes` text NOT NULL,
+	`error` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_id_unique` ON `outbox` (`id`);--> statement-breakpoint
+CREATE INDEX `outbox_by_state` ON `outbox` (`state`);--> statement-breakpoint
+CREATE TABLE `customer` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`name` text NOT NULL,
+	`phone` text DEFAULT '' NOT NULL,
+	`email` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`credit_limit` integer,
+	`credit_rating` text DEFAULT 'B' NOT NULL,
+	`due_days` integer DEFAULT 30 NOT NULL,
+	`due_basis` text DEFAULT 'orderDate' NOT NULL,
+	`remind` integer DEFAULT true NOT NULL,
+	`remind_by_email` integer DEFAULT false NOT NULL,
+	`archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `customer_by_name` ON `customer` (`name`);--> statement-breakpoint
+CREATE TABLE `supplier` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`name` text NOT NULL,
+	`is_processor` integer DEFAULT false NOT NULL,
+	`phone` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`due_days` integer DEFAULT 30 NOT NULL,
+	`due_basis` text DEFAULT 'orderDate' NOT NULL,
+	`lead_time_days` integer DEFAULT 7 NOT NULL,
+	`archived` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `supplier_by_name` ON `supplier` (`name`);--> statement-breakpoint
+CREATE TABLE `incoming_goods` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`processing_order_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`rolls` text DEFAULT '[]' NOT NULL,
+	`fee` integer NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `incoming_goods_by_processing_order` ON `incoming_goods` (`processing_order_id`);--> statement-breakpoint
+CREATE INDEX `incoming_goods_by_batch` ON `incoming_goods` (`batch_id`);--> statement-breakpoint
+CREATE TABLE `processing_order` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`processor_id` text NOT NULL,
+	`process` text NOT NULL,
+	`inputs` text NOT NULL,
+	`output_product_id` text NOT NULL,
+	`output_colour` text DEFAULT '' NOT NULL,
+	`expected_quantity` integer NOT NULL,
+	`expected_date` text,
+	`fee_basis` text NOT NULL,
+	`fee_rate` integer DEFAULT 0 NOT NULL,
+	`lump_sum_fee` integer DEFAULT 0 NOT NULL,
+	`state` text NOT NULL,
+	`closed_date` text,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `processing_order_by_business_date` ON `processing_order` (`business_date`,`id`);--> statement-breakpoint
+CREATE TABLE `goods_receipt` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`purchase_order_id` text NOT NULL,
+	`supplier_id` text NOT NULL,
+	`total` integer NOT NULL,
+	`state` text DEFAULT 'confirmed' NOT NULL,
+	`void_reason` text DEFAULT '' NOT NULL,
+	`void_date` text,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `goods_receipt_by_purchase_order` ON `goods_receipt` (`purchase_order_id`);--> statement-breakpoint
+CREATE TABLE `purchase_order` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`supplier_id` text NOT NULL,
+	`lines` text NOT NULL,
+	`total` integer NOT NULL,
+	`state` text NOT NULL,
+	`expected_date` text,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `purchase_order_by_business_date` ON `purchase_order` (`business_date`,`id`);--> statement-breakpoint
+CREATE INDEX `purchase_order_by_supplier` ON `purchase_order` (`supplier_id`);--> statement-breakpoint
+CREATE TABLE `receipt_line` (
+	`id` text PRIMARY KEY NOT NULL,
+	`receipt_id` text NOT NULL,
+	`purchase_line_id` text NOT NULL,
+	`line_number` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`stock_quantity` integer NOT NULL,
+	`rolls` text DEFAULT '[]' NOT NULL,
+	`unit_price` integer NOT NULL,
+	`amount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `receipt_line_by_receipt` ON `receipt_line` (`receipt_id`);--> statement-breakpoint
+CREATE INDEX `receipt_line_by_product` ON `receipt_line` (`product_id`);--> statement-breakpoint
+CREATE TABLE `reminder` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`customer_id` text NOT NULL,
+	`due_date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`state` text DEFAULT 'scheduled' NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `reminder_by_customer` ON `reminder` (`customer_id`);--> statement-breakpoint
+CREATE TABLE `goods_return` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`kind` text NOT NULL,
+	`source_id` text NOT NULL,
+	`party_id` text,
+	`refund_amount` integer NOT NULL,
+	`refund_method` text NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `goods_return_by_source` ON `goods_return` (`source_id`);--> statement-breakpoint
+CREATE INDEX `goods_return_by_business_date` ON `goods_return` (`business_date`,`id`);--> statement-breakpoint
+CREATE TABLE `return_line` (
+	`id` text PRIMARY KEY NOT NULL,
+	`return_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`source_line_id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`stock_quantity` integer NOT NULL,
+	`rolls` text DEFAULT '[]' NOT NULL,
+	`amount` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `return_line_by_return` ON `return_line` (`return_id`);--> statement-breakpoint
+CREATE INDEX `return_line_by_source_line` ON `return_line` (`source_line_id`);--> statement-breakpoint
+CREATE TABLE `sales_draft` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`customer_id` text,
+	`content` text NOT NULL,
+	`total` integer NOT NULL,
+	`business_date` text NOT NULL,
+	`needs_approval` integer DEFAULT false NOT NULL,
+	`approved_by` text,
+	`state` text DEFAULT 'open' NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sales_draft_by_state` ON `sales_draft` (`state`,`customer_id`);--> statement-breakpoint
+CREATE TABLE `sales_line` (
+	`id` text PRIMARY KEY NOT NULL,
+	`order_id` text NOT NULL,
+	`line_number` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`unit` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`stock_quantity` integer NOT NULL,
+	`billed_quantity` integer NOT NULL,
+	`roll_count` integer DEFAULT 0 NOT NULL,
+	`rolls` text DEFAULT '[]' NOT NULL,
+	`roll_deduction` integer DEFAULT 0 NOT NULL,
+	`billing_basis_points` integer DEFAULT 10000 NOT NULL,
+	`billing_adjustment` integer DEFAULT 0 NOT NULL,
+	`unit_price` integer NOT NULL,
+	`amount` integer NOT NULL,
+	`net_amount` integer NOT NULL,
+	`is_sample` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sales_line_by_order` ON `sales_line` (`order_id`);--> statement-breakpoint
+CREATE INDEX `sales_line_by_product` ON `sales_line` (`product_id`);--> statement-breakpoint
+CREATE TABLE `sales_order` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`customer_id` text,
+	`mode` text NOT NULL,
+	`discount` integer NOT NULL,
+	`other_charges` integer NOT NULL,
+	`total` integer NOT NULL,
+	`note` text DEFAULT '' NOT NULL,
+	`state` text DEFAULT 'confirmed' NOT NULL,
+	`void_reason` text DEFAULT '' NOT NULL,
+	`void_date` text,
+	`business_date` text NOT NULL,
+	`due_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sales_order_by_business_date` ON `sales_order` (`business_date`,`id`);--> statement-breakpoint
+CREATE INDEX `sales_order_by_customer` ON `sales_order` (`customer_id`,`business_date`,`id`);--> statement-breakpoint
+CREATE TABLE `member` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`name` text NOT NULL,
+	`login` text,
+	`role` text NOT NULL,
+	`active` integer DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `shop` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`name` text NOT NULL,
+	`currency` text NOT NULL,
+	`time_zone` text NOT NULL,
+	`allow_negative_stock` integer DEFAULT false NOT NULL,
+	`length_unit` text DEFAULT 'm' NOT NULL,
+	`accent` text DEFAULT 'indigo' NOT NULL,
+	`logo_key` text,
+	`payment_qr_key` text,
+	`phone` text DEFAULT '' NOT NULL,
+	`address` text DEFAULT '' NOT NULL,
+	`bill_terms` text DEFAULT '' NOT NULL,
+	`write_off_cap` integer DEFAULT 0 NOT NULL,
+	`shares_prices` integer DEFAULT false NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `statement` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`party_type` text NOT NULL,
+	`party_id` text NOT NULL,
+	`from_date` text NOT NULL,
+	`to_date` text NOT NULL,
+	`opening_balance` integer NOT NULL,
+	`closing_balance` integer NOT NULL,
+	`sign_state` text DEFAULT 'none' NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `statement_by_party` ON `statement` (`party_id`,`to_date`);--> statement-breakpoint
+CREATE TABLE `batch` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`product_id` text NOT NULL,
+	`colour` text DEFAULT '' NOT NULL,
+	`batch_number` text DEFAULT '' NOT NULL,
+	`source` text NOT NULL,
+	`received_date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `batch_by_product` ON `batch` (`product_id`,`colour`);--> statement-breakpoint
+CREATE TABLE `cost_entry` (
+	`id` text PRIMARY KEY NOT NULL,
+	`batch_id` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`amount` integer NOT NULL,
+	`document_type` text NOT NULL,
+	`document_id` text NOT NULL,
+	`line_id` text,
+	`business_date` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `cost_entry_by_batch` ON `cost_entry` (`batch_id`);--> statement-breakpoint
+CREATE INDEX `cost_entry_by_document` ON `cost_entry` (`document_id`);--> statement-breakpoint
+CREATE TABLE `roll` (
+	`id` text PRIMARY KEY NOT NULL,
+	`batch_id` text NOT NULL,
+	`roll_number` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `roll_by_batch` ON `roll` (`batch_id`);--> statement-breakpoint
+CREATE TABLE `stock_move` (
+	`id` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`roll_id` text,
+	`quantity` integer NOT NULL,
+	`document_type` text NOT NULL,
+	`document_id` text NOT NULL,
+	`line_id` text,
+	`reverses_id` text,
+	`business_date` text NOT NULL,
+	`occurred_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `stock_move_by_batch` ON `stock_move` (`batch_id`,`occurred_at`,`quantity`);--> statement-breakpoint
+CREATE INDEX `stock_move_by_roll` ON `stock_move` (`roll_id`) WHERE roll_id is not null;--> statement-breakpoint
+CREATE INDEX `stock_move_by_product` ON `stock_move` (`product_id`,`occurred_at`);--> statement-breakpoint
+CREATE INDEX `stock_move_by_document` ON `stock_move` (`document_id`);--> statement-breakpoint
+CREATE TABLE `adjustment` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`type` text NOT NULL,
+	`stocktake_id` text,
+	`note` text DEFAULT '' NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `adjustment_by_business_date` ON `adjustment` (`business_date`,`id`);--> statement-breakpoint
+CREATE TABLE `stocktake_line` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`stocktake_id` text NOT NULL,
+	`batch_id` text NOT NULL,
+	`roll_id` text,
+	`system_quantity` integer NOT NULL,
+	`counted_quantity` integer,
+	`counted_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `stocktake_line_by_stocktake` ON `stocktake_line` (`stocktake_id`);--> statement-breakpoint
+CREATE TABLE `stocktake` (
+	`id` text PRIMARY KEY NOT NULL,
+	`version` text,
+	`document_number` text NOT NULL,
+	`mode` text NOT NULL,
+	`category` text,
+	`product_ids` text,
+	`state` text NOT NULL,
+	`business_date` text NOT NULL,
+	`created_by` text NOT NULL,
+	`created_at` integer NOT NULL
+);

@@ -1,0 +1,22 @@
+import {useMemo, useState} from 'react';
+
+export interface Disclosure {
+  isOpen: boolean;
+  open(): void;
+  close(): void;
+  toggle(): void;
+}
+
+/** The open state of a sheet or a collapsed section. */
+export function useDisclosure(isInitiallyOpen = false): Disclosure {
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  return useMemo(
+    () => ({
+      isOpen,
+      open: () => setIsOpen(true),
+      close: () => setIsOpen(false),
+      toggle: () => setIsOpen(!isOpen),
+    }),
+    [isOpen],
+  );
+}

@@ -1,0 +1,3 @@
+export const purchases = {
+  actions: {createSupplier: 'Added a supplier'},
+};

@@ -1,0 +1,33 @@
+export const sales = {
+  new: 'New order',
+  search: 'Customer or order number',
+  empty: 'No orders yet',
+  emptyHint: 'Your first order takes a few taps.',
+  modes: {woven: 'Woven', knit: 'Knit', garment: 'Garment'},
+  states: {
+    draft: 'Draft',
+    confirmed: 'Unpaid',
+    partPaid: 'Part paid',
+    paid: 'Paid',
+    voided: 'Voided',
+  },
+  lastPrice: 'Last price {{price}}, {{date}}',
+  listPrice: 'List price {{price}}',
+  discount: 'Discount',
+  otherCharges: 'Other charges',
+  paidNow: 'Paid now',
+  payInFull: 'Full',
+  saved: 'Order saved',
+  startOver: 'Start over',
+  order: 'Order',
+  by: 'by {{name}}',
+  due: 'due {{date}}',
+  stillToPay: 'Still to pay',
+  errors: {
+    customerRequired: 'Choose a customer, or Walk-in.',
+    discountExceedsLines: 'The discount is more than the goods.',
+    walkInMustPayInFull:
+      'A walk-in pays the full {{total, money}}. Choose a customer to sell on credit.',
+  },
+  actions: {createSalesOrder: 'Made a sale'},
+};

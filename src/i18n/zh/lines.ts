@@ -1,0 +1,43 @@
+import type {lines as english} from '../en/lines';
+import type {Translation} from '../messages';
+
+export const lines: Translation<typeof english> = {
+  addProduct: '添加产品',
+  removeLine: '移除{{product}}',
+  changeBatch: '更改颜色、缸号或单位',
+  colour: '颜色',
+  noColour: '无颜色',
+  unit: '单位',
+  price: '单价',
+  batch: '缸号',
+  batchNumber: '缸号',
+  numberedBatch: '缸号 {{number}}',
+  unnumberedBatch: '无缸号',
+  automaticBatch: '自动配缸',
+  automaticBatchHint: '从库存中选最合适的缸号',
+  newBatch: '新缸号',
+  inStock: '库存 {{quantity}}',
+  onlyInStock: '库存仅 {{quantity}}',
+  rollUnavailable: '该匹不在库',
+  stockQuantity: '折合{{unit}}数',
+  stockQuantityHint: '库存按此数增减，有实测数可直接改。',
+  rolls: '细码',
+  editRolls: '编辑细码',
+  rollList: '细码单',
+  rollListHint: '逐匹输入。25*4 表示 4 匹 25。',
+  nextRoll: '下一匹',
+  repeatRoll: '× 匹数',
+  rollsInStock: '在库布匹',
+  roll: '第 {{number}} 匹',
+  rollQuantity: '第 {{number}} 匹出库数',
+  rollCount_other: '{{count}} 匹',
+  invalidRoll: '“{{entry}}”不是有效的细码。小数请用小数点，最多 {{limit}} 匹。',
+  errors: {
+    noLines: '请至少添加一个产品。',
+    stockQuantityRequired: '请填写{{product}}折合成库存单位的数量。',
+    insufficientStock:
+      '{{product}}库存 {{available, quantity}}，本单需要 {{requested, quantity}}。',
+    rollUnavailable: '{{product}}所选的布匹已出库或不够长，请重新选择。',
+  },
+  actions: {createBatch: '新建缸号'},
+};

@@ -1,0 +1,42 @@
+import type {products as english} from '../en/products';
+import type {Translation} from '../messages';
+
+export const products: Translation<typeof english> = {
+  title: '产品',
+  new: '新增产品',
+  edit: '编辑产品',
+  search: '品名、货号、颜色或缸号',
+  empty: '还没有产品',
+  emptyHint: '添加你经营的面料和期初库存。',
+  emptyHintForStaff: '请老板先添加产品。',
+  code: '货号',
+  category: '分类',
+  unit: '库存单位',
+  specification: '规格',
+  composition: '成分',
+  width: '门幅',
+  gsm: '克重',
+  yarnCount: '纱支',
+  density: '密度',
+  barcode: '条码',
+  moreDetails: '纱支、密度和条码',
+  centimetres: 'cm',
+  gramsPerSquareMetre: 'g/m²',
+  colours: '颜色',
+  coloursHint: '用逗号分开，如：32# 藏青，白色',
+  listPrice: '售价',
+  cost: '成本',
+  reorderPoint: '库存预警',
+  reorderPointHint: '库存不高于此数时提示不足',
+  openingStock: '期初库存',
+  openingStockOfColour: '期初库存，{{colour}}',
+  errors: {
+    productCodeTaken: '{{product}} 已使用这个货号。',
+    productUnitLocked: '产品有过库存后不能更改单位。',
+  },
+  actions: {
+    createProduct: '新增产品',
+    updateProduct: '修改产品',
+    addOpeningStock: '录入期初库存',
+  },
+};

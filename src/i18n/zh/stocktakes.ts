@@ -1,0 +1,4 @@
+import type {stocktakes as english} from '../en/stocktakes';
+import type {Translation} from '../messages';
+
+export const stocktakes: Translation<typeof english> = {};

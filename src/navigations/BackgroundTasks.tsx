@@ -1,0 +1,11 @@
+import {useRuntime} from '../context/runtimeContext';
+import {useDateRefresh} from '../hooks/useDateRefresh';
+import {useForegroundEffect} from '../hooks/useForegroundEffect';
+
+/** The work that goes on whichever screen is open. */
+export function BackgroundTasks(): null {
+  const runtime = useRuntime();
+  useForegroundEffect(() => runtime.getSyncEngine().requestSync());
+  useDateRefresh();
+  return null;
+}

@@ -1,0 +1,9 @@
+import type {AuthRoutes} from '../../../models/navigation/auth';
+import {CreateShopScreen} from '../../screens/auth/createShop.screen';
+import {SignInScreen} from '../../screens/auth/signIn.screen';
+import type {StackDefinition} from '../stackDefinition';
+
+export const authStack: StackDefinition<AuthRoutes> = {
+  SignIn: {component: SignInScreen},
+  CreateShop: {component: CreateShopScreen},
+};

@@ -1,0 +1,4 @@
+import type {ReturnsRoutes} from '../../../models/navigation/returns';
+import type {StackDefinition} from '../stackDefinition';
+
+export const returnsStack: StackDefinition<ReturnsRoutes> = {};

@@ -1,0 +1,150 @@
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  ChipChoice,
+  ChoiceField,
+  Collapsible,
+  FieldRow,
+  NumberField,
+  Section,
+  TextField,
+} from '../../../components';
+import {useFormatter} from '../../../context/shopContext';
+import {UNITS} from '../../../domain/enums';
+import {productsApi} from '../../../features/products/productsApi';
+import type {ValidatedForm} from '../../../hooks/useValidatedForm';
+import type {ProductOutput, ProductValues} from '../product.validation';
+
+interface ProductFieldsProps {
+  form: ValidatedForm<ProductValues, ProductOutput>;
+}
+
+export function MainProductFields({
+  form: {control, setValue},
+}: ProductFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatUnit, currencySymbol} = useFormatter();
+  const {data: categories = []} = productsApi.useListProductCategoriesQuery();
+  const [unit, category] = useWatch({control, name: ['unit', 'category']});
+  const priceSuffix = `${currencySymbol}/${formatUnit(unit)}`;
+  return (
+    <>
+      <TextField control={control} name="name" label={t('common.name')} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="code"
+          label={t('products.code')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+        <TextField
+          control={control}
+          name="category"
+          label={t('products.category')}
+        />
+      </FieldRow>
+      {categories.length > 0 && (
+        <ChipChoice
+          options={categories.map(value => ({value, label: value}))}
+          value={category}
+          onChange={value => setValue('category', value, {shouldDirty: true})}
+        />
+      )}
+      <ChoiceField
+        control={control}
+        name="unit"
+        label={t('products.unit')}
+        isSegmented
+        options={UNITS.map(value => ({value, label: formatUnit(value)}))}
+      />
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="listPrice"
+          label={t('products.listPrice')}
+          suffix={priceSuffix}
+        />
+        <NumberField
+          control={control}
+          name="cost"
+          label={t('products.cost')}
+          suffix={priceSuffix}
+        />
+      </FieldRow>
+      <TextField
+        control={control}
+        name="colours"
+        label={t('products.colours')}
+        hint={t('products.coloursHint')}
+      />
+    </>
+  );
+}
+
+export function SpecificationFields({
+  form: {
+    control,
+    formState: {errors},
+  },
+}: ProductFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const {formatUnit} = useFormatter();
+  const unit = useWatch({control, name: 'unit'});
+  return (
+    <Section title={t('products.specification')}>
+      <TextField
+        control={control}
+        name="composition"
+        label={t('products.composition')}
+      />
+      <FieldRow>
+        <NumberField
+          control={control}
+          name="widthCm"
+          label={t('products.width')}
+          suffix={t('products.centimetres')}
+        />
+        <NumberField
+          control={control}
+          name="gsm"
+          label={t('products.gsm')}
+          suffix={t('products.gramsPerSquareMetre')}
+        />
+      </FieldRow>
+      <NumberField
+        control={control}
+        name="reorderPoint"
+        label={t('products.reorderPoint')}
+        hint={t('products.reorderPointHint')}
+        suffix={formatUnit(unit)}
+      />
+      <Collapsible
+        title={t('products.moreDetails')}
+        isForcedOpen={Boolean(
+          errors.yarnCount ?? errors.density ?? errors.barcode,
+        )}>
+        <FieldRow>
+          <TextField
+            control={control}
+            name="yarnCount"
+            label={t('products.yarnCount')}
+          />
+          <TextField
+            control={control}
+            name="density"
+            label={t('products.density')}
+          />
+        </FieldRow>
+        <TextField
+          control={control}
+          name="barcode"
+          label={t('products.barcode')}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+      </Collapsible>
+    </Section>
+  );
+}
