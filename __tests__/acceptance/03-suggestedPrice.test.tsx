@@ -16,5 +16,7 @@ it("acceptance check 3: a new line pre-fills the customer's last price", async (
 
   await typeOrder();
 
-  expect(screen.getByLabelText('Price')).toHaveDisplayValue('18.00');
+  expect(await screen.findByDisplayValue('18.00')).toHaveAccessibleName(
+    'Price',
+  );
 });

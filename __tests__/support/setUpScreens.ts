@@ -10,3 +10,8 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 configure({asyncUtilTimeout: 30_000});
+
+// The real database and server update the screens at any time, which `act` cannot wrap.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
