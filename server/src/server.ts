@@ -48,6 +48,8 @@ export async function startServer(
   };
   const jobRunner = await startJobRunner(context, jobs);
   const httpServer = createServer(createApp(context));
+  // Longer than a proxy's idle timeout, so that no request is sent on a connection that is being closed.
+  httpServer.keepAliveTimeout = 620_000;
   notifier.attach(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const url = `http://${config.HOST}:${(httpServer.address() as AddressInfo).port}`;
