@@ -19,6 +19,9 @@ it.each([
   ['N/SP 80/20', 'nylon 80, spandex 20'],
   ['65/35 poly cotton', 'polyester 65, cotton 35'],
   ['Cotton/Linen 55%/45%', 'cotton 55, linen 45'],
+  ['CVC 40/60', 'cotton 60, polyester 40'],
+  ['棉锦弹 68/29/3', 'cotton 68, nylon 29, spandex 3'],
+  ['C/SP 95/5,180gsm', 'cotton 95, spandex 5'],
   ['涤棉65/35', 'polyester 65, cotton 35'],
 ])('pairs the fibres of %s with its ratio', (text, expected) => {
   expect(formatComposition(text)).toBe(expected);
@@ -43,6 +46,9 @@ it.each([
   ['锦纶80%氨纶20%', 'nylon 80, spandex 20'],
   ['９２％聚酯纤维，８％氨纶', 'polyester 92, spandex 8'],
   ['粘胶纤维70% 桑蚕丝30%', 'viscose 70, silk 30'],
+  ['100 percent cotton', 'cotton 100'],
+  ['70% cotton 30% T400', 'cotton 70, elastomultiester 30'],
+  ['95%涤 5%弹力丝', 'polyester 95, spandex 5'],
   ['95棉5氨', 'cotton 95, spandex 5'],
   ['棉 Cotton 60% 涤纶 Polyester 40%', 'cotton 60, polyester 40'],
   ['60% Cotton (棉) 40% Polyester (涤纶)', 'cotton 60, polyester 40'],
@@ -54,6 +60,8 @@ it.each([
 it.each([
   ['全涤', 'polyester 100'],
   ['品名：纯棉府绸', 'cotton 100'],
+  ['百分百棉', 'cotton 100'],
+  ['全棉磨毛斜纹', 'cotton 100'],
   ['Pure linen', 'linen 100'],
   ['全棉 缩水率：3%', 'cotton 100'],
 ])('reads %s as a single fibre', (text, expected) => {
@@ -90,6 +98,9 @@ it.each([
   'cotton twill',
   'Cotton 100 m',
   '100T',
+  '全毛圈',
+  '全棉手感',
+  '品名：全棉府绸 成分：95棉',
   '100% brand new, a soft hand',
   '涤棉',
 ])('gives no composition for %s', text => {

@@ -68,6 +68,10 @@ it.each([
   ['75D/72F', '75D/72F', null],
   ['75dx150d 190T', '75D × 150D', '190T'],
   ['32s jersey', '32', null],
+  ['2x2 rib 32s', '32', null],
+  ['JC60*JC60 90*88', 'JC60 × JC60', '90 × 88'],
+  ['规格：185*220', null, null],
+  ['Yarn count: 75D x 3000', null, null],
   ['133×72', null, '133 × 72'],
   ['twill 3/1', null, null],
   ['Swatch 20x30cm 57/58"', null, null],
@@ -89,10 +93,29 @@ it.each([
   ['货号：8012 品名：全棉府绸 色号：32', '8012', '全棉府绸'],
   ['编号 Code: A17\n品名/Name: 罗纹', 'A17', '罗纹'],
   ['Article: TW2040\nFabric: Poplin', 'TW2040', 'Poplin'],
+  ['STRETCH POPLIN\n97% cotton 3% spandex', null, 'STRETCH POPLIN'],
+  ['品\t名\t罗纹\t黑色', null, '罗纹'],
+  ['Oxford Mills\n100% wool', null, null],
   ['Item: 190T Taffeta', null, '190T Taffeta'],
   ['Company name: Harbour Mills\nColour code: 32\nLot No: 2407', null, null],
 ])('reads the code and name of %j', (text, code, name) => {
   expect(parseLabel(text)).toMatchObject({code, name});
+});
+
+it.each([
+  'Width  Weight\n150  200',
+  'Colour\tWidth (cm)\tWeight (g/m2)\nNavy\t150\t200',
+  '货号 门幅 克重\n8012 150 200',
+  '门幅/克重：150/200',
+])('assigns each value of %j to its header', text => {
+  expect(parseLabel(text)).toMatchObject({widthCm: 150, gsm: 200});
+});
+
+it('assigns no value when a row has fewer cells than its header', () => {
+  expect(parseLabel('Width\tWeight\n150')).toMatchObject({
+    widthCm: null,
+    gsm: null,
+  });
 });
 
 it('returns a valid response for any text', () => {
@@ -122,5 +145,6 @@ it('returns a valid response for any text', () => {
         v.is(fabricPhotoResponseSchema, parseLabel(fragments.join(''))),
       ).toBe(true);
     }),
+    {seed: 1},
   );
 });

@@ -48,18 +48,27 @@ export function getHorizontalGap(first: Box, second: Box): number {
   return Math.max(first.left, second.left) - right;
 }
 
-/** Returns the connected components of the graph whose edges are given by `areLinked`. */
+/**
+ * Returns the connected components of the graph whose edges are given by `areLinked`.
+ * A box is not compared with those more than twice its size below it.
+ */
 export function clusterBoxes<Item extends Box>(
   boxes: Item[],
   areLinked: (first: Item, second: Item) => boolean,
 ): Item[][] {
-  const unvisited = new Set(boxes);
+  const unvisited = new Set(
+    boxes.toSorted((first, second) => first.top - second.top),
+  );
   const clusters: Item[][] = [];
   for (const seed of unvisited) {
     unvisited.delete(seed);
     const cluster = [seed];
     for (const member of cluster) {
+      const maxTop = member.top + 3 * Math.max(member.width, member.height);
       for (const candidate of unvisited) {
+        if (candidate.top > maxTop) {
+          break;
+        }
         if (areLinked(member, candidate)) {
           unvisited.delete(candidate);
           cluster.push(candidate);

@@ -4,7 +4,7 @@ import {
   getPixel,
   renderPipeline,
 } from './greyImage.js';
-import {getQuantile} from './words.js';
+import {getQuantile} from './quantile.js';
 
 const SAMPLE_STRIDE = 7;
 /** The noise level that one pixel of blur radius compensates for. */

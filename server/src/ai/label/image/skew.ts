@@ -1,7 +1,7 @@
 import type {Glyph} from './glyphs.js';
 import type {GreyImage} from './greyImage.js';
 
-const MAX_SAMPLE_COUNT = 12_000;
+const MAX_SAMPLE_COUNT = 30_000;
 const ANGLE_STEP_DEGREES = 0.25;
 const BINS_PER_GLYPH = 6;
 
@@ -37,8 +37,7 @@ export function estimateSkew(
       histogram[bin] = (histogram[bin] ?? 0) + 1;
     }
     const score = histogram.reduce(
-      (sum, count, bin) =>
-        sum + (count - (histogram[bin + BINS_PER_GLYPH / 2] ?? 0)) ** 2,
+      (sum, count, bin) => sum + (count - (histogram[bin + 1] ?? 0)) ** 2,
       0,
     );
     if (score > best.score) {

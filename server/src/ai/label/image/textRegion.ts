@@ -8,8 +8,9 @@ import {
 } from './greyImage.js';
 import {flattenLight} from './ink.js';
 import {reduceNoise} from './noise.js';
+import {getQuantile} from './quantile.js';
 import {estimateSkew} from './skew.js';
-import {getGlyphSize, getQuantile, selectWordGlyphs} from './words.js';
+import {getGlyphSize, selectWordGlyphs} from './words.js';
 
 /** The part of a photo that looks like print. */
 export interface TextRegion {
@@ -31,7 +32,10 @@ const MIN_CLOSE_UP_GLYPH_SIZE = 20;
 /** Finds dark print on a lighter ground. Returns null for bare cloth. */
 async function findTextRegion(image: GreyImage): Promise<TextRegion | null> {
   const ink = await flattenLight(image);
-  const glyphs = selectWordGlyphs(findGlyphs(ink), image.width);
+  const glyphs = selectWordGlyphs(
+    findGlyphs(ink).filter(glyph => glyph.hasEvenGround),
+    image.width,
+  );
   if (glyphs.length < MIN_GLYPH_COUNT) {
     return null;
   }

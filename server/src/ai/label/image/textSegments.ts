@@ -2,16 +2,16 @@ import {
   type Box,
   clusterBoxes,
   getHorizontalGap,
+  getVerticalGap,
   getVerticalOverlap,
   mergeBoxes,
-  padBox,
 } from './box.js';
 import {type Glyph, findGlyphs} from './glyphs.js';
-import {type GreyImage, createPipeline, renderPipeline} from './greyImage.js';
+import type {GreyImage} from './greyImage.js';
 import {flattenLight} from './ink.js';
 import {eraseTableRules} from './tableRules.js';
 import {TEXT_HEIGHT} from './textRegion.js';
-import {getQuantile} from './words.js';
+import {getQuantile} from './quantile.js';
 
 /** A run of characters without a wide gap: one line, or one table cell. */
 export interface TextSegment extends Box {
@@ -21,8 +21,8 @@ export interface TextSegment extends Box {
 
 const MAX_SEGMENT_COUNT = 60;
 const MAX_WORD_GAP = TEXT_HEIGHT * 1.6;
+const MAX_LETTER_GAP = TEXT_HEIGHT * 0.5;
 const BASELINE_TOLERANCE = 2;
-const RENDER_MARGIN = 12;
 
 /** Rejects the remains of rules and of the label's edge, and graphics. */
 function isCharacterShaped({width, height, pixelIndexes}: Glyph): boolean {
@@ -39,11 +39,33 @@ function isCharacterShaped({width, height, pixelIndexes}: Glyph): boolean {
   );
 }
 
-function areAdjacent(first: Box, second: Box): boolean {
+function areAdjacent(first: Glyph, second: Glyph): boolean {
+  const maxGap =
+    first.hasEvenGround && second.hasEvenGround ? MAX_WORD_GAP : MAX_LETTER_GAP;
   return (
     getVerticalOverlap(first, second) > 0.5 &&
-    getHorizontalGap(first, second) < MAX_WORD_GAP
+    getHorizontalGap(first, second) < maxGap
   );
+}
+
+/** Groups adjacent glyphs, then joins the upper and lower halves of characters such as 货号. */
+function groupGlyphs(glyphs: Glyph[]): Glyph[][] {
+  const runs = clusterBoxes(glyphs, areAdjacent).map(members => ({
+    ...mergeBoxes(members),
+    members,
+  }));
+  const lineHeight = getQuantile(
+    runs.filter(run => run.members.length > 3).map(run => run.height),
+    0.75,
+  );
+  return clusterBoxes(
+    runs,
+    (first, second) =>
+      Math.min(first.height, second.height) > lineHeight / 4 &&
+      getHorizontalGap(first, second) < 0 &&
+      getVerticalGap(first, second) < lineHeight / 6 &&
+      mergeBoxes([first, second]).height < lineHeight * 1.2,
+  ).map(group => group.flatMap(run => run.members));
 }
 
 /** A row of dots is mostly gaps. */
@@ -59,7 +81,7 @@ function scoreAlignment(glyphs: Glyph[]): number {
   const alignedCount = bottoms.filter(
     bottom => Math.abs(bottom - baseline) <= BASELINE_TOLERANCE,
   ).length;
-  return alignedCount * (alignedCount / glyphs.length) ** 2;
+  return (alignedCount - 1) * (alignedCount / glyphs.length) ** 2;
 }
 
 /** Returns the segments of a straightened image, best aligned first. */
@@ -68,22 +90,30 @@ export async function findTextSegments(
 ): Promise<TextSegment[]> {
   const ink = await flattenLight(image);
   eraseTableRules(ink);
-  return clusterBoxes(findGlyphs(ink).filter(isCharacterShaped), areAdjacent)
-    .filter(isDenseAsText)
-    .sort((first, second) => scoreAlignment(second) - scoreAlignment(first))
-    .map(glyphs => ({
-      ...mergeBoxes(glyphs),
-      darkness: ink.darkness,
-      peakDarkness: Math.max(...glyphs.map(glyph => glyph.peakDarkness)),
-    }))
-    .filter(
-      ({width, height}) =>
-        height >= TEXT_HEIGHT * 0.45 &&
-        height <= TEXT_HEIGHT * 4 &&
-        width >= height * 0.7,
-    )
+  return (
+    groupGlyphs(findGlyphs(ink).filter(isCharacterShaped))
+      .filter(isDenseAsText)
+      // Decided for a whole segment, because dropping one glyph could drop a digit.
+      .filter(
+        glyphs =>
+          glyphs.filter(glyph => glyph.hasEvenGround).length >
+          glyphs.length / 3,
+      )
+      .sort((first, second) => scoreAlignment(second) - scoreAlignment(first))
+      .map(glyphs => ({
+        ...mergeBoxes(glyphs),
+        darkness: ink.darkness,
+        peakDarkness: Math.max(...glyphs.map(glyph => glyph.peakDarkness)),
+      }))
+      .filter(
+        ({width, height}) =>
+          height >= TEXT_HEIGHT * 0.45 &&
+          height <= TEXT_HEIGHT * 4 &&
+          width >= height * 0.7,
+      )
 
-    .slice(0, MAX_SEGMENT_COUNT);
+      .slice(0, MAX_SEGMENT_COUNT)
+  );
 }
 
 /** Rotates `segments`, which share one image, by 180 degrees. */
@@ -99,29 +129,4 @@ export function rotateSegments(segments: TextSegment[]): TextSegment[] {
     left: image.width - segment.left - segment.width,
     top: image.height - segment.top - segment.height,
   }));
-}
-
-/** Returns a PNG of the segment alone, as black on white, `height` pixels high without its margin. */
-export async function renderSegment(
-  segment: TextSegment,
-  height: number,
-): Promise<Buffer> {
-  const gain = 300 / segment.peakDarkness;
-  const line = await renderPipeline(
-    createPipeline(segment.darkness)
-      .extract(padBox(segment, 3, segment.darkness))
-      .resize({height})
-      .linear(-gain, 290),
-  );
-  return createPipeline(line)
-    .extend({
-      top: RENDER_MARGIN,
-      bottom: RENDER_MARGIN,
-      left: RENDER_MARGIN,
-      right: RENDER_MARGIN,
-      background: 'white',
-    })
-    .toColourspace('b-w')
-    .png({compressionLevel: 0})
-    .toBuffer();
 }

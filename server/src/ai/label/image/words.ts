@@ -1,5 +1,6 @@
 import {clusterBoxes, getHorizontalGap, getVerticalGap} from './box.js';
 import type {Glyph} from './glyphs.js';
+import {getQuantile} from './quantile.js';
 
 const MIN_GLYPH_SIZE = 6;
 /** More glyphs than this are a pattern in the cloth. */
@@ -11,14 +12,6 @@ const MIN_AREA_SPREAD = 1.15;
 
 export function getGlyphSize(glyph: Glyph): number {
   return Math.max(glyph.width, glyph.height);
-}
-
-export function getQuantile(values: number[], fraction: number): number {
-  return (
-    values.toSorted((first, second) => first - second)[
-      Math.floor(values.length * fraction)
-    ] ?? 0
-  );
 }
 
 /** Returns the ratio of the glyph's principal axes, which is high for a stripe at any angle. */

@@ -15,6 +15,8 @@ const FIBRE_PATTERN = new RegExp(FIBRE_TERM, 'i');
 
 /** Look-alike characters, each corrected only where the other reading has no meaning. */
 const CORRECTIONS: Correction[] = [
+  {pattern: /(?<=\d)o%|%o(?![a-z])/g, replacement: '%'},
+  {pattern: /(?<=\d ?)g[il1]m(?=[2?*°])/gi, replacement: 'g/m'},
   // Full-width digits are read with spaces between them.
   {pattern: /(?<![\w.])(\d) (\d) ?(\d?) ?%/g, replacement: '$1$2$3%'},
   {pattern: /(?<=\/yd?)[?*°'’"”^®z](?!2)/gi, replacement: '2'},
@@ -28,16 +30,17 @@ const CORRECTIONS: Correction[] = [
   },
   {
     context: /yarn|density|纱支|密度/i,
-    pattern: /(?<=\d[sd]? ?)[x×*]?[%#][x×*]?(?= ?\d)/gi,
+    pattern: /(?<=\d[sd]? ?)[x×*]?[%#][x×*]?(?=\d)/gi,
     replacement: '×',
   },
   {pattern: /(?<=\d[sd]? ?)[x×*]{2,3}(?= ?\d)/gi, replacement: '×'},
   {pattern: /(?<=\d ?)g\/m(?:z2|[?*°'’"”^®z])/gi, replacement: 'g/m2'},
+  {pattern: /氧纶/g, replacement: '氨纶'},
   {
-    context: /克重/,
-    pattern: /(?<=\d ?)g\/[mnr]\S{0,2}$/gi,
-    replacement: 'g/m2',
+    pattern: /(?<=(?:width|门幅|幅宽)[\s:]*)(1|2(?=\d\d))(\d\d?)(?= ?[m米]$)/gi,
+    replacement: '$1.$2',
   },
+  {pattern: /(?<!\d)([3-7]\d)1([3-7]\d)(?=["“”])/g, replacement: '$1/$2'},
   {
     context: WEIGHT_CAPTION,
     pattern: /(?<=\d ?)(?:0o?|o0)z\b/gi,

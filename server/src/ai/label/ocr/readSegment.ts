@@ -1,5 +1,7 @@
 import Tesseract from 'tesseract.js';
-import {type TextSegment, renderSegment} from '../image/textSegments.js';
+import {hasRaisedEnding, renderSegment} from '../image/segmentImage.js';
+import type {TextSegment} from '../image/textSegments.js';
+import {parseLabel} from '../parser/parseLabel.js';
 import {correctLine} from './correctLine.js';
 import {
   type Engines,
@@ -27,9 +29,11 @@ const OTHER_RENDERINGS: Rendering[] = [
 ];
 const CERTAIN_CONFIDENCE = 93;
 /** Below this, the segment is a graphic. */
-export const MIN_CONFIDENCE = 50;
+const MIN_CONFIDENCE = 50;
 /** Each model is more reliable in its own script than its confidence shows. */
 const SCRIPT_BONUS = 15;
+/** Neither model has a "²", so "g/m²" is read as "g/m", "g/nf" and the like. */
+const GRAMS_PER_METRE = /(?:g|(?<=\d{3})[89])\/[mnr][^\s)]{0,2}$/;
 
 function countCharacters(text: string): number {
   return text.replaceAll(' ', '').length;
@@ -93,7 +97,18 @@ export async function readSegment(
 ): Promise<Reading> {
   const png = await renderSegment(segment, lineHeight);
   const {text, confidence} = await recognizeBothScripts(engines, png, mode);
-  return {text: correctLine(text), confidence: text ? confidence : 0};
+  const restoredText = hasRaisedEnding(segment)
+    ? text.replace(GRAMS_PER_METRE, 'g/m2')
+    : text;
+  return {text: correctLine(restoredText), confidence: text ? confidence : 0};
+}
+
+/** Percentages that total 100 confirm a reading of any confidence. */
+export function isPlausible({text, confidence}: Reading): boolean {
+  return (
+    confidence >= MIN_CONFIDENCE ||
+    (text.includes('%') && parseLabel(text).composition !== null)
+  );
 }
 
 function getDigits({text}: Reading): string {
@@ -107,9 +122,7 @@ function selectMajority(readings: Reading[]): Reading[] {
   const [majority = []] = readings
     .map(reading =>
       readings.filter(
-        other =>
-          other.confidence >= MIN_CONFIDENCE &&
-          getDigits(other) === getDigits(reading),
+        other => isPlausible(other) && getDigits(other) === getDigits(reading),
       ),
     )
     .sort((first, second) => sumConfidence(second) - sumConfidence(first));

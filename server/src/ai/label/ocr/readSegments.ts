@@ -10,8 +10,8 @@ import {listCaptionFields} from '../parser/captions.js';
 import {countLabelFields} from '../parser/parseLabel.js';
 import {correctLine} from './correctLine.js';
 import {
-  MIN_CONFIDENCE,
   type SegmentReading,
+  isPlausible,
   readSegment,
   verifyReading,
 } from './readSegment.js';
@@ -23,9 +23,10 @@ const LEGIBLE_CONFIDENCE = 75;
 
 const MAX_ROW_GAP = TEXT_HEIGHT * 5;
 
-function hasLabelContent({text, confidence}: Reading): boolean {
+function hasLabelContent(reading: Reading): boolean {
+  const {text} = reading;
   return (
-    confidence >= MIN_CONFIDENCE &&
+    isPlausible(reading) &&
     (listCaptionFields(text).length > 0 || countLabelFields(text) > 0)
   );
 }

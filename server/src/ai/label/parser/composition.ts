@@ -135,6 +135,7 @@ export function parseComposition(sections: Section[]): FibreShare[] | null {
     findBlend(captionedText) ??
     findPureFibre(captionedText) ??
     findBlend(fullText) ??
-    findPureFibre(fullText)
+    // A name such as "全棉府绸" does not replace shares that are illegible.
+    (/\d/.test(captionedText) ? null : findPureFibre(fullText))
   );
 }

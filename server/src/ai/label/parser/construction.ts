@@ -6,11 +6,11 @@ export interface Construction {
 }
 
 const TIMES = ' ?[x×*] ?';
-const START = String.raw`(?<![\d.])`;
-const END = String.raw`(?![\da-z]|\.\d| ?(?:[%"]|(?:cm|mm|m|in|g|gsm)\b|厘米|克))`;
+const START = String.raw`(?<![\d.]|\d[sd]|\d[sd]?${TIMES})`;
+const END = String.raw`(?![\da-z]|[.%]\d|${TIMES}\d|\/[1-4](?!\d)| ?(?:[%"]|(?:cm|mm|m|in|g|gsm)\b|厘米|克))`;
 const YARN_UNIT = `(?:'?s| ?(?:denier|den|dtex|tex|ne|nm|支)|d)`;
 /** One yarn: "40", "45s", "40/2", "32s/2", "Ne 30/1", "JC40" or "75D/72F". */
-const YARN = String.raw`(?:n[em] ?|j?c|oe)?\d{1,4}(?:d/\d{2,3}f?|${YARN_UNIT}?(?:/\d{2,3}f|/[1-4](?!\d))?${YARN_UNIT}?)`;
+const YARN = String.raw`(?:n[em] ?|j?c|oe)?(?:\d{4}(?= ?d)|\d{1,3})(?:d/\d{2,3}f?|${YARN_UNIT}?(?:/\d{2,3}f|/[1-4](?!\d))?${YARN_UNIT}?)`;
 const YARN_PATTERN = new RegExp(
   String.raw`${START}${YARN}(?:(?:${TIMES}| ?\+ ?)${YARN}){0,3}${END}`,
   'gi',
@@ -20,12 +20,13 @@ const YARN_MARKER = new RegExp(
   'i',
 );
 /** From 5 to 299, which excludes the "2×2" of a rib. */
-const COUNT = String.raw`(?:[12]?\d\d|[5-9])`;
+const COUNT = String.raw`(?:[12]\d\d|[1-9]\d|[5-9])`;
 const PAIR_PATTERN = new RegExp(
   String.raw`${START}${COUNT}${TIMES}${COUNT}${END}`,
   'gi',
 );
-const CAPTIONED_DENSITY_PATTERN = /(?<!\d)\d{2,3} ?[x×*/] ?\d{2,3}(?!\d)/i;
+const CAPTIONED_DENSITY_PATTERN =
+  /(?<!\d)[1-9]\d\d? ?[x×*/] ?[1-9]\d\d?(?!\d)/i;
 const THREAD_COUNT_PATTERN = /(?<![\w.-])[1-4]\d\d ?T(?![a-z/])/i;
 /** A pair with a larger number cannot be a cotton count. */
 const MAX_UNITLESS_YARN_COUNT = 100;

@@ -8,7 +8,7 @@ export interface Section {
   value: string;
 }
 
-const LEADING_PUNCTUATION = /^[\s:.=#|/)\]】_-]+/;
+const LEADING_PUNCTUATION = /^[\s:;.=#|/)\]】_-]+/;
 /** The value of an `ignored` or `code` caption. A specification may follow it on the same line. */
 const LEADING_IDENTIFIER = /^[^\s\d]{0,6}\d[^\s,;]*/;
 
