@@ -3,6 +3,7 @@ import {
   addReference,
   addShopIndex,
   createAppendOnlyTable,
+  createMergedTable,
 } from './tableBuilders.js';
 
 export async function up(knex: Knex): Promise<void> {
@@ -46,14 +47,20 @@ export async function up(knex: Knex): Promise<void> {
     table.uuid('bill_id');
     table.date('due_date');
     addReference(table, 'reverses_id', 'ledger_entry');
+    table.text('device_code');
     table.text('note').notNullable();
     table.date('business_date').notNullable();
     addReference(table, 'created_by', 'member').notNullable();
     table.bigInteger('created_at').notNullable();
   });
   await addShopIndex(knex, 'ledger_entry', 'party_id');
+  await createMergedTable(knex, 'payment_review', table => {
+    table.uuid('first_entry_id').notNullable();
+    table.uuid('second_entry_id').notNullable();
+  });
 }
 
 export async function down(knex: Knex): Promise<void> {
+  await knex.schema.dropTable('payment_review');
   await knex.schema.dropTable('ledger_entry');
 }

@@ -5,6 +5,7 @@ const STATUS_BY_ERROR_CODE = {
   forbidden: 403,
   incorrectPassword: 403,
   memberInactive: 403,
+  writeOffExceedsCap: 403,
   notFound: 404,
   conflict: 409,
   loginTaken: 409,

@@ -2,9 +2,11 @@ import {and, eq, isNull} from 'drizzle-orm';
 import {v5 as deriveId} from 'uuid';
 import type {Change} from '../../models';
 import {buildCreation} from '../database/changes';
+import {isAnyOf} from '../database/expressions';
 import {type LedgerEntry, ledgerEntryTable} from '../database/schema/ledger';
 import {stockMoveTable} from '../database/schema/stock';
 import type {CommandContext} from './context';
+import {IS_EFFECTIVE_ENTRY} from './finance/entryConditions';
 import {buildLedgerEntry} from './finance/ledgerPostings';
 
 const REVERSAL_NAMESPACE = '7c1f0a52-3d9e-4b68-9a41-5e2b8c6d0f37';
@@ -14,12 +16,17 @@ export function getReversalId(originalId: string): string {
   return deriveId(originalId, REVERSAL_NAMESPACE);
 }
 
-/** Builds the entry that negates `entry`, dated today. */
+/**
+ * Builds the entry that negates `entry`, dated today. An opening entry is negated on its own date: otherwise it and
+ * its replacement would both count on every day before today.
+ */
 export function buildLedgerReversal(
   context: CommandContext,
   entry: LedgerEntry,
   reason: string,
 ): Change {
+  const isOpening =
+    entry.kind === 'openingBalance' || entry.kind === 'openingCash';
   return buildLedgerEntry(context, {
     ...entry,
     id: getReversalId(entry.id),
@@ -28,8 +35,33 @@ export function buildLedgerReversal(
     cashAmount: -entry.cashAmount,
     dueDate: null,
     note: reason,
-    businessDate: context.today,
+    deviceCode: null,
+    businessDate: isOpening ? entry.businessDate : context.today,
   });
+}
+
+/** Builds the reversals of `entries`, and of the write-offs on the bills that they opened, which would otherwise become credit. */
+export async function buildEntryReversals(
+  context: CommandContext,
+  entries: LedgerEntry[],
+  reason: string,
+): Promise<Change[]> {
+  const billIds = entries.flatMap(({billId, dueDate}) =>
+    billId && dueDate ? billId : [],
+  );
+  const writeOffs = await context.db
+    .select()
+    .from(ledgerEntryTable)
+    .where(
+      and(
+        isAnyOf(ledgerEntryTable.billId, billIds),
+        eq(ledgerEntryTable.kind, 'writeOff'),
+        IS_EFFECTIVE_ENTRY,
+      ),
+    );
+  return [...entries, ...writeOffs].map(entry =>
+    buildLedgerReversal(context, entry, reason),
+  );
 }
 
 /** Builds the reversals, dated today, of every stock move and ledger entry that `documentId` posted. */
@@ -68,6 +100,6 @@ export async function buildDocumentReversals(
         occurredAt: now,
       }),
     ),
-    ...entries.map(entry => buildLedgerReversal(context, entry, reason)),
+    ...(await buildEntryReversals(context, entries, reason)),
   ];
 }

@@ -18,7 +18,7 @@ const NEWEST_FIRST = [
 ];
 
 /** A deposit waits for its open draft, and settles no other bill meanwhile. */
-async function sumWaitingDeposits(
+export async function sumWaitingDeposits(
   {db}: Reader,
   partyIds: string[],
 ): Promise<Map<string | null, Money>> {

@@ -5,6 +5,7 @@ import {staleKeyTable} from '../schema/caches';
 import type {Transaction} from '../transaction';
 import {analysisCaches} from './analysis.cache';
 import {balanceCache} from './balance.cache';
+import {cashCache} from './cash.cache';
 import {costCaches} from './cost.cache';
 import type {CacheDefinition} from './definition';
 import {searchCaches} from './search.cache';
@@ -13,6 +14,7 @@ import {stockCache} from './stock.cache';
 export const CACHES: CacheDefinition[] = [
   stockCache,
   balanceCache,
+  cashCache,
   ...searchCaches,
   ...costCaches,
   ...analysisCaches,

@@ -83,5 +83,18 @@ export const MIGRATIONS: string[][] = [
   [
     "CREATE TRIGGER `stock_move_is_append_only` BEFORE UPDATE ON `stock_move` BEGIN SELECT raise(ABORT, 'stock_move is append-only'); END;",
     "CREATE TRIGGER `ledger_entry_is_append_only` BEFORE UPDATE ON `ledger_entry` BEGIN SELECT raise(ABORT, 'ledger_entry is append-only'); END;"
+  ],
+  [
+    "CREATE TABLE `daily_cash` (\n\t`business_date` text NOT NULL,\n\t`payment_method` text NOT NULL,\n\t`opening_cash` integer NOT NULL,\n\t`inflow` integer NOT NULL,\n\t`outflow` integer NOT NULL,\n\tPRIMARY KEY(`business_date`, `payment_method`)\n);",
+    "CREATE TABLE `payment_review` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`version` text,\n\t`first_entry_id` text NOT NULL,\n\t`second_entry_id` text NOT NULL\n);",
+    "CREATE INDEX `payment_review_by_entries` ON `payment_review` (`first_entry_id`,`second_entry_id`);",
+    "CREATE TABLE `similar_payment` (\n\t`first_entry_id` text NOT NULL,\n\t`second_entry_id` text NOT NULL,\n\t`earlier_date` text NOT NULL,\n\t`later_date` text NOT NULL,\n\tPRIMARY KEY(`first_entry_id`, `second_entry_id`)\n);",
+    "DROP INDEX `reminder_by_customer`;",
+    "ALTER TABLE `reminder` ADD `language` text DEFAULT 'en' NOT NULL;",
+    "CREATE INDEX `reminder_by_state` ON `reminder` (`state`,`amount`);",
+    "CREATE INDEX `reminder_by_customer` ON `reminder` (`customer_id`,`due_date`);",
+    "ALTER TABLE `ledger_entry` ADD `device_code` text;",
+    "CREATE INDEX `ledger_entry_by_reversed_entry` ON `ledger_entry` (`reverses_id`) WHERE reverses_id is not null;",
+    "CREATE INDEX `open_bill_by_party_type` ON `open_bill` (`party_type`,`party_id`,`due_date`,`open_amount`);"
   ]
 ];

@@ -59,7 +59,15 @@ export const openBillTable = sqliteTable(
     dueDate: text().notNull(),
     openAmount: integer().notNull(),
   },
-  table => [index('open_bill_by_party').on(table.partyId, table.businessDate)],
+  table => [
+    index('open_bill_by_party').on(table.partyId, table.businessDate),
+    index('open_bill_by_party_type').on(
+      table.partyType,
+      table.partyId,
+      table.dueDate,
+      table.openAmount,
+    ),
+  ],
 );
 
 export const searchTextTable = sqliteTable(

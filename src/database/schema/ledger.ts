@@ -1,4 +1,11 @@
-import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {sql} from 'drizzle-orm';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 import {
   DOCUMENT_TYPES,
   LEDGER_KINDS,
@@ -29,6 +36,8 @@ export const ledgerEntryTable = sqliteTable(
     /** Set only on the entry that opens a bill. */
     dueDate: text(),
     reversesId: text(),
+    /** The phone that recorded a receipt or a payment. */
+    deviceCode: text(),
     note: text().notNull().default(''),
     businessDate: text().notNull(),
     createdBy: text().notNull(),
@@ -44,8 +53,56 @@ export const ledgerEntryTable = sqliteTable(
     index('ledger_entry_by_bill').on(table.billId),
     index('ledger_entry_by_document').on(table.documentId),
     index('ledger_entry_by_business_date').on(table.businessDate),
+    index('ledger_entry_by_reversed_entry')
+      .on(table.reversesId)
+      .where(sql`reverses_id is not null`),
   ],
 );
 export type LedgerEntry = typeof ledgerEntryTable.$inferSelect;
 
-export const ledgerTables = {ledgerEntry: ledgerEntryTable};
+/** The owner's confirmation that two similar payments both happened. */
+export const paymentReviewTable = sqliteTable(
+  'payment_review',
+  {
+    id: text().primaryKey(),
+    version: text(),
+    firstEntryId: text().notNull(),
+    secondEntryId: text().notNull(),
+  },
+  table => [
+    index('payment_review_by_entries').on(
+      table.firstEntryId,
+      table.secondEntryId,
+    ),
+  ],
+);
+
+/** Derived: the cash that moved on each day by each method. A reversal reduces the column of its original. */
+export const dailyCashTable = sqliteTable(
+  'daily_cash',
+  {
+    businessDate: text().notNull(),
+    paymentMethod: text({enum: PAYMENT_METHODS}).notNull(),
+    openingCash: integer().notNull(),
+    inflow: integer().notNull(),
+    outflow: integer().notNull(),
+  },
+  table => [primaryKey({columns: [table.businessDate, table.paymentMethod]})],
+);
+
+/** Derived: the pairs of payments that two phones may have recorded for the same money. */
+export const similarPaymentTable = sqliteTable(
+  'similar_payment',
+  {
+    firstEntryId: text().notNull(),
+    secondEntryId: text().notNull(),
+    earlierDate: text().notNull(),
+    laterDate: text().notNull(),
+  },
+  table => [primaryKey({columns: [table.firstEntryId, table.secondEntryId]})],
+);
+
+export const ledgerTables = {
+  ledgerEntry: ledgerEntryTable,
+  paymentReview: paymentReviewTable,
+};

@@ -1,5 +1,6 @@
 import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 
+/** What a customer has open for one due date. It exists only for an e-mail or after a dismissal. */
 export const reminderTable = sqliteTable(
   'reminder',
   {
@@ -8,11 +9,18 @@ export const reminderTable = sqliteTable(
     customerId: text().notNull(),
     dueDate: text().notNull(),
     amount: integer().notNull(),
+    /** The language of the e-mail. */
+    language: text({enum: ['en', 'zh']})
+      .notNull()
+      .default('en'),
     state: text({enum: ['scheduled', 'sent', 'dismissed']})
       .notNull()
       .default('scheduled'),
   },
-  table => [index('reminder_by_customer').on(table.customerId)],
+  table => [
+    index('reminder_by_customer').on(table.customerId, table.dueDate),
+    index('reminder_by_state').on(table.state, table.amount),
+  ],
 );
 export type Reminder = typeof reminderTable.$inferSelect;
 

@@ -1,9 +1,18 @@
 import {v7 as createId} from 'uuid';
 import type {Change} from '../../../models';
-import {buildCreation} from '../../database/changes';
+import {buildCreation, buildLockedUpdate} from '../../database/changes';
 import type {NewRecord} from '../../database/entities';
+import {getRecord} from '../../database/records';
+import type {PartyType} from '../../domain/enums';
+import {AppError} from '../../domain/errors';
+import type {Money} from '../../domain/numbers';
 import type {CommandContext} from '../context';
 import {getAuthorFields} from '../documents';
+
+export interface PartyKey {
+  partyType: PartyType;
+  partyId: string;
+}
 
 type LedgerEntryFields = Omit<
   NewRecord<'ledgerEntry'>,
@@ -19,4 +28,21 @@ export function buildLedgerEntry(
     ...fields,
     ...getAuthorFields(context),
   });
+}
+
+/** Of two phones that act on the same balance without seeing each other, the second gets `conflict`. */
+export async function buildPartyLock(
+  context: CommandContext,
+  {partyType, partyId}: PartyKey,
+): Promise<Change> {
+  return buildLockedUpdate(
+    partyType,
+    await getRecord(context, partyType, partyId),
+  );
+}
+
+export function requirePositiveAmount(amount: Money): void {
+  if (!(amount > 0)) {
+    throw new AppError('mustBePositive', {field: 'amount'});
+  }
 }

@@ -1,10 +1,11 @@
 import {commitMutation} from '../../database/commitMutation';
 import type {BusinessDate} from '../../domain/dates';
 import type {PartyType, PaymentMethod} from '../../domain/enums';
-import {AppError} from '../../domain/errors';
+import {LEDGER_PERMISSIONS} from '../../domain/ledger';
 import type {Money} from '../../domain/numbers';
 import {type CommandContext, requirePermission} from '../context';
-import {buildLedgerEntry} from './ledgerPostings';
+import {buildLedgerEntry, requirePositiveAmount} from './ledgerPostings';
+import {writeOffBalance} from './writeOff.service';
 
 export interface PaymentInput {
   partyType: PartyType;
@@ -16,6 +17,8 @@ export interface PaymentInput {
   paymentMethod: PaymentMethod;
   businessDate?: BusinessDate;
   note?: string;
+  /** A remainder to write off after the payment. */
+  writeOffAmount?: Money;
 }
 
 /**
@@ -33,13 +36,12 @@ export async function recordPayment(
     amount,
     paymentMethod,
     note,
+    writeOffAmount,
     businessDate = context.today,
   } = input;
   const isReceipt = partyType === 'customer';
-  requirePermission(context, isReceipt ? 'sell' : 'manageFinance');
-  if (!(amount > 0)) {
-    throw new AppError('mustBePositive', {field: 'amount'});
-  }
+  requirePermission(context, LEDGER_PERMISSIONS[partyType]);
+  requirePositiveAmount(amount);
   await commitMutation(context, isReceipt ? 'recordReceipt' : 'recordPayment', [
     buildLedgerEntry(context, {
       kind: isReceipt ? 'receipt' : 'payment',
@@ -51,6 +53,16 @@ export async function recordPayment(
       paymentMethod,
       note,
       businessDate,
+      deviceCode: context.session.deviceCode,
     }),
   ]);
+  if (writeOffAmount && partyId) {
+    await writeOffBalance(context, {
+      partyType,
+      partyId,
+      billId,
+      amount: writeOffAmount,
+      businessDate,
+    });
+  }
 }

@@ -37,6 +37,8 @@ const ledgerEntry = defineEntity({
     /** Set only on the entry that opens a bill. */
     dueDate: v.nullish(dateSchema, null),
     reversesId: v.nullish(idSchema, null),
+    /** The phone that recorded a receipt or a payment. */
+    deviceCode: v.nullish(textSchema, null),
     note: v.optional(noteSchema, ''),
     businessDate: dateSchema,
     createdBy: idSchema,
@@ -45,4 +47,12 @@ const ledgerEntry = defineEntity({
   references: {reversesId: 'ledgerEntry', createdBy: 'member'},
 });
 
-export const ledgerEntities = {ledgerEntry};
+/** The owner's confirmation that two similar payments both happened. */
+const paymentReview = defineEntity({
+  kind: 'mutable',
+  fields: {firstEntryId: idSchema, secondEntryId: idSchema},
+  updatableFields: [],
+  references: {firstEntryId: 'ledgerEntry', secondEntryId: 'ledgerEntry'},
+});
+
+export const ledgerEntities = {ledgerEntry, paymentReview};

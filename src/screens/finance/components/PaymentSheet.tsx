@@ -71,11 +71,7 @@ export function PaymentSheet({
       <NumberField
         control={control}
         name="amount"
-        label={t(
-          target.partyType === 'customer'
-            ? 'finance.payment.received'
-            : 'finance.payment.paid',
-        )}
+        label={t(`finance.${target.partyType}.paymentAmount`)}
         autoFocus
         action={
           openAmount > 0 && {

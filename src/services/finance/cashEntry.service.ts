@@ -1,0 +1,45 @@
+import {commitMutation} from '../../database/commitMutation';
+import type {BusinessDate} from '../../domain/dates';
+import type {PaymentMethod} from '../../domain/enums';
+import type {CashCategory, CashEntryKind} from '../../domain/ledger';
+import type {Money} from '../../domain/numbers';
+import {type CommandContext, requirePermission} from '../context';
+import {buildLedgerEntry, requirePositiveAmount} from './ledgerPostings';
+
+export interface CashEntryInput {
+  kind: CashEntryKind;
+  category: CashCategory;
+  amount: Money;
+  paymentMethod: PaymentMethod;
+  businessDate?: BusinessDate;
+  note?: string;
+}
+
+/** Records an income or an expense. It changes the cash and no party's balance. */
+export async function recordCashEntry(
+  context: CommandContext,
+  input: CashEntryInput,
+): Promise<void> {
+  const {
+    kind,
+    category,
+    amount,
+    paymentMethod,
+    note,
+    businessDate = context.today,
+  } = input;
+  requirePermission(context, 'manageFinance');
+  requirePositiveAmount(amount);
+  const isIncome = kind === 'income';
+  await commitMutation(context, isIncome ? 'recordIncome' : 'recordExpense', [
+    buildLedgerEntry(context, {
+      kind,
+      category,
+      amount: 0,
+      cashAmount: isIncome ? amount : -amount,
+      paymentMethod,
+      note,
+      businessDate,
+    }),
+  ]);
+}
