@@ -3,6 +3,8 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {
+  act,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -54,14 +56,19 @@ async function findTopmost(query) {
   return (await query).at(-1);
 }
 
+/** Does not wait for the handler, which may itself be waiting for the answer to a dialog. */
+function pressElement(element) {
+  return act(async () => {
+    fireEvent.press(element);
+  });
+}
+
 export async function pressText(text) {
-  await fireEventAsync.press(await findTopmost(screen.findAllByText(text)));
+  await pressElement(await findTopmost(screen.findAllByText(text)));
 }
 
 export async function pressLabel(label) {
-  await fireEventAsync.press(
-    await findTopmost(screen.findAllByLabelText(label)),
-  );
+  await pressElement(await findTopmost(screen.findAllByLabelText(label)));
 }
 
 export async function fillField(label, text) {
