@@ -4,7 +4,7 @@ import type {Money, Quantity, UnitPrice} from '../src/domain/numbers';
 import type {LineRoll} from '../src/domain/rolls';
 import {sumQuantities} from '../src/domain/stockAllocation';
 import type {StockLine} from '../src/domain/stockLine';
-import type {SalesOrderInput} from '../src/services/sales/postOrder.service';
+import type {SalesOrderInput} from '../src/services/sales/orderInput';
 
 export const toMoney = (value: number): Money => Math.round(value * 100);
 export const toQuantity = (value: number): Quantity => Math.round(value * 1000);

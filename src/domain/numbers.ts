@@ -65,3 +65,16 @@ export function splitProportionally(
     return share;
   });
 }
+
+/** Like `splitProportionally`, but no share rounds to 0 unless `total` is less than the number of `weights`. */
+export function splitIntoPositiveShares(
+  total: number,
+  weights: readonly number[],
+): number[] {
+  const shares = splitProportionally(total, weights);
+  return shares.includes(0) && total >= weights.length
+    ? splitProportionally(total - weights.length, weights).map(
+        share => share + 1,
+      )
+    : shares;
+}

@@ -7,7 +7,8 @@ import {
   calculateLineAmount,
   multiplyAndDivide,
 } from './numbers';
-import type {StockLine} from './stockLine';
+import type {StockLine, StockProduct} from './stockLine';
+import {canConvertUnits} from './units';
 
 export const FULL_BILLING_BASIS_POINTS = 10_000;
 
@@ -21,10 +22,25 @@ export interface SalesLineInput extends StockLine {
   isSample?: boolean;
 }
 
+/** What an order sells, and for how much. A draft stores it as one field. */
+export type OrderContent = {
+  mode: SalesMode;
+  lines: SalesLineInput[];
+  discount: Money;
+  otherCharges: Money;
+  note: string;
+};
+
+type OrderAmounts = Pick<OrderContent, 'lines' | 'discount' | 'otherCharges'>;
+
 export type OrderState = 'draft' | 'confirmed' | 'partPaid' | 'paid' | 'voided';
 
 export function countLineRolls(line: SalesLineInput): number {
   return line.rolls.length || (line.rollCount ?? 0);
+}
+
+export function isRollCountMissing(line: SalesLineInput): boolean {
+  return (line.rollDeduction ?? 0) > 0 && countLineRolls(line) === 0;
 }
 
 /** Returns (quantity − rolls × per-roll deduction) × percent + adjustment. */
@@ -49,16 +65,27 @@ export function calculateSalesLineAmount(line: SalesLineInput): Money {
   return calculateLineAmount(calculateBilledQuantity(line), line.unitPrice);
 }
 
-export function calculateOrderTotal(order: {
-  lines: SalesLineInput[];
-  discount: Money;
-  otherCharges: Money;
-}): Money {
+export function calculateOrderTotal(order: OrderAmounts): Money {
   return (
     sumBy(order.lines, calculateSalesLineAmount) -
     order.discount +
     order.otherCharges
   );
+}
+
+/**
+ * Returns the discount that drops the total's fraction or, when it has none, its last digit. It stays unchanged when
+ * nothing is left to drop, or when the order would become free.
+ */
+export function calculateRoundOffDiscount(
+  order: OrderAmounts,
+  moneyScale: number,
+): Money {
+  const total = calculateOrderTotal(order);
+  const firstStep = 10 ** Math.max(1, moneyScale);
+  const remainder = total % firstStep || total % (firstStep * 10);
+  const isApplicable = remainder > 0 && remainder < total - order.otherCharges;
+  return isApplicable ? order.discount + remainder : order.discount;
 }
 
 export function deriveOrderState(
@@ -80,4 +107,20 @@ export function getModeUnit(mode: SalesMode, lengthUnit: LengthUnit): Unit {
 
 export function getUnitMode(unit: Unit): SalesMode {
   return ({m: 'woven', yd: 'woven', kg: 'knit', pcs: 'garment'} as const)[unit];
+}
+
+/**
+ * Returns the unit of a new line: that of `chosenMode` when the product converts to it, else the product's own. A shop
+ * whose `lengthUnit` is yards sells metre goods by the yard.
+ */
+export function chooseLineUnit(
+  product: StockProduct,
+  chosenMode: SalesMode | null,
+  lengthUnit: LengthUnit,
+): Unit {
+  const modeUnit = chosenMode && getModeUnit(chosenMode, lengthUnit);
+  if (modeUnit && canConvertUnits(product.unit, modeUnit, product)) {
+    return modeUnit;
+  }
+  return product.unit === 'm' ? lengthUnit : product.unit;
 }

@@ -1,6 +1,6 @@
 import {groupBy, sumBy} from '../utils/collections';
-import {findSmallestCovering, suggestBatches} from './batchSuggestion';
-import {type Quantity, splitProportionally} from './numbers';
+import {suggestBatches} from './batchSuggestion';
+import {type Quantity, splitIntoPositiveShares} from './numbers';
 import type {LineRoll} from './rolls';
 import {
   type BatchStock,
@@ -10,6 +10,11 @@ import {
   findBackorderBatch,
   getStockQuantity,
 } from './stockLine';
+import {
+  type Withdrawal,
+  withdrawListedRoll,
+  withdrawQuantity,
+} from './stockWithdrawal';
 
 export interface ProductStock<Product extends StockProduct = StockProduct> {
   product: Product;
@@ -39,112 +44,26 @@ export interface LineAllocation {
   isShort: boolean;
 }
 
-/** A listed roll, or the share of an unlisted quantity that one batch supplies. */
-interface Withdrawal {
-  batch: BatchStock | undefined;
-  moves: LineRoll[];
-  isShort: boolean;
-}
-
-function withdrawFromRoll(
-  batch: BatchStock,
-  roll: RollStock,
-  quantity: Quantity,
-): Withdrawal {
-  roll.quantity -= quantity;
-  batch.quantity -= quantity;
-  return {
-    batch,
-    moves: [{rollId: roll.id, quantity}],
-    isShort: roll.quantity < 0 || batch.quantity < 0,
-  };
-}
-
-/** Takes whole rolls in order until one roll covers the rest, and cuts the smallest that does. */
-function withdrawFromBatch(
-  batch: BatchStock | undefined,
-  quantity: Quantity,
-): Withdrawal {
-  const moves: LineRoll[] = [];
-  let remainingQuantity = quantity;
-  while (remainingQuantity > 0) {
-    const rolls =
-      batch?.rolls.filter(candidate => candidate.quantity > 0) ?? [];
-    const roll = findSmallestCovering(rolls, remainingQuantity) ?? rolls.at(0);
-    const movedQuantity = Math.min(
-      roll?.quantity ?? Infinity,
-      remainingQuantity,
-    );
-    moves.push({rollId: roll?.id ?? null, quantity: movedQuantity});
-    remainingQuantity -= movedQuantity;
-    if (roll) {
-      roll.quantity -= movedQuantity;
-    }
-  }
-  if (batch) {
-    batch.quantity -= quantity;
-  }
-  return {batch, moves, isShort: !batch || batch.quantity < 0};
-}
-
-/** Takes the picked roll, or a tracked roll of the typed length, or that length from the first batch that has it. */
-function withdrawListedRoll(
-  batches: BatchStock[],
-  overflowBatch: BatchStock | undefined,
-  {rollId, quantity}: LineRoll,
-): Withdrawal {
-  for (const batch of batches) {
-    const roll = batch.rolls.find(candidate =>
-      rollId ? candidate.id === rollId : candidate.quantity === quantity,
-    );
-    if (roll) {
-      return withdrawFromRoll(batch, roll, quantity);
-    }
-  }
-  const withdrawal = withdrawFromBatch(
-    batches.find(batch => batch.quantity >= quantity) ?? overflowBatch,
-    quantity,
-  );
-  const isPickedRollMissing = rollId !== null;
-  return {...withdrawal, isShort: withdrawal.isShort || isPickedRollMissing};
-}
-
-function withdrawQuantity(
-  batches: BatchStock[],
-  overflowBatch: BatchStock | undefined,
-  quantity: Quantity,
-): Withdrawal[] {
-  const withdrawals: Withdrawal[] = [];
-  let remainingQuantity = quantity;
-  for (const batch of batches) {
-    const batchQuantity = Math.min(batch.quantity, remainingQuantity);
-    if (batchQuantity > 0) {
-      withdrawals.push(withdrawFromBatch(batch, batchQuantity));
-      remainingQuantity -= batchQuantity;
-    }
-  }
-  return remainingQuantity > 0
-    ? [...withdrawals, withdrawFromBatch(overflowBatch, remainingQuantity)]
-    : withdrawals;
-}
-
 export function sumQuantities(
   items: readonly {quantity: Quantity}[],
 ): Quantity {
   return sumBy(items, item => item.quantity);
 }
 
-/** Returns the rolls to print for `withdrawal`, whose share of the line is `quantity` in the line's unit. */
+/** Returns the rolls to print for the `shares` of one batch, whose quantities are in the line's unit. */
 function listPrintedRolls(
   line: StockLine,
-  {moves}: Withdrawal,
-  quantity: Quantity,
+  shares: (Withdrawal & {quantity: Quantity})[],
 ): LineRoll[] {
   if (line.rolls.length > 0) {
-    return [{rollId: moves.length === 1 ? moves[0].rollId : null, quantity}];
+    return shares.map(({moves, quantity}) => ({
+      rollId: moves.length === 1 ? moves[0].rollId : null,
+      quantity,
+    }));
   }
-  const quantities = splitProportionally(
-    quantity,
+  const moves = shares.flatMap(share => share.moves);
+  const quantities = splitIntoPositiveShares(
+    sumQuantities(shares),
     moves.map(move => move.quantity),
   );
   const rolls = moves.map((move, index) => ({
@@ -163,7 +82,7 @@ function groupIntoParts(
   const quantities =
     line.rolls.length > 0
       ? line.rolls.map(roll => roll.quantity)
-      : splitProportionally(
+      : splitIntoPositiveShares(
           line.quantity,
           withdrawals.map(withdrawal => sumQuantities(withdrawal.moves)),
         );
@@ -177,9 +96,7 @@ function groupIntoParts(
       return {
         batchId,
         quantity: sumQuantities(batchShares),
-        rolls: batchShares.flatMap(share =>
-          listPrintedRolls(line, share, share.quantity),
-        ),
+        rolls: listPrintedRolls(line, batchShares),
         stockQuantity: sumQuantities(moves),
         moves,
       };
@@ -209,7 +126,7 @@ function allocateLine(
     ? candidates.at(0)
     : findBackorderBatch(candidates, line.colour);
 
-  const rollStockQuantities = splitProportionally(
+  const rollStockQuantities = splitIntoPositiveShares(
     stockQuantity,
     line.rolls.map(roll => roll.quantity),
   );
@@ -285,4 +202,21 @@ export function allocateLoadedLines<Stock extends ProductStock>(
       }
     );
   });
+}
+
+/** Lists the colours that `allocations` take from several batches. Stock without any batch number has no dye lots to mix. */
+export function listMixedColours(
+  {batches}: ProductStock,
+  allocations: LineAllocation[],
+): string[] {
+  const batchIds = new Set(
+    allocations.flatMap(({parts}) => parts.map(part => part.batchId)),
+  );
+  const usedBatches = batches.filter(batch => batchIds.has(batch.id));
+  return [...groupBy(usedBatches, batch => batch.colour)]
+    .filter(
+      ([, group]) =>
+        group.length > 1 && group.some(batch => batch.batchNumber !== ''),
+    )
+    .map(([colour]) => colour);
 }

@@ -49,6 +49,14 @@ export function convertQuantity(
   );
 }
 
+export function canConvertUnits(
+  fromUnit: Unit,
+  toUnit: Unit,
+  fabric: FabricMeasurements,
+): boolean {
+  return convertQuantity(0, fromUnit, toUnit, fabric) !== null;
+}
+
 /** Converts a price per `fromUnit` to a price per `toUnit`, which scales inversely to a quantity. */
 export function convertUnitPrice(
   unitPrice: UnitPrice,

@@ -4,6 +4,7 @@ import {outboxTable} from '../database/schema/local';
 import {type Permission, hasPermission} from '../domain/permissions';
 import type {Messages} from '../i18n/messages';
 import type {QueryContext} from './context';
+import {countPendingApprovals} from './sales/draftList.service';
 
 export type AlertKind = keyof Messages['settings']['alerts']['kinds'];
 
@@ -23,6 +24,11 @@ const ALERT_SOURCES: AlertSource[] = [
     kind: 'rejectedChanges',
     countRecords: ({db}) =>
       db.$count(outboxTable, eq(outboxTable.state, 'rejected')),
+  },
+  {
+    kind: 'pendingApprovals',
+    permission: 'manageCredit',
+    countRecords: countPendingApprovals,
   },
   {
     kind: 'negativeStock',

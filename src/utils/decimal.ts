@@ -12,7 +12,10 @@ const NUMBER_PATTERNS = [
 
 /** Returns null when `text` is not a number, is too large, or has more than `scale` significant decimals. */
 export function parseDecimal(text: string, scale: number): number | null {
-  const signedText = text.normalize('NFKC').replaceAll('。', '.').trim();
+  // Hermes normalises through the platform, which is too slow for every field of a long order on each keystroke.
+  const signedText = /^[\d.]*$/.test(text)
+    ? text
+    : text.normalize('NFKC').replaceAll('。', '.').trim();
   const unsignedText = signedText.replace(/^[-−+]/, '');
   const match = NUMBER_PATTERNS.find(pattern =>
     pattern.test(unsignedText),

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatter} from '../../context/shopContext';
-import {UNITS} from '../../domain/enums';
+import {UNITS, type Unit} from '../../domain/enums';
 import {listColours} from '../../domain/productColours';
 import {useStockText} from '../../hooks/useStockText';
 import {joinParts, getProductTitle} from '../../utils/text';
@@ -57,6 +57,12 @@ export function LineOptionsSheet({
   }
   const changeColour = (colour: string): void =>
     changeChoice('colour', colour, {batchId: null});
+  /** A price is per the previous unit, so a line that has one asks for it again. */
+  const changeUnit = (unit: Unit): void =>
+    changeChoice('unit', unit, {
+      stockQuantity: '',
+      ...('unitPrice' in line && {unitPrice: ''}),
+    });
 
   return (
     <Sheet
@@ -86,7 +92,7 @@ export function LineOptionsSheet({
       <FieldFrame label={t('lines.unit')}>
         <SegmentedControl
           value={line.unit}
-          onChange={unit => changeChoice('unit', unit, {stockQuantity: ''})}
+          onChange={changeUnit}
           options={UNITS.map(value => ({value, label: formatUnit(value)}))}
         />
       </FieldFrame>

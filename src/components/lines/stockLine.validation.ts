@@ -62,7 +62,7 @@ export function createRollValues(
 
 /** Parses `text` for a live total: what is not yet a valid unsigned number counts as 0. */
 export function parsePartialDecimal(text: string, scale: number): number {
-  return Math.max(0, parseDecimal(text, scale) ?? 0);
+  return text === '' ? 0 : Math.max(0, parseDecimal(text, scale) ?? 0);
 }
 
 /** Reads a line that is still being typed, for live totals and stock checks. */

@@ -9,7 +9,7 @@ export const salesDraftTable = sqliteTable(
     id: text().primaryKey(),
     version: text(),
     customerId: text(),
-    /** The order form's values. */
+    /** The mode, lines, discount, other charges and note. */
     content: text({mode: 'json'}).$type<Record<string, unknown>>().notNull(),
     total: integer().notNull(),
     businessDate: text().notNull(),

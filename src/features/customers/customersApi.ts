@@ -4,6 +4,7 @@ import {
   updateCustomer,
 } from '../../services/parties/customer.service';
 import {listCustomers} from '../../services/parties/customerList.service';
+import {listLastPrices} from '../../services/parties/customerPrices.service';
 import {
   defineCommand,
   definePagedQuery,
@@ -15,6 +16,7 @@ export const customersApi = localApi.injectEndpoints({
   endpoints: build => ({
     listCustomers: definePagedQuery(build, listCustomers),
     getCustomer: defineQuery(build, getCustomer),
+    listLastPrices: defineQuery(build, listLastPrices),
     createCustomer: defineCommand(build, createCustomer),
     updateCustomer: defineCommand(build, updateCustomer),
   }),

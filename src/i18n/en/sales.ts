@@ -23,11 +23,139 @@ export const sales = {
   by: 'by {{name}}',
   due: 'due {{date}}',
   stillToPay: 'Still to pay',
+
+  modeNotApplied:
+    '{{product}} cannot be converted to {{modeUnit}}, so this line is in {{unit}}.',
+  roundOff: 'Round off',
+  moreFields: 'Date, other charges and note',
+  mixedBatches:
+    'This colour comes from more than one batch. The shades may differ.',
+  sample: 'Sample cut',
+  billing: {
+    title: 'Deductions',
+    rollCount: 'Number of rolls',
+    rollDeduction: 'Less per roll',
+    percent: 'Percent billed',
+    adjustment: 'Add or take off',
+    billed: 'Billed {{quantity}}',
+    physical: '{{quantity}} before deductions',
+  },
+  doubtful: {
+    message: 'Please check: {{fields}}',
+    confirm: 'It is right',
+    fields: {
+      customerId: 'customer',
+      paidAmount: 'amount paid',
+      productId: 'product',
+      colour: 'colour',
+      quantity: 'quantity',
+      unit: 'unit',
+      unitPrice: 'price',
+    },
+  },
+  unfinished: {
+    title: 'You have an unfinished order',
+    message_one: 'It has {{count}} line, for {{total}}.',
+    message_other: 'It has {{count}} lines, for {{total}}.',
+    resume: 'Finish that order first',
+    append: 'Add these goods to it',
+    replace: 'Discard it and go on',
+  },
+  credit: {
+    title: 'Over the credit limit',
+    warning: 'This takes {{name}} {{amount}} over the credit limit.',
+    confirm: 'Sell anyway',
+  },
+  approval: {
+    title: 'The owner must approve this',
+    required:
+      '{{name}} is rated D, so the order stays a draft until the owner approves it.',
+    granted: 'Approved by the owner. Changing it needs a new approval.',
+    request: 'Send to the owner',
+    requested: 'Sent for approval. It is in Drafts.',
+    pending: 'Needs approval',
+    approved: 'Approved',
+    approve: 'Approve',
+  },
+  drafts: {
+    title: 'Drafts',
+    link: 'Drafts · {{count}}',
+    empty: 'No drafts',
+    emptyHint: 'Save an order as a draft to book goods, or to take a deposit.',
+    save: 'Save as draft',
+    saveWithDeposit: 'Save as draft with deposit',
+    saved: 'Draft saved',
+    deposit: 'Deposit {{amount}}',
+    depositReceived:
+      'A deposit of {{amount}} has been paid towards this order.',
+    open: 'Open order',
+    closed: 'This draft was sold or discarded',
+    discard: 'Discard',
+    discardTitle: 'Discard this draft?',
+    discardMessage: 'No stock or balance changes.',
+    discardDepositMessage:
+      'The deposit of {{amount}} stays as the customer’s credit.',
+  },
+  filters: {
+    title: 'Filter orders',
+    period: 'Period',
+    allCustomers: 'All customers',
+    clear: 'Clear filters',
+  },
+  repeat: 'Repeat order',
+  copy: 'Copy order',
+  return: 'Return',
+  collect: 'Payment',
+  void: {
+    action: 'Void',
+    title: 'Void order',
+    effect:
+      'The goods go back into stock and the debt is cancelled. Money already paid stays as the customer’s credit.',
+    walkInEffect:
+      'The goods go back into stock, and the payment is recorded as handed back.',
+    copy: 'Copy it to a new order',
+    copyHint: 'To correct a mistake',
+    voidAndCopy: 'Void and copy',
+    done: 'Order voided',
+    notice: 'Voided on {{date}}: {{reason}}',
+  },
+  history: {
+    return: 'Return {{number}}',
+    writeOff: 'Written off',
+    payout: 'Refund paid',
+    reversal: 'Reversed: {{entry}}',
+    fromAccount: 'Paid from the account',
+    fromAccountHint: 'Other payments and credit, oldest bill first',
+    toAccount: 'Moved to the account',
+    toAccountHint: 'Kept as credit, or used on other bills',
+  },
+  profit: {cost: 'Cost of goods', gross: 'Gross profit'},
+
   errors: {
+    rollCountRequired: 'Enter the number of rolls to deduct for.',
+    deductionExceedsQuantity: 'The deductions are more than the quantity.',
+    productMissing:
+      'A product on this order no longer exists. Remove its line.',
+    approvalRequired:
+      'This customer is rated D. The owner must approve the order.',
+    depositNeedsCustomer: 'Choose a customer to take a deposit.',
+    draftHasDeposit:
+      'Another customer paid a deposit of {{deposit, money}} on this draft. Choose them again, or start a new order.',
+    draftAlreadyPosted: 'This draft has already been sold. Find it in Sales.',
+    orderAlreadyVoided: 'This order is already voided.',
+    orderHasReturn:
+      'An order with a return cannot be voided. Return the rest instead.',
+
     customerRequired: 'Choose a customer, or Walk-in.',
     discountExceedsLines: 'The discount is more than the goods.',
     walkInMustPayInFull:
       'A walk-in pays the full {{total, money}}. Choose a customer to sell on credit.',
   },
-  actions: {createSalesOrder: 'Made a sale'},
+  actions: {
+    saveSalesDraft: 'Saved a draft order',
+    approveSalesDraft: 'Approved an order',
+    discardSalesDraft: 'Discarded a draft order',
+    voidSalesOrder: 'Voided a sale',
+    createSalesOrder: 'Made a sale',
+  },
 };

@@ -17,7 +17,7 @@ import {
   type SalesLineInput,
   calculateOrderTotal,
 } from '../../domain/salesOrder';
-import type {SalesOrderInput} from '../../services/sales/postOrder.service';
+import type {SalesOrderInput} from '../../services/sales/orderInput';
 import type {Scales} from '../../utils/scales';
 import {createDecimalSchema, noteSchema} from '../../utils/validation';
 

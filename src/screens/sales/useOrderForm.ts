@@ -11,7 +11,7 @@ import {
   type ValidatedForm,
   useValidatedForm,
 } from '../../hooks/useValidatedForm';
-import type {SalesOrderInput} from '../../services/sales/postOrder.service';
+import type {SalesOrderInput} from '../../services/sales/orderInput';
 import {type OrderValues, createOrderSchema} from './order.validation';
 
 export type OrderForm = ValidatedForm<OrderValues, SalesOrderInput>;

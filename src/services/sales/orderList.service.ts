@@ -1,9 +1,19 @@
-import {desc, eq, or, sql} from 'drizzle-orm';
-import {coalesceToZero, matchesSearch} from '../../database/expressions';
+import {type SQL, and, desc, eq, gte, isNull, lt, or, sql} from 'drizzle-orm';
+import {
+  coalesceToZero,
+  isInDateRange,
+  matchesSearch,
+} from '../../database/expressions';
 import {openBillTable} from '../../database/schema/caches';
 import {customerTable} from '../../database/schema/parties';
-import {type SalesOrder, salesOrderTable} from '../../database/schema/sales';
+import {
+  type SalesOrder,
+  salesLineTable,
+  salesOrderTable,
+} from '../../database/schema/sales';
 import type {Money} from '../../domain/numbers';
+import {type Period, resolvePeriod} from '../../domain/periods';
+import type {OrderState} from '../../domain/salesOrder';
 import {normalizeText} from '../../utils/text';
 import type {Page, QueryContext} from '../context';
 
@@ -14,19 +24,58 @@ export interface OrderSummary {
   openAmount: Money;
 }
 
+export type PostedOrderState = Exclude<OrderState, 'draft'>;
+
+/** An absent field matches every order. */
 export interface OrderFilter {
-  search: string;
+  search?: string;
+  state?: PostedOrderState;
+  period?: Period;
+  /** Null matches the orders of walk-in customers. */
+  customerId?: string | null;
+  productId?: string;
+  createdBy?: string;
 }
 
-export function listOrders(
-  {db}: QueryContext,
-  {search, limit, offset}: OrderFilter & Page,
-): Promise<OrderSummary[]> {
+const CONDITION_BY_STATE: Record<PostedOrderState, SQL | undefined> = {
+  confirmed: gte(openBillTable.openAmount, salesOrderTable.total),
+  partPaid: lt(openBillTable.openAmount, salesOrderTable.total),
+  paid: and(
+    eq(salesOrderTable.state, 'confirmed'),
+    isNull(openBillTable.billId),
+  ),
+  voided: eq(salesOrderTable.state, 'voided'),
+};
+
+function matchesCustomerOrNumber(search: string): SQL | undefined {
   const customerCondition = matchesSearch(
     'customer',
     salesOrderTable.customerId,
     search,
   );
+  return (
+    customerCondition &&
+    or(
+      customerCondition,
+      sql`instr(${salesOrderTable.documentNumber}, ${normalizeText(search).toUpperCase()}) > 0`,
+    )
+  );
+}
+
+/** Lists the orders that match the filter, newest first. */
+export function listOrders(
+  {db, today}: QueryContext,
+  {
+    search = '',
+    state,
+    period = 'all',
+    customerId,
+    productId,
+    createdBy,
+    limit,
+    offset,
+  }: OrderFilter & Page,
+): Promise<OrderSummary[]> {
   return db
     .select({
       order: salesOrderTable,
@@ -37,11 +86,25 @@ export function listOrders(
     .leftJoin(customerTable, eq(customerTable.id, salesOrderTable.customerId))
     .leftJoin(openBillTable, eq(openBillTable.billId, salesOrderTable.id))
     .where(
-      customerCondition &&
-        or(
-          customerCondition,
-          sql`instr(${salesOrderTable.documentNumber}, ${normalizeText(search).toUpperCase()}) > 0`,
-        ),
+      and(
+        matchesCustomerOrNumber(search),
+        state && CONDITION_BY_STATE[state],
+        period === 'all'
+          ? undefined
+          : isInDateRange(
+              salesOrderTable.businessDate,
+              resolvePeriod(period, today),
+            ),
+        customerId === undefined
+          ? undefined
+          : sql`${salesOrderTable.customerId} is ${customerId}`,
+        createdBy === undefined
+          ? undefined
+          : eq(salesOrderTable.createdBy, createdBy),
+        productId === undefined
+          ? undefined
+          : sql`${salesOrderTable.id} in (select ${salesLineTable.orderId} from ${salesLineTable} where ${salesLineTable.productId} = ${productId})`,
+      ),
     )
     .orderBy(desc(salesOrderTable.businessDate), desc(salesOrderTable.id))
     .limit(limit)

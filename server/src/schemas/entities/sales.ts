@@ -21,7 +21,7 @@ const salesDraft = defineEntity({
   kind: 'mutable',
   fields: {
     customerId: v.nullish(idSchema, null),
-    /** The order form's values. */
+    /** The mode, lines, discount, other charges and note. */
     content: v.record(v.string(), v.unknown()),
     total: unsignedMoneySchema,
     businessDate: dateSchema,

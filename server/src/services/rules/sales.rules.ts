@@ -1,3 +1,5 @@
+import {ApiError} from '../../errors.js';
+import type {Session} from '../session.service.js';
 import type {StagedMutation} from '../sync/stagedMutation.js';
 import {
   type ConsistencyRule,
@@ -58,7 +60,100 @@ function checkOrderParts(staged: StagedMutation): void {
   }
 }
 
+/** A void is final, reverses the whole order, and cannot follow a return. */
+async function checkVoidedOrders(staged: StagedMutation): Promise<void> {
+  for (const {after: order, changedFields} of staged.listUpdated(
+    'salesOrder',
+  )) {
+    if (!changedFields.includes('state')) {
+      continue;
+    }
+    assertConsistent(
+      order.state === 'voided',
+      `salesOrder ${order.id} is voided and cannot be confirmed again`,
+    );
+    const goodsReturn = await staged.queryTable('goodsReturn', rows =>
+      rows.where({sourceId: order.id}).first('id'),
+    );
+    assertConsistent(
+      !goodsReturn,
+      `salesOrder ${order.id} has a return and cannot be voided`,
+    );
+    const lines: {batchId: string; stockQuantity: number}[] =
+      await staged.queryTable('salesLine', rows =>
+        rows.where({orderId: order.id}).select('batchId', 'stockQuantity'),
+      );
+    assertStockMoves(
+      staged,
+      order.id,
+      lines.map(line => ({
+        batchId: line.batchId,
+        quantity: line.stockQuantity,
+      })),
+    );
+    assertLedgerAmount(staged, order.id, order.customerId, -order.total);
+  }
+}
+
+const APPROVED_FIELDS = ['approvedBy', 'customerId', 'content', 'total'];
+
+/** Only the owner approves a draft, and anyone else's edit must clear the approval. */
+function checkDraftApprovals(staged: StagedMutation, {role}: Session): void {
+  if (role === 'owner') {
+    return;
+  }
+  const editedDrafts = staged
+    .listUpdated('salesDraft')
+    .filter(({changedFields}) =>
+      changedFields.some(field => APPROVED_FIELDS.includes(field)),
+    )
+    .map(update => update.after);
+  for (const draft of [...staged.listCreated('salesDraft'), ...editedDrafts]) {
+    if (draft.approvedBy !== null) {
+      throw new ApiError(
+        'forbidden',
+        `role ${role} must write salesDraft ${draft.id} with approvedBy null`,
+        {entity: 'salesDraft', field: 'approvedBy'},
+      );
+    }
+  }
+}
+
+/** Staff sell to a customer rated D only through an approved draft with the same id, customer and total. */
+async function checkOrderApprovals(
+  staged: StagedMutation,
+  {role}: Session,
+): Promise<void> {
+  if (role === 'owner') {
+    return;
+  }
+  for (const {id, customerId, total} of staged.listCreated('salesOrder')) {
+    const customer =
+      customerId === null
+        ? undefined
+        : await staged.findRecord('customer', customerId);
+    if (customer?.creditRating !== 'D') {
+      continue;
+    }
+    const draft = await staged.findRecord('salesDraft', id);
+    if (
+      !draft?.approvedBy ||
+      draft.customerId !== customerId ||
+      draft.total !== total
+    ) {
+      throw new ApiError(
+        'forbidden',
+        `salesOrder ${id} is for a customer rated D, and requires an approved salesDraft with total ${total}`,
+        {entity: 'salesOrder'},
+      );
+    }
+  }
+}
+
 export const salesRules: ConsistencyRule[] = [
   checkPostedOrders,
   checkOrderParts,
+  checkVoidedOrders,
+  checkDraftApprovals,
+  checkOrderApprovals,
 ];
