@@ -1,6 +1,7 @@
 import type {Knex} from 'knex';
 import {
   addReference,
+  addShopIndex,
   createAppendOnlyTable,
   createMergedTable,
 } from './tableBuilders.js';
@@ -30,9 +31,15 @@ export async function up(knex: Knex): Promise<void> {
     table.jsonb('rolls').notNullable();
     table.bigInteger('amount').notNullable();
   });
+  await addShopIndex(knex, 'goods_return', 'source_id');
+  await addShopIndex(knex, 'return_line', 'source_line_id');
+  await knex.raw(
+    "create index ledger_entry_payout on ledger_entry (shop_id, document_id) where kind = 'payout'",
+  );
 }
 
 export async function down(knex: Knex): Promise<void> {
+  await knex.raw('drop index ledger_entry_payout');
   await knex.schema.dropTable('return_line');
   await knex.schema.dropTable('goods_return');
 }

@@ -1,6 +1,7 @@
 import type {Knex} from 'knex';
 import {
   addReference,
+  addShopIndex,
   createAppendOnlyTable,
   createMergedTable,
 } from './tableBuilders.js';
@@ -46,9 +47,20 @@ export async function up(knex: Knex): Promise<void> {
     table.bigInteger('unit_price').notNullable();
     table.bigInteger('amount').notNullable();
   });
+  await createAppendOnlyTable(knex, 'price_correction', table => {
+    addReference(table, 'receipt_line_id', 'receipt_line').notNullable();
+    table.integer('correction_number').notNullable();
+    table.bigInteger('unit_price').notNullable();
+    table.bigInteger('amount').notNullable();
+    table.date('business_date').notNullable();
+    addReference(table, 'created_by', 'member').notNullable();
+    table.bigInteger('created_at').notNullable();
+  });
+  await addShopIndex(knex, 'price_correction', 'receipt_line_id');
 }
 
 export async function down(knex: Knex): Promise<void> {
+  await knex.schema.dropTable('price_correction');
   await knex.schema.dropTable('receipt_line');
   await knex.schema.dropTable('goods_receipt');
   await knex.schema.dropTable('purchase_order');

@@ -115,6 +115,7 @@ describe('a push', () => {
     'purchaseOrder',
     'goodsReceipt',
     'receiptLine',
+    'priceCorrection',
   ];
 
   it.each([

@@ -8,12 +8,14 @@ import {balanceCache} from './balance.cache';
 import {cashCache} from './cash.cache';
 import {costCaches} from './cost.cache';
 import type {CacheDefinition} from './definition';
+import {onOrderCache} from './onOrder.cache';
 import {searchCaches} from './search.cache';
 import {stockCache} from './stock.cache';
 
 export const CACHES: CacheDefinition[] = [
   stockCache,
   balanceCache,
+  onOrderCache,
   cashCache,
   ...searchCaches,
   ...costCaches,

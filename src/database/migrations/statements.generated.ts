@@ -96,5 +96,13 @@ export const MIGRATIONS: string[][] = [
     "ALTER TABLE `ledger_entry` ADD `device_code` text;",
     "CREATE INDEX `ledger_entry_by_reversed_entry` ON `ledger_entry` (`reverses_id`) WHERE reverses_id is not null;",
     "CREATE INDEX `open_bill_by_party_type` ON `open_bill` (`party_type`,`party_id`,`due_date`,`open_amount`);"
+  ],
+  [
+    "CREATE TABLE `on_order_line` (\n\t`purchase_order_id` text NOT NULL,\n\t`line_id` text NOT NULL,\n\t`product_id` text NOT NULL,\n\t`colour` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\tPRIMARY KEY(`purchase_order_id`, `line_id`)\n);",
+    "CREATE TABLE `price_correction` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`receipt_line_id` text NOT NULL,\n\t`correction_number` integer NOT NULL,\n\t`unit_price` integer NOT NULL,\n\t`amount` integer NOT NULL,\n\t`business_date` text NOT NULL,\n\t`created_by` text NOT NULL,\n\t`created_at` integer NOT NULL\n);",
+    "CREATE INDEX `price_correction_by_receipt_line` ON `price_correction` (`receipt_line_id`,`correction_number`);",
+    "DROP INDEX `purchase_order_by_supplier`;",
+    "CREATE INDEX `purchase_order_by_supplier` ON `purchase_order` (`supplier_id`,`business_date`,`id`);",
+    "CREATE INDEX `goods_receipt_by_business_date` ON `goods_receipt` (`business_date`,`id`);"
   ]
 ];

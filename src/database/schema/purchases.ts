@@ -1,4 +1,10 @@
-import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 import {POSTED_STATES, UNITS} from '../../domain/enums';
 import type {Unit} from '../../domain/enums';
 import type {Money, Quantity, UnitPrice} from '../../domain/numbers';
@@ -34,7 +40,11 @@ export const purchaseOrderTable = sqliteTable(
   },
   table => [
     index('purchase_order_by_business_date').on(table.businessDate, table.id),
-    index('purchase_order_by_supplier').on(table.supplierId),
+    index('purchase_order_by_supplier').on(
+      table.supplierId,
+      table.businessDate,
+      table.id,
+    ),
   ],
 );
 export type PurchaseOrder = typeof purchaseOrderTable.$inferSelect;
@@ -56,7 +66,10 @@ export const goodsReceiptTable = sqliteTable(
     createdBy: text().notNull(),
     createdAt: integer().notNull(),
   },
-  table => [index('goods_receipt_by_purchase_order').on(table.purchaseOrderId)],
+  table => [
+    index('goods_receipt_by_purchase_order').on(table.purchaseOrderId),
+    index('goods_receipt_by_business_date').on(table.businessDate, table.id),
+  ],
 );
 export type GoodsReceipt = typeof goodsReceiptTable.$inferSelect;
 
@@ -83,8 +96,46 @@ export const receiptLineTable = sqliteTable(
 );
 export type ReceiptLine = typeof receiptLineTable.$inferSelect;
 
+/** A later price of a receipt line. */
+export const priceCorrectionTable = sqliteTable(
+  'price_correction',
+  {
+    id: text().primaryKey(),
+    receiptLineId: text().notNull(),
+    /** Counts from 1 within the line. The highest holds the current price. */
+    correctionNumber: integer().notNull(),
+    unitPrice: integer().notNull(),
+    /** The change of the payable and of the batch's value. */
+    amount: integer().notNull(),
+    businessDate: text().notNull(),
+    createdBy: text().notNull(),
+    createdAt: integer().notNull(),
+  },
+  table => [
+    index('price_correction_by_receipt_line').on(
+      table.receiptLineId,
+      table.correctionNumber,
+    ),
+  ],
+);
+export type PriceCorrection = typeof priceCorrectionTable.$inferSelect;
+
+/** A cache of the lines that placed orders have yet to deliver. `quantity` is in the product's unit. */
+export const onOrderLineTable = sqliteTable(
+  'on_order_line',
+  {
+    purchaseOrderId: text().notNull(),
+    lineId: text().notNull(),
+    productId: text().notNull(),
+    colour: text().notNull(),
+    quantity: integer().notNull(),
+  },
+  table => [primaryKey({columns: [table.purchaseOrderId, table.lineId]})],
+);
+
 export const purchaseTables = {
   purchaseOrder: purchaseOrderTable,
   goodsReceipt: goodsReceiptTable,
   receiptLine: receiptLineTable,
+  priceCorrection: priceCorrectionTable,
 };

@@ -1,5 +1,6 @@
 import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import {RETURN_KINDS, UNITS} from '../../domain/enums';
+import {REFUND_METHODS} from '../../domain/refund';
 import type {LineRoll} from '../../domain/rolls';
 
 /** A sales, purchase or processing return. */
@@ -14,7 +15,7 @@ export const goodsReturnTable = sqliteTable(
     sourceId: text().notNull(),
     partyId: text(),
     refundAmount: integer().notNull(),
-    refundMethod: text({enum: ['offset', 'payout']}).notNull(),
+    refundMethod: text({enum: REFUND_METHODS}).notNull(),
     note: text().notNull().default(''),
     businessDate: text().notNull(),
     createdBy: text().notNull(),
@@ -37,6 +38,7 @@ export const returnLineTable = sqliteTable(
     sourceLineId: text().notNull(),
     productId: text().notNull(),
     batchId: text().notNull(),
+    /** Always the unit of the source line. */
     unit: text({enum: UNITS}).notNull(),
     quantity: integer().notNull(),
     stockQuantity: integer().notNull(),

@@ -36,7 +36,10 @@ export interface InboundPosting {
 }
 
 /** Validates the quantities of `line`, and returns its quantity in the product's unit. */
-function requireStockQuantity(line: StockLine, product: Product): Quantity {
+export function requireStockQuantity(
+  line: StockLine,
+  product: Product,
+): Quantity {
   if (!(line.quantity > 0) || line.rolls.some(roll => roll.quantity <= 0)) {
     throw new AppError('mustBePositive');
   }

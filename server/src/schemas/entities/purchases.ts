@@ -5,6 +5,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  moneySchema,
   nameSchema,
   noteSchema,
   positiveQuantitySchema,
@@ -89,4 +90,26 @@ const receiptLine = defineEntity({
   },
 });
 
-export const purchaseEntities = {purchaseOrder, goodsReceipt, receiptLine};
+/** A later price of a receipt line. */
+const priceCorrection = defineEntity({
+  kind: 'appendOnly',
+  fields: {
+    receiptLineId: idSchema,
+    /** Counts from 1 within the line. The highest holds the current price. */
+    correctionNumber: countSchema,
+    unitPrice: unitPriceSchema,
+    /** The change of the payable and of the batch's value. */
+    amount: moneySchema,
+    businessDate: dateSchema,
+    createdBy: idSchema,
+    createdAt: instantSchema,
+  },
+  references: {receiptLineId: 'receiptLine', createdBy: 'member'},
+});
+
+export const purchaseEntities = {
+  purchaseOrder,
+  goodsReceipt,
+  receiptLine,
+  priceCorrection,
+};

@@ -28,6 +28,7 @@ const goodsReturn = defineEntity({
     createdBy: idSchema,
     createdAt: instantSchema,
   },
+  updatableFields: ['refundMethod'],
   references: {createdBy: 'member'},
 });
 
@@ -40,6 +41,7 @@ const returnLine = defineEntity({
     sourceLineId: idSchema,
     productId: idSchema,
     batchId: idSchema,
+    /** Always the unit of the source line. */
     unit: v.picklist(UNITS),
     quantity: positiveQuantitySchema,
     stockQuantity: positiveQuantitySchema,
