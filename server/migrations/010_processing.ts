@@ -6,6 +6,7 @@ export async function up(knex: Knex): Promise<void> {
     table.text('document_number').notNullable();
     addReference(table, 'processor_id', 'supplier').notNullable();
     table.text('process').notNullable();
+    table.jsonb('draft_lines').notNullable();
     table.jsonb('inputs').notNullable();
     addReference(table, 'output_product_id', 'product').notNullable();
     table.text('output_colour').notNullable();
@@ -19,6 +20,7 @@ export async function up(knex: Knex): Promise<void> {
     table
       .enum('state', ['draft', 'sent', 'inProcess', 'closed', 'cancelled'])
       .notNullable();
+    table.date('started_date');
     table.date('closed_date');
     table.text('note').notNullable();
     table.date('business_date').notNullable();

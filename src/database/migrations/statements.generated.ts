@@ -104,5 +104,27 @@ export const MIGRATIONS: string[][] = [
     "DROP INDEX `purchase_order_by_supplier`;",
     "CREATE INDEX `purchase_order_by_supplier` ON `purchase_order` (`supplier_id`,`business_date`,`id`);",
     "CREATE INDEX `goods_receipt_by_business_date` ON `goods_receipt` (`business_date`,`id`);"
+  ],
+  [
+    "CREATE TABLE `batch_cost` (\n\t`batch_id` text PRIMARY KEY NOT NULL,\n\t`product_id` text NOT NULL,\n\t`basis` text NOT NULL,\n\t`unit_cost` integer NOT NULL,\n\t`value` integer NOT NULL\n);",
+    "CREATE INDEX `batch_cost_by_product` ON `batch_cost` (`product_id`,`value`);",
+    "CREATE TABLE `move_value` (\n\t`move_id` text PRIMARY KEY NOT NULL,\n\t`batch_id` text NOT NULL,\n\t`product_id` text NOT NULL,\n\t`document_type` text NOT NULL,\n\t`document_id` text NOT NULL,\n\t`line_id` text,\n\t`business_date` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\t`value` integer NOT NULL\n);",
+    "CREATE INDEX `move_value_by_batch` ON `move_value` (`batch_id`);",
+    "CREATE INDEX `move_value_by_business_date` ON `move_value` (`business_date`,`document_type`,`value`);",
+    "CREATE TABLE `output_cost` (\n\t`order_id` text NOT NULL,\n\t`batch_id` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\t`value` integer NOT NULL,\n\t`is_provisional` integer NOT NULL,\n\tPRIMARY KEY(`order_id`, `batch_id`)\n);",
+    "CREATE INDEX `output_cost_by_batch` ON `output_cost` (`batch_id`);",
+    "CREATE TABLE `processing_cost` (\n\t`order_id` text PRIMARY KEY NOT NULL,\n\t`input_value` integer NOT NULL,\n\t`fee` integer NOT NULL,\n\t`extras` integer NOT NULL,\n\t`value_at_processor` integer NOT NULL\n);",
+    "CREATE TABLE `stock_loss` (\n\t`source_id` text PRIMARY KEY NOT NULL,\n\t`business_date` text NOT NULL,\n\t`lost_value` integer NOT NULL\n);",
+    "CREATE TABLE `processing_progress` (\n\t`order_id` text PRIMARY KEY NOT NULL,\n\t`state` text NOT NULL,\n\t`received_quantity` integer NOT NULL\n);",
+    "CREATE INDEX `processing_progress_by_state` ON `processing_progress` (`state`);",
+    "ALTER TABLE `processing_order` ADD `draft_lines` text DEFAULT '[]' NOT NULL;",
+    "ALTER TABLE `processing_order` ADD `started_date` text;"
+  ],
+  [
+    "DROP INDEX `audit_entry_by_sequence`;",
+    "CREATE INDEX `audit_entry_by_time` ON `audit_entry` (`occurred_at`,`sequence`,`user_id`,`entity`,`status`);",
+    "CREATE INDEX `audit_entry_rejections` ON `audit_entry` (`user_id`,`sequence`) WHERE error is not null;",
+    "ALTER TABLE `outbox` ADD `acknowledged_at` integer;",
+    "CREATE INDEX `outbox_by_acknowledgement` ON `outbox` (`acknowledged_at`);"
   ]
 ];

@@ -1,7 +1,10 @@
 import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import type {Quantity} from '../../domain/numbers';
+import {FEE_BASES, PROCESSING_STATES} from '../../domain/processing';
 import type {LineRoll} from '../../domain/rolls';
+import type {StockLine} from '../../domain/stockLine';
 
+/** What was sent from one batch, in its product's unit. */
 export interface ProcessingInput {
   productId: string;
   batchId: string;
@@ -18,20 +21,22 @@ export const processingOrderTable = sqliteTable(
     documentNumber: text().notNull(),
     processorId: text().notNull(),
     process: text().notNull(),
+    /** The input lines as entered. Sending allocates them to batches. */
+    draftLines: text({mode: 'json'}).$type<StockLine[]>().notNull().default([]),
+    /** Empty until the order is sent. */
     inputs: text({mode: 'json'}).$type<ProcessingInput[]>().notNull(),
     outputProductId: text().notNull(),
     outputColour: text().notNull().default(''),
     expectedQuantity: integer().notNull(),
     expectedDate: text(),
-    feeBasis: text({
-      enum: ['perOutputUnit', 'perInputUnit', 'lumpSum'],
-    }).notNull(),
+    feeBasis: text({enum: FEE_BASES}).notNull(),
     /** The fee per unit, for the per-unit bases. */
     feeRate: integer().notNull().default(0),
     lumpSumFee: integer().notNull().default(0),
     state: text({
       enum: ['draft', 'sent', 'inProcess', 'closed', 'cancelled'],
     }).notNull(),
+    startedDate: text(),
     closedDate: text(),
     note: text().notNull().default(''),
     businessDate: text().notNull(),
@@ -67,6 +72,17 @@ export const incomingGoodsTable = sqliteTable(
   ],
 );
 export type IncomingGoods = typeof incomingGoodsTable.$inferSelect;
+
+/** A derived table: each order's state, and its incoming goods less its returns. */
+export const processingProgressTable = sqliteTable(
+  'processing_progress',
+  {
+    orderId: text().primaryKey(),
+    state: text({enum: PROCESSING_STATES}).notNull(),
+    receivedQuantity: integer().notNull(),
+  },
+  table => [index('processing_progress_by_state').on(table.state)],
+);
 
 export const processingTables = {
   processingOrder: processingOrderTable,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {UNITS} from '../enums.js';
 import {
   dateSchema,
   idSchema,
@@ -20,6 +21,23 @@ const processingOrder = defineEntity({
     documentNumber: nameSchema,
     processorId: idSchema,
     process: nameSchema,
+    /** The input lines as entered. Sending allocates them to batches. */
+    draftLines: v.optional(
+      v.array(
+        v.strictObject({
+          productId: idSchema,
+          colour: textSchema,
+          batchId: v.nullable(idSchema),
+          batchNumber: textSchema,
+          unit: v.picklist(UNITS),
+          quantity: positiveQuantitySchema,
+          stockQuantity: v.nullable(positiveQuantitySchema),
+          rolls: rollListSchema,
+        }),
+      ),
+      [],
+    ),
+    /** What was sent from each batch, in its product's unit. Empty until the order is sent. */
     inputs: v.array(
       v.strictObject({
         productId: idSchema,
@@ -37,6 +55,7 @@ const processingOrder = defineEntity({
     feeRate: v.optional(unitPriceSchema, 0),
     lumpSumFee: v.optional(unsignedMoneySchema, 0),
     state: v.picklist(['draft', 'sent', 'inProcess', 'closed', 'cancelled']),
+    startedDate: v.nullish(dateSchema, null),
     closedDate: v.nullish(dateSchema, null),
     note: v.optional(noteSchema, ''),
     businessDate: dateSchema,

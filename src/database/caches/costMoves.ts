@@ -1,0 +1,83 @@
+// Reads and writes move values as raw rows: a rebuild handles every stock move of the shop.
+import type {DocumentType} from '../../domain/enums';
+import type {Money, Quantity} from '../../domain/numbers';
+import type {Reader, Transaction} from '../transaction';
+
+export interface StoredMove {
+  id: string;
+  batchId: string;
+  quantity: Quantity;
+  documentType: DocumentType;
+  documentId: string;
+  /** The line that a sales return names, else the move's own line, else its document. */
+  issueKey: string;
+  /** Null until the move is valued. */
+  storedValue: Money | null;
+}
+
+/** Lists the moves of `batchIds`, each batch's in the order that they occurred. */
+export async function listStoredMoves(
+  {connection}: Reader,
+  batchIds: string[],
+): Promise<StoredMove[]> {
+  const rows = await connection.execute(
+    `select move.id, move.batch_id, move.quantity, move.document_type, move.document_id,
+      coalesce(return_line.source_line_id, move.line_id, move.document_id), move_value.value
+    from stock_move move
+    left join return_line on move.document_type = 'salesReturn' and return_line.id = move.line_id
+    left join move_value on move_value.move_id = move.id
+    where move.batch_id in (select value from json_each(?))
+    order by move.batch_id, move.occurred_at, move.id`,
+    [JSON.stringify(batchIds)],
+  );
+  return rows.map(
+    ([
+      id,
+      batchId,
+      quantity,
+      documentType,
+      documentId,
+      issueKey,
+      storedValue,
+    ]) =>
+      ({
+        id,
+        batchId,
+        quantity,
+        documentType,
+        documentId,
+        issueKey,
+        storedValue,
+      }) as StoredMove,
+  );
+}
+
+export async function writeMoveValues(
+  {connection}: Transaction,
+  valuesByMoveId: Record<string, Money>,
+): Promise<void> {
+  // "where true" keeps SQLite from parsing the upsert as a join constraint.
+  await connection.execute(
+    `insert into move_value (move_id, batch_id, product_id, document_type, document_id, line_id, business_date, quantity, value)
+    select move.id, batch_id, product_id, document_type, document_id, line_id, business_date, quantity, changed.value
+    from json_each(?) changed cross join stock_move move on move.id = changed.key
+    where true
+    on conflict do update set value = excluded.value`,
+    [JSON.stringify(valuesByMoveId)],
+  );
+}
+
+/** Deletes the values of the moves that a rejected mutation took away. Returns the ids of their documents. */
+export async function deleteOrphanedValues(
+  {connection}: Transaction,
+  batchIds: string[],
+): Promise<string[]> {
+  const rows = await connection.execute(
+    `delete from move_value
+    where batch_id in (select value from json_each(?))
+      and not exists (select 1 from stock_move where id = move_id)
+    returning document_id`,
+    [JSON.stringify(batchIds)],
+  );
+  return rows.map(([documentId]) => String(documentId));
+}
