@@ -1,17 +1,22 @@
 import {eq} from 'drizzle-orm';
 import type {ApiRequest, Tokens} from '../models';
 import {ApiClient} from '../src/api/client';
-import {createSyncServer} from '../src/api/syncServer';
+import {type SyncServer, createSyncServer} from '../src/api/syncServer';
 import {LocalDatabase} from '../src/database/localDatabase';
 import {outboxTable} from '../src/database/schema/local';
 import type {Role} from '../src/domain/enums';
+import {AppError} from '../src/domain/errors';
+import type {Session} from '../src/domain/session';
+import type {SqliteDriver} from '../src/platform/sqlite';
 import {
   type Workspace,
   createWorkspace,
   getDatabaseFileName,
 } from '../src/services/workspace';
-import {pullChanges} from '../src/sync/pull';
-import {pushOutbox} from '../src/sync/push';
+import {pushAsInactiveMember} from '../src/sync/inactivePush';
+import {runSync} from '../src/sync/runSync';
+import type {SyncContext} from '../src/sync/syncContext';
+import {FakeFiles} from './fakes/capabilities/files';
 import {FakeConnectivity} from './fakes/connectivity';
 import {FakeTokenStorage} from './fakes/tokenStorage';
 import {createNodeSqliteDriver} from './nodeSqlite';
@@ -30,6 +35,16 @@ export interface HeadlessPhone extends Workspace {
   syncAllowingRejections(): Promise<void>;
   /** Pushes and pulls, and throws if the outbox holds a rejected mutation. */
   syncChanges(): Promise<void>;
+  getSyncContext(): SyncContext;
+  /** Closes and reopens the database, which `PhoneOptions.sqlite` must keep in a file. */
+  restartApp(): Promise<void>;
+}
+
+export interface PhoneOptions {
+  sqlite?: SqliteDriver;
+  getDeviceTime?(): number;
+  /** Puts a stand-in, such as an unreliable network, between the phone and the server. */
+  wrapServer?(server: SyncServer): SyncServer;
 }
 
 async function assertNoRejections({database}: Workspace): Promise<void> {
@@ -48,10 +63,23 @@ async function assertNoRejections({database}: Workspace): Promise<void> {
   }
 }
 
+function requireSession(client: ApiClient): Session {
+  const session = client.getSession();
+  if (!session) {
+    throw new AppError('unauthenticated');
+  }
+  return session;
+}
+
 async function createPhone(
   apiUrl: string,
   account: Account,
   requestTokens: (client: ApiClient) => Promise<Tokens>,
+  {
+    sqlite = createNodeSqliteDriver(),
+    getDeviceTime = Date.now,
+    wrapServer = server => server,
+  }: PhoneOptions = {},
 ): Promise<HeadlessPhone> {
   const client = new ApiClient({
     apiUrl,
@@ -59,28 +87,32 @@ async function createPhone(
     connectivity: new FakeConnectivity(),
   });
   await client.setTokens(await requestTokens(client));
-  const session = client.getSession();
-  if (!session) {
-    throw new Error(`signing in as ${account.login} returned no session`);
-  }
-  const database = await LocalDatabase.open(
-    await createNodeSqliteDriver().openConnection(getDatabaseFileName(session)),
-  );
-  const workspace = createWorkspace(database, session, Date.now);
-  const syncServer = createSyncServer(client);
+  const fileName = getDatabaseFileName(requireSession(client));
+  const openDatabase = async (): Promise<LocalDatabase> =>
+    LocalDatabase.open(await sqlite.openConnection(fileName));
+  const buildWorkspace = (database: LocalDatabase): Workspace =>
+    createWorkspace(database, requireSession(client), getDeviceTime);
+  const server = wrapServer(createSyncServer(client));
+  const files = new FakeFiles();
   const phone: HeadlessPhone = {
-    ...workspace,
+    ...buildWorkspace(await openDatabase()),
     account,
     client,
+    getSyncContext: () => ({workspace: phone, server, client, files}),
     async syncAllowingRejections() {
-      await pushOutbox(workspace, syncServer);
-      await pullChanges(workspace, syncServer);
+      await runSync(phone.getSyncContext());
+      Object.assign(phone, buildWorkspace(phone.database));
     },
     async syncChanges() {
       await phone.syncAllowingRejections();
-      await assertNoRejections(workspace);
+      await assertNoRejections(phone);
+    },
+    async restartApp() {
+      await phone.database.close();
+      Object.assign(phone, buildWorkspace(await openDatabase()));
     },
   };
+  client.onRefreshRefused = () => pushAsInactiveMember(phone.database, client);
   await phone.syncChanges();
   return phone;
 }
@@ -89,18 +121,27 @@ export function signUpPhone(
   apiUrl: string,
   account: Account,
   shop: ApiRequest<'signUp'>['shop'],
+  options?: PhoneOptions,
 ): Promise<HeadlessPhone> {
-  return createPhone(apiUrl, account, client =>
-    client.requestJson('post', '/auth/signup', {body: {...account, shop}}),
+  return createPhone(
+    apiUrl,
+    account,
+    client =>
+      client.requestJson('post', '/auth/signup', {body: {...account, shop}}),
+    options,
   );
 }
 
 export function signInPhone(
   apiUrl: string,
   account: Account,
+  options?: PhoneOptions,
 ): Promise<HeadlessPhone> {
-  return createPhone(apiUrl, account, client =>
-    client.requestJson('post', '/auth/login', {body: account}),
+  return createPhone(
+    apiUrl,
+    account,
+    client => client.requestJson('post', '/auth/login', {body: account}),
+    options,
   );
 }
 
@@ -108,13 +149,18 @@ export async function invitePhone(
   owner: HeadlessPhone,
   role: Role,
   account: Account,
+  options?: PhoneOptions,
 ): Promise<HeadlessPhone> {
   const {code} = await owner.client.requestJson('post', '/auth/invite', {
     body: {login: account.login, role},
   });
-  return createPhone(owner.client.apiUrl, account, client =>
-    client.requestJson('post', '/auth/signup', {
-      body: {...account, inviteCode: code},
-    }),
+  return createPhone(
+    owner.client.apiUrl,
+    account,
+    client =>
+      client.requestJson('post', '/auth/signup', {
+        body: {...account, inviteCode: code},
+      }),
+    options,
   );
 }

@@ -27,6 +27,8 @@ interface RequestOptions {
   /** A binary body, sent instead of `body`. */
   file?: {content: Uint8Array; contentType: string};
   timeoutMs?: number;
+  /** Throws a 401 instead of refreshing the tokens. */
+  skipsRefresh?: boolean;
 }
 
 type OperationOptions<Operation> = RequestOptions &
@@ -61,6 +63,8 @@ function buildRequestConfig(
 
 /** Calls the server with the stored tokens. Every failure is an `AppError`. */
 export class ApiClient {
+  /** Runs when the server has refused the refresh token, before the sign-out. If it throws, the tokens stay. */
+  onRefreshRefused?: () => Promise<void>;
   private readonly options: ApiClientOptions;
   private readonly http: AxiosInstance;
   private readonly sessionListeners = new Set<
@@ -126,11 +130,11 @@ export class ApiClient {
     path: Path,
     options?: OperationOptions<paths[Path][Verb]>,
   ): Promise<ResponseBodyOf<paths[Path][Verb]>> {
-    return (
-      await this.sendWithRefresh(
-        buildRequestConfig(method, path, options ?? {}),
-      )
-    ).data;
+    const config = buildRequestConfig(method, path, options ?? {});
+    const response = await (options?.skipsRefresh
+      ? this.sendRequest(config)
+      : this.sendWithRefresh(config));
+    return response.data;
   }
 
   async requestBytes<Path extends keyof paths, Verb extends Method>(
@@ -157,6 +161,9 @@ export class ApiClient {
       }
       throw error;
     });
+    if (!response && this.tokens === tokens) {
+      await this.onRefreshRefused?.();
+    }
     // The user may have signed out during the request.
     if (this.tokens === tokens) {
       await this.setTokens(response?.data ?? null);

@@ -1,6 +1,10 @@
 import {io} from 'socket.io-client';
-import type {ApiResponse, Mutation} from '../../models';
+import type {ApiRequest, ApiResponse, Mutation} from '../../models';
 import type {ApiClient} from './client';
+
+export type PushRequest = Omit<ApiRequest<'pushMutations'>, 'mutations'> & {
+  mutations: Mutation[];
+};
 
 export interface ChangeSubscription {
   /** Reconnects after the server refused an expired access token. */
@@ -9,10 +13,7 @@ export interface ChangeSubscription {
 }
 
 export interface SyncServer {
-  pushMutations(request: {
-    cursor?: string;
-    mutations: Mutation[];
-  }): Promise<ApiResponse<'pushMutations'>>;
+  pushMutations(request: PushRequest): Promise<ApiResponse<'pushMutations'>>;
   pullRecords(since?: string): Promise<ApiResponse<'pullRecords'>>;
   /** Calls `listener` whenever the server may have changes to pull. */
   subscribeToChanges(listener: () => void): ChangeSubscription;

@@ -10,6 +10,7 @@ import {refreshCaches} from './caches';
 import {getWrittenFields} from './changes';
 import {type EntityName, entityTables} from './entities';
 import {isAnyOf} from './expressions';
+import {listRecordsById} from './records';
 import {outboxTable} from './schema/local';
 import type {Transaction} from './transaction';
 
@@ -91,6 +92,26 @@ async function writeEntityChanges(
   return creations;
 }
 
+/** Adds to a new batch the unit of its quantities, which another phone can change until the server has the batch. */
+async function addExpectedUnits(
+  transaction: Transaction,
+  changes: Change[],
+): Promise<Change[]> {
+  const productIds = changes.flatMap(({entity, fields}) =>
+    entity === 'batch' && fields.productId ? String(fields.productId) : [],
+  );
+  if (productIds.length === 0) {
+    return changes;
+  }
+  const products = await listRecordsById(transaction, 'product', productIds);
+  const units = new Map(products.map(({id, unit}) => [id, unit]));
+  return changes.map(change =>
+    change.entity === 'batch'
+      ? {...change, expectedUnit: units.get(String(change.fields.productId))}
+      : change,
+  );
+}
+
 /**
  * The only way for a command to change a record. It writes the rows, their outbox entry and the caches in the caller's
  * transaction. The first change names the mutation's subject in the audit log.
@@ -122,7 +143,13 @@ export async function commitMutation(
     creations.has(change) ? index : [],
   );
   await insertRows(transaction, outboxTable, [
-    {id, action, timestamp: transaction.now, changes, creationIndexes},
+    {
+      id,
+      action,
+      timestamp: transaction.now,
+      changes: await addExpectedUnits(transaction, changes),
+      creationIndexes,
+    },
   ]);
   await refreshCaches(transaction);
 }

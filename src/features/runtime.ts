@@ -129,6 +129,8 @@ export class Runtime {
     const syncEngine = new SyncEngine({
       workspace,
       server: this.remote.syncServer,
+      client: this.client,
+      files: this.dependencies.capabilities.files,
       connectivity: this.dependencies.connectivity,
       onStatusChange: status => this.dispatch(setSyncStatus(status)),
       onUnexpectedError: error => this.reportIfUnexpected(error),

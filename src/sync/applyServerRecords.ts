@@ -3,6 +3,7 @@ import type {Change, ServerRecords} from '../../models';
 import {insertRows} from '../database/bulkInsert';
 import {getWrittenFields} from '../database/changes';
 import {ENTITY_NAMES, entityTables} from '../database/entities';
+import {isAnyOf} from '../database/expressions';
 import {auditEntryTable, outboxTable} from '../database/schema/local';
 import type {Reader, Transaction} from '../database/transaction';
 
@@ -32,6 +33,7 @@ async function loadPendingFields({
 export async function applyServerRecords(
   transaction: Transaction,
   records: ServerRecords,
+  {isOverwriting}: {isOverwriting?: boolean} = {},
 ): Promise<void> {
   const entities = ENTITY_NAMES.filter(entity => records[entity]?.length);
   const pendingFields =
@@ -47,6 +49,10 @@ export async function applyServerRecords(
         'replace',
       );
     } else {
+      if (isOverwriting) {
+        const ids = rows.map(row => row.id);
+        await transaction.db.delete(table).where(isAnyOf(table.id, ids));
+      }
       await insertRows(transaction, table, rows, 'ignore');
     }
   }

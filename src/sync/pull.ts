@@ -1,35 +1,78 @@
-import type {SyncServer} from '../api/syncServer';
+import type {ApiResponse} from '../../models';
 import {refreshCaches} from '../database/caches';
-import type {Workspace} from '../services/workspace';
-import {sumBy} from '../utils/collections';
+import type {Transaction} from '../database/transaction';
 import {applyServerRecords} from './applyServerRecords';
-import {pullState} from './syncState';
+import {type ClockSample, correctClock} from './clock';
+import type {PushOutcome} from './push';
+import {recreateDatabase} from './roleChange';
+import {settlePush} from './settlePush';
+import type {SyncContext} from './syncContext';
+import {type PullState, isRestoredFor, pullState} from './syncState';
 
-/** Pulls until the server has no more. Each page commits with its cursor, so an interrupted pull resumes. */
-export async function pullChanges(
-  {database}: Workspace,
-  server: SyncServer,
-  onPageStored?: (recordCount: number) => void,
-): Promise<void> {
-  let state = await database.read(pullState.read);
-  for (let hasMore = true; hasMore;) {
-    const page = await server.pullRecords(state.cursor);
-    hasMore = page.hasMore;
-    const nextState = {
-      cursor: page.cursor,
-      isRestored: state.isRestored || !hasMore,
-    };
-    await database.write(async transaction => {
-      await applyServerRecords(transaction, page.records);
-      await pullState.write(transaction, nextState);
-      // No screen reads the caches during a restore, so they are computed once, with the last page.
-      if (nextState.isRestored) {
-        await refreshCaches(transaction);
-      }
-    });
-    state = nextState;
-    onPageStored?.(
-      sumBy(Object.values(page.records), records => records.length),
-    );
+type Page = ApiResponse<'pullRecords'> & ClockSample;
+
+async function fetchPage(
+  {workspace, server}: SyncContext,
+  cursor: string | undefined,
+): Promise<Page> {
+  const sentAt = workspace.getDeviceTime();
+  const response = await server.pullRecords(cursor);
+  return {...response, sentAt, receivedAt: workspace.getDeviceTime()};
+}
+
+async function storePage(
+  transaction: Transaction,
+  page: Page,
+): Promise<PullState> {
+  const {cursor, role} = page;
+  const state = await pullState.read(transaction);
+  const nextState = page.hasMore
+    ? {...state, cursor, role}
+    : {cursor, role, isComplete: true};
+  await applyServerRecords(transaction, page.records, state);
+  await pullState.write(transaction, nextState);
+  await correctClock(transaction, page);
+  // No screen reads the caches during a restore, so they are computed once, with the last page.
+  if (nextState.isComplete) {
+    await refreshCaches(transaction);
   }
+  return nextState;
+}
+
+/**
+ * Pulls until the server has no more. Each page commits with its cursor, so an interrupted pull resumes.
+ *
+ * `outcome` commits with a page that holds everything since the push. The server's rows in it carry the versions of other
+ * phones' work, and a lock must never be taken on work that this phone has not received. Returns false when the push has
+ * to be repeated.
+ */
+export async function pullChanges(
+  context: SyncContext,
+  outcome: PushOutcome,
+): Promise<boolean> {
+  const {database, session} = context.workspace;
+  let state = await database.read(pullState.read);
+  let request: Promise<Page> | null = fetchPage(context, state.cursor);
+  let isSettled = outcome.responses.length === 0;
+  for (let isFirstPage = true; request; isFirstPage = false) {
+    const page: Page = await request;
+    if (state.role && state.role !== page.role) {
+      await recreateDatabase(context, outcome, page.role);
+      return false;
+    }
+    // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
+    request = page.hasMore ? fetchPage(context, page.cursor) : null;
+    request?.catch(() => {});
+    state = await database.write(async transaction => {
+      if (!isSettled && isFirstPage && !page.hasMore) {
+        isSettled = await settlePush(transaction, outcome);
+      }
+      return storePage(transaction, page);
+    });
+    context.onProgress?.({
+      isRestored: isRestoredFor(state, session),
+      pulledRatio: page.progress,
+    });
+  }
+  return isSettled;
 }

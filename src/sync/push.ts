@@ -1,112 +1,103 @@
-import {eq} from 'drizzle-orm';
-import type {ApiResponse} from '../../models';
-import type {SyncServer} from '../api/syncServer';
-import {refreshCaches} from '../database/caches';
-import {
-  MAX_MUTATION_CHANGES,
-  MAX_MUTATION_JSON_LENGTH,
-} from '../database/commitMutation';
-import {entityTables} from '../database/entities';
+import {lt} from 'drizzle-orm';
+import type {ApiResponse, Change, ServerError} from '../../models';
 import {isAnyOf} from '../database/expressions';
+import {listCreations} from '../database/outbox';
 import {type OutboxEntry, outboxTable} from '../database/schema/local';
-import type {Reader, Transaction} from '../database/transaction';
-import type {Workspace} from '../services/workspace';
-import {groupBy} from '../utils/collections';
-import {applyServerRecords} from './applyServerRecords';
-import {pullState} from './syncState';
+import type {Transaction} from '../database/transaction';
+import {buildMutation, readNextBatch} from './outboxBatch';
+import type {SyncContext} from './syncContext';
+import {pullState, updatePullState} from './syncState';
 
-const MAX_PUSH_MUTATIONS = 500;
+/** How long an acknowledged mutation is kept, to replay it to a server that was restored from a dump. */
+const RETENTION_MS = 90 * 86_400_000;
+const ID_PATTERN = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-/** Returns the oldest pending entries that fit in one push. */
-async function readNextBatch({db}: Reader): Promise<OutboxEntry[]> {
-  const entries = await db
-    .select()
-    .from(outboxTable)
-    .where(eq(outboxTable.state, 'pending'))
-    .orderBy(outboxTable.sequence)
-    .limit(MAX_PUSH_MUTATIONS);
-  let changeCount = 0;
-  let jsonLength = 0;
-  const overflowIndex = entries.findIndex(({changes}) => {
-    changeCount += changes.length;
-    jsonLength += JSON.stringify(changes).length;
-    return (
-      changeCount > MAX_MUTATION_CHANGES ||
-      jsonLength > MAX_MUTATION_JSON_LENGTH
-    );
-  });
-  return overflowIndex === -1
-    ? entries
-    : entries.slice(0, Math.max(1, overflowIndex));
+type PushResponse = ApiResponse<'pushMutations'>;
+
+export interface Rejection {
+  entry: OutboxEntry;
+  error: ServerError;
 }
 
-async function deleteCreatedRecords(
+/** The results that change local rows. Their entries stay queued until `settlePush` applies them. */
+export interface PushOutcome {
+  responses: PushResponse[];
+  rejections: Rejection[];
+  /** The sequence number of the last entry that was sent. */
+  lastSequence: number;
+}
+
+/** Marks the accepted mutations of `response`, and deletes those that were accepted more than `RETENTION_MS` ago. */
+export async function acknowledgeResults(
   transaction: Transaction,
-  entry: OutboxEntry,
+  {results, checkpoint, serverTime}: PushResponse,
 ): Promise<void> {
-  const creations = entry.creationIndexes.map(index => entry.changes[index]);
-  for (const [entity, changes] of groupBy(creations, change => change.entity)) {
-    const table = entityTables[entity];
-    await transaction.db.delete(table).where(
-      isAnyOf(
-        table.id,
-        changes.map(change => change.id),
-      ),
-    );
+  const acceptedIds = results.flatMap(({id, error}) => (error ? [] : id));
+  if (acceptedIds.length === 0) {
+    return;
   }
+  await transaction.db
+    .update(outboxTable)
+    .set({state: 'acknowledged', acknowledgedAt: serverTime})
+    .where(isAnyOf(outboxTable.id, acceptedIds));
+  await transaction.db
+    .delete(outboxTable)
+    .where(lt(outboxTable.acknowledgedAt, serverTime - RETENTION_MS));
+  await updatePullState(transaction, {checkpoint});
 }
 
-/** Undoes each rejected mutation: its new records are deleted, and the server's rows replace those that it updated. */
-async function applyPushResponse(
-  transaction: Transaction,
+/** Lists the records that `batch` mentions and that `failedEntries` would have created. */
+function listRejectedRecords(
   batch: OutboxEntry[],
-  response: ApiResponse<'pushMutations'>,
-): Promise<void> {
-  const {db} = transaction;
-  const acknowledgedIds = response.results
-    .filter(result => !result.error)
-    .map(result => result.id);
-  await db
-    .update(outboxTable)
-    .set({state: 'acknowledged'})
-    .where(isAnyOf(outboxTable.id, acknowledgedIds));
-  const errors = new Map(
-    response.results.map(result => [result.id, result.error]),
-  );
-  for (const entry of batch) {
-    const error = errors.get(entry.id);
-    if (error) {
-      await db
-        .update(outboxTable)
-        .set({state: 'rejected', error})
-        .where(eq(outboxTable.id, entry.id));
-      await deleteCreatedRecords(transaction, entry);
+  failedEntries: OutboxEntry[],
+): Pick<Change, 'entity' | 'id'>[] | undefined {
+  if (failedEntries.length === 0) {
+    return undefined;
+  }
+  const mentionedIds = new Set(JSON.stringify(batch).match(ID_PATTERN));
+  return failedEntries
+    .flatMap(listCreations)
+    .filter(({id}) => mentionedIds.has(id))
+    .map(({entity, id}) => ({entity, id}));
+}
+
+/** Sends every queued entry once, in order. */
+export async function pushOutbox({
+  workspace: {database},
+  server,
+}: SyncContext): Promise<PushOutcome> {
+  const outcome: PushOutcome = {responses: [], rejections: [], lastSequence: 0};
+  const failedEntries: OutboxEntry[] = [];
+  const {checkpoint, cursor} = await database.read(pullState.read);
+  let batch = await readNextBatch(database);
+  if (batch.length === 0 && checkpoint) {
+    await server.pushMutations({cursor: checkpoint, mutations: []});
+  }
+  for (; batch.length > 0; batch = await readNextBatch(database, batch)) {
+    const response = await server.pushMutations({
+      cursor: checkpoint ?? cursor,
+      mutations: batch.map(buildMutation),
+      rejectedRecords: listRejectedRecords(batch, failedEntries),
+    });
+    let changesLocalRows = Object.keys(response.records).length > 0;
+    for (const [index, entry] of batch.entries()) {
+      const {error, isDeferred} = response.results[index];
+      outcome.lastSequence = entry.sequence;
+      if (error) {
+        failedEntries.push(entry);
+      }
+      if (error && !isDeferred) {
+        outcome.rejections.push({entry, error});
+        changesLocalRows = true;
+      }
+    }
+    if (changesLocalRows) {
+      outcome.responses.push(response);
+    } else {
+      await database.write(transaction =>
+        acknowledgeResults(transaction, response),
+      );
     }
   }
-  await applyServerRecords(transaction, response.records);
-  await refreshCaches(transaction);
-}
-
-/** Pushes until the outbox has no pending entry. */
-export async function pushOutbox(
-  {database}: Workspace,
-  server: SyncServer,
-): Promise<void> {
-  for (
-    let batch = await database.read(readNextBatch);
-    batch.length > 0;
-    batch = await database.read(readNextBatch)
-  ) {
-    const {cursor} = await database.read(pullState.read);
-    const mutations = batch.map(({id, action, timestamp, changes}) => ({
-      id,
-      action,
-      timestamp,
-      changes,
-    }));
-    const response = await server.pushMutations({cursor, mutations});
-    await database.write(transaction =>
-      applyPushResponse(transaction, batch, response),
-    );
-  }
+  return outcome;
 }

@@ -1,22 +1,19 @@
-import type {ChangeSubscription, SyncServer} from '../api/syncServer';
+import {Mutex} from 'async-mutex';
+import type {ChangeSubscription} from '../api/syncServer';
 import {type ErrorCode, describeError} from '../domain/errors';
 import type {Connectivity} from '../platform/connectivity';
-import type {Workspace} from '../services/workspace';
-import {pullChanges} from './pull';
-import {pushOutbox} from './push';
-import {getOutboxCounts, pullState} from './syncState';
+import {pushAsInactiveMember} from './inactivePush';
+import {runRestore, runSync} from './runSync';
+import type {PullProgress, SyncContext} from './syncContext';
+import {countUnsentEntries, isRestoredFor, pullState} from './syncState';
 
-export interface SyncStatus {
+export interface SyncStatus extends PullProgress {
   isSyncing: boolean;
   /** Why the last run failed. Null after a successful run. */
   errorCode: ErrorCode | null;
-  isRestored: boolean;
-  pulledRecordCount: number;
 }
 
-export interface SyncEngineOptions {
-  workspace: Workspace;
-  server: SyncServer;
+export interface SyncEngineOptions extends Omit<SyncContext, 'onProgress'> {
   connectivity: Connectivity;
   onStatusChange(status: SyncStatus): void;
   onUnexpectedError(error: unknown): void;
@@ -26,7 +23,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   isSyncing: false,
   errorCode: null,
   isRestored: false,
-  pulledRecordCount: 0,
+  pulledRatio: 0,
 };
 
 const MIN_RETRY_DELAY_MS = 1000;
@@ -46,11 +43,11 @@ export function calculateRetryDelay(
 /** Decides when to sync: after a commit, a server notification or a network change, and again after a failure. */
 export class SyncEngine {
   private readonly options: SyncEngineOptions;
+  private readonly runMutex = new Mutex();
   private status = INITIAL_SYNC_STATUS;
   private failureCount = 0;
   private isStopped = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private lastRun: Promise<void> = Promise.resolve();
   private queuedRun: Promise<void> | null = null;
   private serverSubscription: ChangeSubscription | null = null;
   private unsubscribeCallbacks: (() => void)[] = [];
@@ -61,13 +58,15 @@ export class SyncEngine {
 
   async start(): Promise<void> {
     const {
-      workspace: {database},
+      workspace: {database, session},
       server,
+      client,
       connectivity,
     } = this.options;
     this.updateStatus({
-      isRestored: (await database.read(pullState.read)).isRestored,
+      isRestored: isRestoredFor(await database.read(pullState.read), session),
     });
+    client.onRefreshRefused = () => pushAsInactiveMember(database, client);
     this.serverSubscription = server.subscribeToChanges(() =>
       this.requestSync(),
     );
@@ -85,6 +84,7 @@ export class SyncEngine {
   /** A run in progress is abandoned. Its mutations stay pending, and pushing them again is idempotent. */
   stop(): void {
     this.isStopped = true;
+    this.options.client.onRefreshRefused = undefined;
     clearTimeout(this.retryTimer);
     this.serverSubscription?.close();
     this.unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
@@ -97,44 +97,43 @@ export class SyncEngine {
 
   /** Settles after a run that starts after this call. Calls during a run share the next one. */
   syncNow(): Promise<void> {
-    if (!this.queuedRun) {
-      this.queuedRun = this.lastRun.then(() => {
-        this.queuedRun = null;
-        return this.runSync();
-      });
-      this.lastRun = this.queuedRun.catch(() => {});
-    }
+    this.queuedRun ??= this.runMutex.runExclusive(() => {
+      this.queuedRun = null;
+      return this.runOperation(runSync);
+    });
     return this.queuedRun;
   }
 
+  /** Sends the outbox, and pulls the whole shop again. If it is interrupted, the next run continues it. */
+  restoreRecords(): Promise<void> {
+    return this.runMutex.runExclusive(() => this.runOperation(runRestore));
+  }
+
   private async requestSyncIfPending(): Promise<void> {
-    const {pendingCount} =
-      await this.options.workspace.database.read(getOutboxCounts);
-    if (pendingCount > 0) {
+    if ((await this.options.workspace.database.read(countUnsentEntries)) > 0) {
       this.requestSync();
     }
   }
 
-  private async runSync(): Promise<void> {
+  private async runOperation(
+    operation: (context: SyncContext) => Promise<void>,
+  ): Promise<void> {
     if (this.isStopped) {
       return;
     }
-    const {workspace, server} = this.options;
     clearTimeout(this.retryTimer);
     this.updateStatus({isSyncing: true});
     try {
-      await pushOutbox(workspace, server);
-      await pullChanges(workspace, server, recordCount =>
-        this.updateStatus({
-          pulledRecordCount: this.status.pulledRecordCount + recordCount,
-        }),
-      );
+      await operation({
+        ...this.options,
+        onProgress: progress => this.updateStatus(progress),
+      });
     } catch (error) {
       this.handleFailure(error);
       throw error;
     }
     this.failureCount = 0;
-    this.updateStatus({isSyncing: false, errorCode: null, isRestored: true});
+    this.updateStatus({isSyncing: false, errorCode: null});
     if (!this.isStopped) {
       this.serverSubscription?.reconnect();
     }

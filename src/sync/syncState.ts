@@ -1,34 +1,57 @@
-import {count, inArray} from 'drizzle-orm';
+import {eq, inArray} from 'drizzle-orm';
 import {defineLocalValue} from '../database/localState';
-import {outboxTable} from '../database/schema/local';
-import type {Reader} from '../database/transaction';
+import {UNSENT_STATES, outboxTable} from '../database/schema/local';
+import type {Reader, Transaction} from '../database/transaction';
+import type {Role} from '../domain/enums';
+import type {Session} from '../domain/session';
 
 export interface PullState {
   /** Absent before the first page. */
   cursor?: string;
-  /** Whether a pull has reached the end of the shop's log. Until then the figures would be partial. */
-  isRestored: boolean;
+  /** A position of the server's log, past `cursor`, that this phone relies on. The next push verifies it. */
+  checkpoint?: string;
+  /** The role by which the server filtered the stored records. */
+  role?: Role;
+  /** Whether a pull has reached the end of the shop's log. */
+  isComplete: boolean;
+  /** Whether pulled rows replace the stored append-only rows, which lack the fields that an upgrade added. */
+  isOverwriting?: boolean;
 }
 
 export const pullState = defineLocalValue<PullState>('pull', {
-  isRestored: false,
+  isComplete: false,
 });
+
+export async function updatePullState(
+  transaction: Transaction,
+  update: Partial<PullState>,
+): Promise<void> {
+  await pullState.write(transaction, {
+    ...(await pullState.read(transaction)),
+    ...update,
+  });
+}
+
+/** Whether the screens of `session` would show complete figures. */
+export function isRestoredFor(state: PullState, session: Session): boolean {
+  return state.isComplete && state.role === session.role;
+}
 
 export interface OutboxCounts {
   pendingCount: number;
   rejectedCount: number;
 }
 
-export async function getOutboxCounts({db}: Reader): Promise<OutboxCounts> {
-  const rows = await db
-    .select({state: outboxTable.state, rowCount: count()})
-    .from(outboxTable)
-    .where(inArray(outboxTable.state, ['pending', 'rejected']))
-    .groupBy(outboxTable.state);
-  const getCount = (state: string): number =>
-    rows.find(row => row.state === state)?.rowCount ?? 0;
+export function countUnsentEntries({db}: Reader): Promise<number> {
+  return db.$count(outboxTable, inArray(outboxTable.state, UNSENT_STATES));
+}
+
+export async function getOutboxCounts(reader: Reader): Promise<OutboxCounts> {
   return {
-    pendingCount: getCount('pending'),
-    rejectedCount: getCount('rejected'),
+    pendingCount: await countUnsentEntries(reader),
+    rejectedCount: await reader.db.$count(
+      outboxTable,
+      eq(outboxTable.state, 'rejected'),
+    ),
   };
 }

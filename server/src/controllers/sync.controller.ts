@@ -7,6 +7,11 @@ import {
   pushRequestSchema,
   pushResponseSchema,
 } from '../schemas/sync.js';
+import {
+  authenticateInactiveMember,
+  renewDeviceCode,
+} from '../services/session.service.js';
+import {storeInactiveMutations} from '../services/sync/inactivePush.service.js';
 import {pullRecords} from '../services/sync/pull.service.js';
 import {pushMutations} from '../services/sync/push.service.js';
 
@@ -35,5 +40,25 @@ export const syncRoutes: Route[] = [
       new SerializedJson(
         await pullRecords(context.database, session, query.since),
       ),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/sync/inactive-push',
+    operationId: 'pushInactiveMutations',
+    summary: "Stores a deactivated member's unsent mutations as rejected",
+    roles: ROLES,
+    authenticate: authenticateInactiveMember,
+    body: pushRequestSchema,
+    maxBodyBytes: MAX_PUSH_BYTES,
+    handle: ({context, session, body}) =>
+      storeInactiveMutations(context, session, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/sync/device-code',
+    operationId: 'renewDeviceCode',
+    summary: "Gives the caller's device a new code for its document numbers",
+    roles: ROLES,
+    handle: ({context, session}) => renewDeviceCode(context.database, session),
   }),
 ];

@@ -1,6 +1,7 @@
 import type {RequestHandler} from 'express';
 import type {ServerContext} from '../context.js';
 import {ApiError} from '../errors.js';
+import type {Route} from '../routing/route.js';
 import type {Role} from '../schemas/enums.js';
 import {authenticateAccessToken} from '../services/session.service.js';
 
@@ -8,11 +9,12 @@ import {authenticateAccessToken} from '../services/session.service.js';
 export function requireRole(
   context: ServerContext,
   roles: readonly Role[],
+  authenticate: Route['authenticate'] = authenticateAccessToken,
 ): RequestHandler {
   return async (request, response, next) => {
     const accessToken =
       request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const session = await authenticateAccessToken(context, accessToken);
+    const session = await authenticate(context, accessToken);
     if (!roles.includes(session.role)) {
       throw new ApiError(
         'forbidden',

@@ -39,7 +39,9 @@ export function mountRoute(
   route: Route,
   context: ServerContext,
 ): void {
-  const authentication = route.roles ? [requireRole(context, route.roles)] : [];
+  const authentication = route.roles
+    ? [requireRole(context, route.roles, route.authenticate)]
+    : [];
   const sendResult: RequestHandler = async (request, response) => {
     response.set('Cache-Control', 'no-store');
     const result = await route.execute(context, request, response);

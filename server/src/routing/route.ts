@@ -18,6 +18,8 @@ export interface RouteContract<
   path: string;
   operationId: string;
   summary: string;
+  /** Replaces the usual check of the access token. */
+  authenticate?(context: ServerContext, accessToken: string): Promise<Session>;
   params?: Schema<Params>;
   query?: Schema<Query>;
   /** The JSON body. Make it optional on a route that also accepts a file. */

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {ENTITY_NAMES, type EntityName, entities} from './entities/index.js';
+import {ROLES, UNITS} from './enums.js';
 import {errorSchema} from './error.js';
 import {idSchema, instantSchema} from './primitives.js';
 
@@ -21,12 +22,18 @@ const cursorSchema = v.pipe(
   ),
 );
 
-const changeSchema = v.object({
+export const recordKeySchema = v.object({
   entity: entityNameSchema,
   id: idSchema,
+});
+
+const changeSchema = v.object({
+  ...recordKeySchema.entries,
   fields: fieldsSchema,
   /** Locks the record. Null expects a record that no mutation has locked. */
   expectedVersion: v.optional(v.nullable(idSchema)),
+  /** For a new batch, the unit that its product had on the phone. */
+  expectedUnit: v.optional(v.picklist(UNITS)),
 });
 export type Change = v.InferOutput<typeof changeSchema>;
 
@@ -35,6 +42,8 @@ export const mutationSchema = v.object({
   action: actionSchema,
   timestamp: v.pipe(v.number(), v.integer(), v.minValue(0)),
   changes: v.pipe(v.array(changeSchema), v.minLength(1)),
+  /** Whether it is sent again because the server was restored from an older dump. */
+  isReplay: v.optional(v.boolean()),
 });
 export type Mutation = v.InferOutput<typeof mutationSchema>;
 
@@ -52,6 +61,8 @@ export const pushRequestSchema = v.object({
       'must be a mutation with a lower-case UUID as its id',
     ),
   ),
+  /** The records that `mutations` mention and that a rejected mutation of an earlier push would have created. */
+  rejectedRecords: v.optional(v.array(recordKeySchema)),
 });
 export type PushRequest = v.InferOutput<typeof pushRequestSchema>;
 
@@ -102,6 +113,8 @@ const mutationResultSchema = v.object({
   id: idSchema,
   status: v.number(),
   error: v.optional(errorSchema),
+  /** The replayed mutation waits for another phone's. Nothing was stored, so it can be sent again. */
+  isDeferred: v.optional(v.boolean()),
 });
 export type MutationResult = v.InferOutput<typeof mutationResultSchema>;
 
@@ -109,6 +122,9 @@ export const pushResponseSchema = v.object({
   results: v.array(mutationResultSchema),
   /** The current rows of the records that a rejected, superseded or repeated mutation named. */
   records: recordsSchema,
+  /** The cursor of the last of these mutations in the log. */
+  checkpoint: v.optional(v.string()),
+  serverTime: instantSchema,
 });
 export type PushResponse = v.InferOutput<typeof pushResponseSchema>;
 
@@ -117,4 +133,9 @@ export const pullResponseSchema = v.object({
   records: recordsSchema,
   cursor: v.string(),
   hasMore: v.boolean(),
+  /** The share of the shop's log up to `cursor`, from 0 to 1. */
+  progress: v.number(),
+  /** The role by which `records` are filtered. */
+  role: v.picklist(ROLES),
+  serverTime: instantSchema,
 });

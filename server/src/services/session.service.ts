@@ -19,13 +19,17 @@ export interface Session {
 
 const REFRESH_TOKEN_LIFETIME_MS = 180 * 86_400_000;
 
-function queryActiveDevices(database: Knex): Knex.QueryBuilder {
+function queryUnrevokedDevices(database: Knex): Knex.QueryBuilder {
   return database('device')
     .join('member', {
       'member.shopId': 'device.shopId',
       'member.id': 'device.userId',
     })
-    .where({'device.revokedAt': null, 'member.active': true});
+    .where({'device.revokedAt': null});
+}
+
+function queryActiveDevices(database: Knex): Knex.QueryBuilder {
+  return queryUnrevokedDevices(database).where({'member.active': true});
 }
 
 export function filterActiveDeviceIds(
@@ -93,6 +97,28 @@ async function issueTokens(
   return {accessToken, refreshToken};
 }
 
+async function issueDeviceCode(
+  database: Knex,
+  shopId: string,
+): Promise<string> {
+  const [{deviceCount}] = await database('tenant')
+    .where({shopId})
+    .increment('deviceCount')
+    .returning('deviceCount');
+  return formatDeviceCode(deviceCount - 1);
+}
+
+/** Gives the caller's device the shop's next code, which its next access token carries. */
+export function renewDeviceCode(
+  database: Knex,
+  {shopId, deviceId}: Session,
+): Promise<void> {
+  return database.transaction(async transaction => {
+    const code = await issueDeviceCode(transaction, shopId);
+    await transaction('device').where({id: deviceId}).update({code});
+  });
+}
+
 /** Registers a device under the shop's next device code, and starts its family of refresh tokens. */
 export function createDeviceSession(
   {config, database}: DatabaseContext,
@@ -103,16 +129,13 @@ export function createDeviceSession(
   }: {shopId: string; userId: string; deviceName: string},
 ): Promise<Tokens> {
   return database.transaction(async transaction => {
-    const [{deviceCount}] = await transaction('tenant')
-      .where({shopId})
-      .increment('deviceCount')
-      .returning('deviceCount');
+    const code = await issueDeviceCode(transaction, shopId);
     const deviceId = createId();
     await transaction('device').insert({
       id: deviceId,
       shopId,
       userId,
-      code: formatDeviceCode(deviceCount - 1),
+      code,
       name: deviceName,
     });
     return issueTokens({config, database: transaction}, deviceId, null);
@@ -172,19 +195,50 @@ export async function endSession(
   notifier.disconnectSockets(deviceId);
 }
 
-export async function authenticateAccessToken(
-  {config, database}: DatabaseContext,
+async function verifyAccessToken(
+  {config}: DatabaseContext,
   accessToken: string,
+  maxExpiredSeconds = 0,
 ): Promise<Session> {
   const {payload} = await jwtVerify<Session>(
     accessToken,
     Buffer.from(config.JWT_SECRET),
-    {algorithms: ['HS256']},
+    {algorithms: ['HS256'], clockTolerance: maxExpiredSeconds},
   ).catch(() => {
     throw new ApiError(
       'unauthenticated',
       'access token is missing, invalid or expired',
     );
   });
-  return getSession(database, payload.deviceId);
+  return payload;
+}
+
+export async function authenticateAccessToken(
+  context: DatabaseContext,
+  accessToken: string,
+): Promise<Session> {
+  const {deviceId} = await verifyAccessToken(context, accessToken);
+  return getSession(context.database, deviceId);
+}
+
+/** Accepts only the unrevoked device of an inactive member. Its token may have expired, because it cannot be refreshed. */
+export async function authenticateInactiveMember(
+  context: DatabaseContext,
+  accessToken: string,
+): Promise<Session> {
+  const session = await verifyAccessToken(
+    context,
+    accessToken,
+    REFRESH_TOKEN_LIFETIME_MS / 1000,
+  );
+  const device = await queryUnrevokedDevices(context.database)
+    .where({'device.id': session.deviceId, 'member.active': false})
+    .first('device.id');
+  if (!device) {
+    throw new ApiError(
+      'unauthenticated',
+      'device is revoked or its member is active',
+    );
+  }
+  return session;
 }

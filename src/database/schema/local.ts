@@ -1,4 +1,5 @@
 // Tables that exist only on the phone.
+import {sql} from 'drizzle-orm';
 import {index, integer, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import type {Change, ServerError, ServerRecords} from '../../../models';
 
@@ -7,6 +8,11 @@ export const localStateTable = sqliteTable('local_state', {
   value: text({mode: 'json'}),
 });
 
+/** A `pending` entry has written its rows on this phone. A `resubmitted` one, which repeats a rejected one, has not. */
+export const UNSENT_STATES = ['pending', 'resubmitted'] as const;
+/** A `replaying` entry is sent again to a server that was restored from a dump. It has no local rows either. */
+export const QUEUED_STATES = [...UNSENT_STATES, 'replaying'] as const;
+
 export const outboxTable = sqliteTable(
   'outbox',
   {
@@ -14,15 +20,20 @@ export const outboxTable = sqliteTable(
     id: text().notNull().unique(),
     action: text().notNull(),
     timestamp: integer().notNull(),
-    state: text({enum: ['pending', 'acknowledged', 'rejected']})
+    state: text({enum: [...QUEUED_STATES, 'acknowledged', 'rejected']})
       .notNull()
       .default('pending'),
     changes: text({mode: 'json'}).$type<Change[]>().notNull(),
     /** The indexes of the `changes` that created their record, which a rejection deletes again. */
     creationIndexes: text({mode: 'json'}).$type<number[]>().notNull(),
     error: text({mode: 'json'}).$type<ServerError>(),
+    /** In the server's time. */
+    acknowledgedAt: integer(),
   },
-  table => [index('outbox_by_state').on(table.state)],
+  table => [
+    index('outbox_by_state').on(table.state),
+    index('outbox_by_acknowledgement').on(table.acknowledgedAt),
+  ],
 );
 export type OutboxEntry = typeof outboxTable.$inferSelect;
 
@@ -47,6 +58,17 @@ export const auditEntryTable = sqliteTable(
       ServerAuditEntry['rejectedChanges']
     >(),
   },
-  table => [index('audit_entry_by_sequence').on(table.sequence)],
+  table => [
+    index('audit_entry_by_time').on(
+      table.occurredAt,
+      table.sequence,
+      table.userId,
+      table.entity,
+      table.status,
+    ),
+    index('audit_entry_rejections')
+      .on(table.userId, table.sequence)
+      .where(sql`error is not null`),
+  ],
 );
 export type AuditEntry = typeof auditEntryTable.$inferSelect;

@@ -13,8 +13,7 @@ export const auth = {
   shopName: 'Shop name',
   restoring: {
     title: 'Getting your books',
-    progress_one: '{{count}} record so far',
-    progress_other: '{{count}} records so far',
+    progress: '{{percent}}% done. If it stops, it carries on from there.',
   },
   errors: {
     passwordTooShort: 'Use at least 8 characters.',

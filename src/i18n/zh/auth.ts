@@ -14,7 +14,10 @@ export const auth: Translation<typeof english> = {
   goToSignIn: '我已有账号',
   yourName: '你的姓名',
   shopName: '店铺名称',
-  restoring: {title: '正在恢复账本', progress_other: '已恢复 {{count}} 条记录'},
+  restoring: {
+    title: '正在恢复账本',
+    progress: '已完成 {{percent}}%，中断后会接着恢复。',
+  },
   errors: {
     passwordTooShort: '密码至少 8 位。',
     invalidCredentials: '账号或密码不正确。',

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Button, EmptyState, ErrorState} from '../../components';
+import {Button, EmptyState, ErrorState, ProgressBar} from '../../components';
 import {useRuntime} from '../../context/runtimeContext';
 import {authApi} from '../../features/auth/authApi';
 import {syncSlice} from '../../features/sync/syncSlice';
@@ -13,7 +13,7 @@ import {AuthLayout} from './components/AuthLayout';
 export function RestoringScreen(): ReactElement {
   const {t} = useTranslation();
   const runtime = useRuntime();
-  const {errorCode, pulledRecordCount} = useSelector(syncSlice.selectSlice);
+  const {errorCode, pulledRatio} = useSelector(syncSlice.selectSlice);
   const signOut = useAction(useCommand(authApi.endpoints.signOut));
   return (
     <AuthLayout
@@ -34,9 +34,12 @@ export function RestoringScreen(): ReactElement {
         <EmptyState
           icon="cloud-download-outline"
           title={t('auth.restoring.title')}
-          message={t('auth.restoring.progress', {count: pulledRecordCount})}
+          message={t('auth.restoring.progress', {
+            percent: Math.floor(pulledRatio * 100),
+          })}
         />
       )}
+      <ProgressBar ratio={pulledRatio} />
     </AuthLayout>
   );
 }

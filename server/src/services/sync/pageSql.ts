@@ -15,7 +15,7 @@ import {buildSelectStatement} from './recordSql.js';
 const PAGE_ROW_COUNT = 4000;
 
 /** The page's last mutation, and the JSON text of its records by entity. */
-export type PageRow = {id: string; sequence: number; hasMore: boolean} & {
+export type PageRow = {id: string; sequence: number; lastSequence: number} & {
   [Key in EntityName | 'auditEntry']?: string | null;
 };
 
@@ -64,7 +64,7 @@ function buildPageStatement(role: Role): string {
     );
   }
   return `
-    select id, sequence, sequence < (select last_sequence from tenant where shop_id = page.shop_id) as "hasMore",
+    select id, sequence, (select last_sequence from tenant where shop_id = page.shop_id) as "lastSequence",
       ${recordColumns.join(', ')}
     from (${PAGE_END_SQL}) page`;
 }

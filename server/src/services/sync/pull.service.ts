@@ -21,11 +21,21 @@ export async function pullRecords(
       records: {},
       cursor: since ?? INITIAL_CURSOR,
       hasMore: false,
+      progress: 1,
+      role,
+      serverTime: Date.now(),
     });
   }
-  const {id, sequence, hasMore, ...jsonByEntity} = page;
+  const {id, sequence, lastSequence, ...jsonByEntity} = page;
   const members = Object.entries(jsonByEntity).flatMap(([entity, json]) =>
     json === null ? [] : `"${entity}":${json}`,
   );
-  return `{"records":{${members.join(',')}},"cursor":"${formatCursor({id, sequence})}","hasMore":${hasMore}}`;
+  const position = JSON.stringify({
+    cursor: formatCursor({id, sequence}),
+    hasMore: sequence < lastSequence,
+    progress: sequence / lastSequence,
+    role,
+    serverTime: Date.now(),
+  });
+  return `{"records":{${members.join(',')}},${position.slice(1)}`;
 }

@@ -1,18 +1,12 @@
 import type {ServerContext} from '../../context.js';
-import {isStorableJson} from '../../database/storableText.js';
-import {ApiError} from '../../errors.js';
 import type {Fields} from '../../schemas/entities/defineEntity.js';
 import type {Role} from '../../schemas/enums.js';
-import {parseInput} from '../../schemas/parseInput.js';
-import {
-  MAX_PUSH_CHANGES,
-  MAX_PUSH_MUTATIONS,
-  type Mutation,
-  type MutationResult,
-  type PushRequest,
-  type PushResponse,
-  type UnvalidatedMutation,
-  mutationSchema,
+import type {
+  AuditEntry,
+  Mutation,
+  MutationResult,
+  PushRequest,
+  PushResponse,
 } from '../../schemas/sync.js';
 import {
   getPermission,
@@ -25,20 +19,26 @@ import {
   authorizeMergedChange,
   requireWritePermission,
 } from './authorizeChange.js';
-import {verifyCursor} from './cursor.js';
+import {formatCursor, verifyCursor} from './cursor.js';
 import {
   createAcceptedLogEntry,
-  createMalformedLogEntry,
   createRejectedLogEntry,
   pickFields,
 } from './logEntry.js';
+import {
+  type ParsedMutation,
+  parseMutations,
+  requireApiError,
+} from './parseMutations.js';
+import {checkDependencies, checkExpectedUnits} from './preconditions.js';
 import {selectRecordsById} from './recordSql.js';
 import {checkReferences, listRequiredRecords} from './references.js';
+import {awaitsOtherReplay, explainConflict} from './rejections.js';
 import {type LogEntry, type RecordKey, ShopWriter} from './shopWriter.js';
 import type {MergedChange} from './mergeChange.js';
 import {StagedMutation} from './stagedMutation.js';
 
-type StoredResult = Pick<LogEntry, 'id' | 'status' | 'error'>;
+type StoredResult = Pick<AuditEntry, 'id' | 'sequence' | 'status' | 'error'>;
 
 interface Evaluation {
   logEntry: LogEntry;
@@ -46,67 +46,11 @@ interface Evaluation {
   changes: MergedChange[];
 }
 
-type ParsedMutation = {id: string} & (
-  {mutation: Mutation} | {mutation: null; rejection: LogEntry}
-);
-
-function checkPushLimits(mutations: UnvalidatedMutation[]): void {
-  const changeCount = mutations.reduce(
-    (count, {changes}) => count + (Array.isArray(changes) ? changes.length : 0),
-    0,
-  );
-  if (mutations.length > MAX_PUSH_MUTATIONS || changeCount > MAX_PUSH_CHANGES) {
-    throw new ApiError(
-      'limitExceeded',
-      `a push holds at most ${MAX_PUSH_MUTATIONS} mutations and ${MAX_PUSH_CHANGES} changes, received ${mutations.length} and ${changeCount}`,
-    );
-  }
-}
-
-function requireApiError(error: unknown): ApiError {
-  if (error instanceof ApiError) {
-    return error;
-  }
-  throw error;
-}
-
-/** Clamps a future timestamp to the server's time. */
-function parseMutation(
-  session: Session,
-  input: UnvalidatedMutation,
-): ParsedMutation {
-  try {
-    if (!isStorableJson(input)) {
-      throw new ApiError(
-        'invalidChange',
-        'mutation contains NUL, a lone surrogate or too deep a nesting',
-      );
-    }
-    const mutation = parseInput(mutationSchema, input, 'invalidChange');
-    return {
-      id: input.id,
-      mutation: {
-        ...mutation,
-        timestamp: Math.min(mutation.timestamp, Date.now()),
-      },
-    };
-  } catch (error) {
-    return {
-      id: input.id,
-      mutation: null,
-      rejection: createMalformedLogEntry(
-        session,
-        input,
-        requireApiError(error),
-      ),
-    };
-  }
-}
-
 async function evaluateMutation(
   writer: ShopWriter,
   session: Session,
   mutation: Mutation,
+  rejectedRecords: Map<string, RecordKey>,
 ): Promise<Evaluation> {
   const staged = new StagedMutation(writer, mutation);
   try {
@@ -115,6 +59,8 @@ async function evaluateMutation(
       authorizeMergedChange(session, permission, staged.stageChange(change));
     }
     checkReferences(staged);
+    checkDependencies(staged, rejectedRecords);
+    checkExpectedUnits(staged);
     await checkConsistency(staged, session);
     return {
       logEntry: createAcceptedLogEntry(session, staged),
@@ -125,21 +71,21 @@ async function evaluateMutation(
       logEntry: createRejectedLogEntry(
         session,
         mutation,
-        requireApiError(error),
+        await explainConflict(writer, requireApiError(error)),
       ),
       changes: [],
     };
   }
 }
 
-async function loadStoredResults(
+export async function loadStoredResults(
   {transaction, shopId}: ShopWriter,
   ids: string[],
 ): Promise<Map<string, StoredResult>> {
   const {mutation: results = []} = await selectRecordsById<StoredResult>(
     transaction,
     shopId,
-    [{table: 'mutation', fields: ['id', 'status', 'error'], ids}],
+    [{table: 'mutation', fields: ['id', 'sequence', 'status', 'error'], ids}],
   );
   return new Map(results.map(result => [result.id, result]));
 }
@@ -168,44 +114,73 @@ async function applyMutations(
   writer: ShopWriter,
   session: Session,
   parsedMutations: ParsedMutation[],
+  earlierRejectedRecords: RecordKey[] = [],
 ): Promise<PushResponse> {
   const storedResults = await loadStoredResults(
     writer,
     parsedMutations.map(parsed => parsed.id),
   );
-  await writer.loadRecords(
-    listRequiredRecords(
-      parsedMutations.flatMap(parsed => parsed.mutation?.changes ?? []),
+  await writer.loadRecords([
+    ...earlierRejectedRecords,
+    ...parsedMutations.flatMap(({mutation, recordKeys}) =>
+      mutation ? listRequiredRecords(mutation.changes) : recordKeys,
     ),
-  );
+  ]);
 
   const results: MutationResult[] = [];
   const staleRecordKeys: RecordKey[] = [];
+  const rejectedRecords = new Map(
+    earlierRejectedRecords.map(key => [key.id, key]),
+  );
   for (const parsed of parsedMutations) {
-    let result = storedResults.get(parsed.id);
-    let isStoredAsSubmitted = false;
+    const {id, mutation, recordKeys} = parsed;
+    let result: Omit<StoredResult, 'sequence'> | undefined =
+      storedResults.get(id);
+    // A phone holds no rows of the mutations that it replays.
+    let hasStaleRows = !mutation?.isReplay;
     if (!result) {
       const {logEntry, changes} = parsed.mutation
-        ? await evaluateMutation(writer, session, parsed.mutation)
+        ? await evaluateMutation(
+            writer,
+            session,
+            parsed.mutation,
+            rejectedRecords,
+          )
         : {logEntry: parsed.rejection, changes: []};
-      writer.appendMutation(logEntry, changes);
-      storedResults.set(parsed.id, logEntry);
+      if (!(
+        mutation?.isReplay &&
+        (await awaitsOtherReplay(writer, mutation, logEntry))
+      )) {
+        const sequence = writer.appendMutation(logEntry, changes);
+        storedResults.set(id, {...logEntry, sequence});
+      }
       result = logEntry;
-      isStoredAsSubmitted =
-        !logEntry.error && !changes.some(change => change.isSuperseded);
+      hasStaleRows &&=
+        Boolean(logEntry.error) || changes.some(change => change.isSuperseded);
     }
-    if (!isStoredAsSubmitted) {
-      staleRecordKeys.push(...(parsed.mutation?.changes ?? []));
+    if (hasStaleRows) {
+      staleRecordKeys.push(...recordKeys);
+    }
+    if (result.error) {
+      recordKeys
+        .filter(key => !writer.getRecord(key.entity, key.id))
+        .forEach(key => rejectedRecords.set(key.id, key));
     }
     results.push({
-      id: result.id,
+      id,
       status: result.status,
       error: result.error ?? undefined,
+      isDeferred: !storedResults.has(id) || undefined,
     });
   }
+  const [lastResult] = [...storedResults.values()].sort(
+    (first, second) => second.sequence - first.sequence,
+  );
   return {
     results,
     records: listReadableRecords(writer, session.role, staleRecordKeys),
+    checkpoint: lastResult && formatCursor(lastResult),
+    serverTime: Date.now(),
   };
 }
 
@@ -215,10 +190,7 @@ export async function pushMutations(
   session: Session,
   request: PushRequest,
 ): Promise<PushResponse> {
-  checkPushLimits(request.mutations);
-  const parsedMutations = request.mutations.map(input =>
-    parseMutation(session, input),
-  );
+  const parsedMutations = parseMutations(session, request.mutations);
   const response = await context.database.transaction(async transaction => {
     const writer = await ShopWriter.lockShop(transaction, session.shopId);
     // The role can change while the push waits for the lock.
@@ -228,10 +200,14 @@ export async function pushMutations(
       writer,
       currentSession,
       parsedMutations,
+      request.rejectedRecords,
     );
     await writer.flush();
     return pushResponse;
   });
-  context.notifier.notifyChanges(session.shopId, session.deviceId);
+  // Two phones with deferred mutations would otherwise keep waking each other.
+  if (response.checkpoint) {
+    context.notifier.notifyChanges(session.shopId, session.deviceId);
+  }
   return response;
 }

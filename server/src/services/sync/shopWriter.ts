@@ -107,11 +107,11 @@ export class ShopWriter {
     return this.getEntries(entity).get(id)?.record;
   }
 
-  /** Gives `logEntry` and the records that it wrote the shop's next sequence number. */
+  /** Gives `logEntry` and the records that it wrote the shop's next sequence number, and returns it. */
   appendMutation(
     logEntry: LogEntry,
     writes: {entity: EntityName; after: StoredRecord}[],
-  ): void {
+  ): number {
     const sequence = ++this.lastSequence;
     this.unwrittenLog.push({sequence, changeCount: writes.length, ...logEntry});
     for (const {entity, after} of writes) {
@@ -120,6 +120,7 @@ export class ShopWriter {
       after.sequence = sequence;
       entries.set(after.id, {record: after, isPersisted, isDirty: true});
     }
+    return sequence;
   }
 
   /** Writes the appended mutations. Call it before a query that must see them, and before the transaction commits. */
