@@ -1,12 +1,19 @@
 import {sumBy} from '../utils/collections';
-import type {DocumentType, PartyType, ReturnKind, Unit} from './enums';
+import {
+  type DocumentType,
+  type PartyType,
+  RETURN_KINDS,
+  type ReturnKind,
+  type Role,
+  type Unit,
+} from './enums';
 import {
   type Money,
   type Quantity,
   multiplyAndDivide,
-  splitProportionally,
+  splitIntoPositiveShares,
 } from './numbers';
-import type {Permission} from './permissions';
+import {type Permission, hasPermission} from './permissions';
 import type {LineRoll} from './rolls';
 import type {RollStock, StockProduct} from './stockLine';
 import {convertQuantity} from './units';
@@ -43,6 +50,12 @@ export const RETURN_KIND_RULES = {
     stockSign: -1,
   },
 } as const satisfies Record<ReturnKind, ReturnKindRules>;
+
+export function listPermittedKinds(role: Role): ReturnKind[] {
+  return RETURN_KINDS.filter(kind =>
+    hasPermission(role, RETURN_KIND_RULES[kind].permission),
+  );
+}
 
 /** A quantity in the unit of the source line, and the same quantity in the product's unit. */
 export interface QuantityPair {
@@ -160,7 +173,7 @@ export function measureReturn(
       remaining.amount -
         calculateRemainingAmount(total, remaining.quantity - quantity),
     ),
-    stockRolls: splitProportionally(stockQuantity, rollStockQuantities).map(
+    stockRolls: splitIntoPositiveShares(stockQuantity, rollStockQuantities).map(
       (rollQuantity, index) => ({
         rollId: request.rolls[index].rollId,
         quantity: rollQuantity,

@@ -86,17 +86,25 @@ export function deriveRefund(
   goodsReturn: RefundedReturn,
   {isSourceOpen, billEntries, partyCredit, laterEntries}: RefundLedger,
 ): Refund {
-  const paidOutAmount = sumAmounts(
-    billEntries.filter(
-      entry => entry.kind === 'payout' && entry.documentId === goodsReturn.id,
-    ),
+  const sumPayouts = (documentId: string | null): Money =>
+    sumAmounts(
+      billEntries.filter(
+        entry => entry.kind === 'payout' && entry.documentId === documentId,
+      ),
+    );
+  // A refund from the party's ledger names the bill but no return. It counts for the newest return first.
+  const laterRefunds =
+    sumLaterRefunds(goodsReturn, billEntries) - sumPayouts(null);
+  const paidOutAmount = Math.min(
+    goodsReturn.refundAmount,
+    sumPayouts(goodsReturn.id) + Math.max(0, -laterRefunds),
   );
   const unpaidAmount = goodsReturn.refundAmount - paidOutAmount;
-  const overpayment =
-    -sumAmounts(billEntries) - sumLaterRefunds(goodsReturn, billEntries);
+  const overpayment = -sumAmounts(billEntries) - Math.max(0, laterRefunds);
   const unusedCredit =
     partyCredit -
-    sumLaterRefunds(goodsReturn, [...billEntries, ...laterEntries]) -
+    Math.max(0, laterRefunds) -
+    sumLaterRefunds(goodsReturn, laterEntries) -
     sumOtherCredits(laterEntries);
   const payoutLimit = Math.min(
     unpaidAmount,

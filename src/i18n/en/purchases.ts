@@ -119,7 +119,7 @@ export const purchases = {
     purchaseLinesChanged:
       'The order was edited meanwhile. Open it again to receive goods.',
     priceUnchanged: 'This is the current price.',
-    receiptPriceChanged:
+    lineValueChanged:
       'The price or the returns of this line changed meanwhile. Open the document and enter this again.',
     receiptHasReturn:
       'This receipt cannot be voided, because return {{number}} sent some of its goods back.',

@@ -46,12 +46,15 @@ export const returns = {
     limit: 'up to {{amount}}',
     save: 'Save refund',
     saved: 'Refund saved',
+    reverse: 'Reverse refund',
+    reverseHint: 'An opposite entry cancels it, and the refund is open again.',
     reversed: 'Refund reversed',
   },
   errors: {
     noReturnedGoods: 'Enter a quantity for at least one line.',
     returnExceedsSource:
       'Only {{available, quantity}} of {{product}} can still be returned, not {{requested, quantity}}.',
+    rollAlreadyReturned: 'One of these rolls has already been returned.',
     sourceVoided: '{{number}} has been voided.',
     returnPrecedesSource:
       'A return cannot be dated before the goods were delivered.',
@@ -63,6 +66,7 @@ export const returns = {
   actions: {
     postReturn: 'Recorded a return',
     recordPayout: 'Recorded a refund',
+    reversePayout: 'Reversed a refund',
     changeRefundMethod: 'Changed a refund method',
   },
 };

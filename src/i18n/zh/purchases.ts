@@ -112,7 +112,7 @@ export const purchases: Translation<typeof english> = {
     purchaseIsCancelled: '{{number}} 已取消。',
     purchaseLinesChanged: '采购单刚被修改过，请重新打开后再入库。',
     priceUnchanged: '与现在的单价相同。',
-    receiptPriceChanged: '这一行的单价或退货已有变动，请打开单据重新录入。',
+    lineValueChanged: '这一行的单价或退货已有变动，请打开单据重新录入。',
     receiptHasReturn: '已有退货单 {{number}}，这张入库单不能作废。',
     receiptGoodsUsed:
       '不能作废：{{product}} 入库 {{received, quantity}}，现在只剩 {{available, quantity}}。',

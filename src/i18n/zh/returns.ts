@@ -45,12 +45,15 @@ export const returns: Translation<typeof english> = {
     limit: '最多 {{amount}}',
     save: '保存退款',
     saved: '退款已保存',
+    reverse: '冲销退款',
+    reverseHint: '用一笔相反的记录冲销，这笔钱重新变为待退。',
     reversed: '退款已冲销',
   },
   errors: {
     noReturnedGoods: '请至少填写一行退货数量。',
     returnExceedsSource:
       '{{product}} 最多还能退 {{available, quantity}}，不能退 {{requested, quantity}}。',
+    rollAlreadyReturned: '其中有一匹已经退过了。',
     sourceVoided: '{{number}} 已作废。',
     returnPrecedesSource: '退货日期不能早于交货日期。',
     payoutPrecedesReturn: '退款日期不能早于退货日期。',
@@ -61,6 +64,7 @@ export const returns: Translation<typeof english> = {
   actions: {
     postReturn: '登记退货',
     recordPayout: '登记退款',
+    reversePayout: '冲销退款',
     changeRefundMethod: '修改退款方式',
   },
 };

@@ -6,7 +6,7 @@ import type {
   PurchaseLine,
   PurchaseOrder,
 } from '../../database/schema/purchases';
-import type {BusinessDate} from '../../domain/dates';
+import {type BusinessDate, addDays} from '../../domain/dates';
 import {AppError} from '../../domain/errors';
 import {calculateLineAmount} from '../../domain/numbers';
 import {
@@ -24,6 +24,7 @@ export interface PurchaseInput {
   supplierId: string;
   lines: PricedLine[];
   businessDate?: BusinessDate;
+  /** Defaults to the end of the supplier's lead time. */
   expectedDate?: BusinessDate | null;
   note?: string;
 }
@@ -46,9 +47,13 @@ async function buildEditableFields(
   context: CommandContext,
   input: PurchaseInput,
 ): Promise<EditableFields> {
-  const {businessDate = context.today, expectedDate = null, note = ''} = input;
   validatePricedLines(input.lines);
   const supplier = await getRecord(context, 'supplier', input.supplierId);
+  const {
+    businessDate = context.today,
+    expectedDate = addDays(businessDate, supplier.leadTimeDays),
+    note = '',
+  } = input;
   const lines: PurchaseLine[] = [];
   for (const line of input.lines) {
     const {productId, colour, unit, quantity, unitPrice} = line;

@@ -26,6 +26,12 @@ export const currentUnitPriceExpression = sql<UnitPrice>`coalesce(
   (select price_correction.unit_price from price_correction where price_correction.receipt_line_id = receipt_line.id order by price_correction.correction_number desc limit 1),
   receipt_line.unit_price)`;
 
+/** The total of the selected `goods_receipt` row with every price correction. */
+export const correctedTotalExpression = sql<Money>`goods_receipt.total + (
+  select coalesce(sum(price_correction.amount), 0) from receipt_line
+  join price_correction on price_correction.receipt_line_id = receipt_line.id
+  where receipt_line.receipt_id = goods_receipt.id)`;
+
 export function listReceiptLines(
   {db}: QueryContext,
   receiptId: string,

@@ -1,45 +1,26 @@
 import {buildLockedUpdate} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
-import {getRecord} from '../../database/records';
+import {findRecord, getRecord} from '../../database/records';
 import type {BusinessDate} from '../../domain/dates';
 import type {PaymentMethod} from '../../domain/enums';
 import {AppError} from '../../domain/errors';
 import {RETURN_KIND_RULES} from '../../domain/goodsReturn';
-import {type Money, splitProportionally} from '../../domain/numbers';
+import type {Money} from '../../domain/numbers';
 import type {RefundMethod} from '../../domain/refund';
-import {groupBy, sumBy} from '../../utils/collections';
 import {type CommandContext, requirePermission} from '../context';
-import {buildLedgerEntry} from '../finance/ledgerPostings';
-import {getRefund, listReturnEntries} from './refundStatus';
+import {
+  buildLedgerEntry,
+  buildPartyLock,
+  requirePositiveAmount,
+} from '../finance/ledgerPostings';
+import {buildLedgerReversal, getReversalId} from '../reversals';
+import {canSeePayments, getRefund} from './refundStatus';
 
 export interface PayoutInput {
   returnId: string;
   amount: Money;
   paymentMethod: PaymentMethod;
   businessDate?: BusinessDate;
-}
-
-/** Shares `amount` among the bills that the return credited, by the credit that each has not paid out. */
-async function splitAmongBills(
-  context: CommandContext,
-  returnId: string,
-  amount: Money,
-): Promise<{billId: string | null; amount: Money}[]> {
-  const bills = [
-    ...groupBy(
-      await listReturnEntries(context, returnId),
-      entry => entry.billId,
-    ),
-  ];
-  const shares = splitProportionally(
-    amount,
-    bills.map(([, entries]) =>
-      Math.max(0, -sumBy(entries, entry => entry.amount)),
-    ),
-  );
-  return bills
-    .map(([billId], index) => ({billId, amount: shares[index]}))
-    .filter(share => share.amount > 0);
 }
 
 /** Records a refund paid to a customer, or received from a supplier or a processor. */
@@ -52,9 +33,7 @@ export async function recordPayout(
   const {permission, partyType, documentType} =
     RETURN_KIND_RULES[goodsReturn.kind];
   requirePermission(context, permission);
-  if (!(amount > 0)) {
-    throw new AppError('mustBePositive', {field: 'amount'});
-  }
+  requirePositiveAmount(amount);
   if (businessDate < goodsReturn.businessDate) {
     throw new AppError('payoutPrecedesReturn', {field: 'businessDate'});
   }
@@ -66,22 +45,53 @@ export async function recordPayout(
       limit: payoutLimit,
     });
   }
-  const shares = await splitAmongBills(context, returnId, amount);
+  const {partyId} = goodsReturn;
+  // The same credit can also be refunded as an advance, which locks the party.
+  const partyLocks =
+    partyId && canSeePayments(context.session)
+      ? [await buildPartyLock(context, {partyType, partyId})]
+      : [];
   await commitMutation(context, 'recordPayout', [
     buildLockedUpdate('goodsReturn', goodsReturn),
-    ...shares.map(share =>
-      buildLedgerEntry(context, {
-        kind: 'payout',
-        partyType,
-        partyId: goodsReturn.partyId,
-        ...share,
-        cashAmount: partyType === 'customer' ? -share.amount : share.amount,
-        paymentMethod,
-        documentType,
-        documentId: returnId,
-        businessDate,
-      }),
+    ...partyLocks,
+    buildLedgerEntry(context, {
+      kind: 'payout',
+      partyType,
+      partyId,
+      billId: goodsReturn.sourceId,
+      amount,
+      cashAmount: partyType === 'customer' ? -amount : amount,
+      paymentMethod,
+      documentType,
+      documentId: returnId,
+      businessDate,
+    }),
+  ]);
+}
+
+/** Appends the negation of a mistaken payout, which reopens that part of the refund. */
+export async function reversePayout(
+  context: CommandContext,
+  {entryId, reason}: {entryId: string; reason: string},
+): Promise<void> {
+  requirePermission(context, 'manageFinance');
+  const entry = await getRecord(context, 'ledgerEntry', entryId);
+  if (
+    entry.kind !== 'payout' ||
+    entry.documentId === null ||
+    entry.reversesId
+  ) {
+    throw new RangeError(`entryId ${entryId} must be the payout of a return`);
+  }
+  if (await findRecord(context, 'ledgerEntry', getReversalId(entryId))) {
+    throw new AppError('entryAlreadyReversed');
+  }
+  await commitMutation(context, 'reversePayout', [
+    buildLockedUpdate(
+      'goodsReturn',
+      await getRecord(context, 'goodsReturn', entry.documentId),
     ),
+    buildLedgerReversal(context, entry, reason),
   ]);
 }
 

@@ -8,7 +8,7 @@ import type {ReturnKind} from '../../domain/enums';
 import {AppError} from '../../domain/errors';
 import {RETURN_KIND_RULES, type ReturnRequest} from '../../domain/goodsReturn';
 import type {RefundMethod} from '../../domain/refund';
-import {groupBy, sumBy} from '../../utils/collections';
+import {sumBy} from '../../utils/collections';
 import type {CommandContext} from '../context';
 import {
   type DocumentReference,
@@ -128,17 +128,7 @@ export async function postReturn(
     documentId: id,
     businessDate,
   };
-  const credits = [...groupBy(lines, line => line.sourceLine.billId)].map(
-    ([billId, billLines]) =>
-      buildLedgerEntry(context, {
-        ...reference,
-        kind: 'return',
-        partyType,
-        partyId,
-        billId,
-        amount: -sumBy(billLines, line => line.posting.amount),
-      }),
-  );
+  const refundAmount = sumBy(lines, line => line.posting.amount);
   await commitMutation(context, 'postReturn', [
     buildCreation('goodsReturn', {
       id,
@@ -146,7 +136,7 @@ export async function postReturn(
       kind,
       sourceId,
       partyId,
-      refundAmount: sumBy(lines, line => line.posting.amount),
+      refundAmount,
       refundMethod: partyId === null ? 'payout' : input.refundMethod,
       note,
       businessDate,
@@ -154,7 +144,14 @@ export async function postReturn(
     }),
     buildLockedUpdate(sourceEntity, source.document),
     ...lines.flatMap(line => buildLineChanges(context, kind, reference, line)),
-    ...credits,
+    buildLedgerEntry(context, {
+      ...reference,
+      kind: 'return',
+      partyType,
+      partyId,
+      billId: sourceId,
+      amount: -refundAmount,
+    }),
   ]);
   return id;
 }

@@ -1,94 +1,136 @@
-import {type SQL, and, eq, gt, sql} from 'drizzle-orm';
-import {isAnyOf, sumOrZero} from '../../database/expressions';
-import {openBillTable} from '../../database/schema/caches';
-import {type LedgerEntry, ledgerEntryTable} from '../../database/schema/ledger';
+import {type SQL, and, gt, lt, sql} from 'drizzle-orm';
+import {isAnyOf} from '../../database/expressions';
+import {openBillTable, partyBalanceTable} from '../../database/schema/caches';
+import {ledgerEntryTable} from '../../database/schema/ledger';
 import type {GoodsReturn} from '../../database/schema/returns';
+import type {Money} from '../../domain/numbers';
 import {hasPermission} from '../../domain/permissions';
 import {
   type Refund,
   type RefundLedger,
   deriveRefund,
 } from '../../domain/refund';
+import type {Session} from '../../domain/session';
+import {groupBy} from '../../utils/collections';
 import type {QueryContext} from '../context';
-import {getPartyBalance} from '../parties/party.service';
+import {getPartyCredit} from '../finance/advance.service';
 
 /** Holds for every selected `goods_return` row whose refund is unsettled, and for few others. */
 export const mayBeUnsettledCondition: SQL = sql`(
   goods_return.party_id in (select party_id from party_balance where balance < 0)
-  or exists (
-    select 1 from ledger_entry credit where credit.document_id = goods_return.id and credit.kind = 'return' and (
-      exists (select 1 from open_bill where open_bill.bill_id = credit.bill_id)
-      or goods_return.refund_method = 'payout' and (select sum(named.amount) from ledger_entry named where named.bill_id = credit.bill_id) < 0)))`;
+  or exists (select 1 from open_bill where open_bill.bill_id = goods_return.source_id)
+  or goods_return.refund_method = 'payout' and (
+    select sum(named.amount) from ledger_entry named
+    where named.bill_id = goods_return.source_id and +named.party_id is goods_return.party_id) < 0)`;
 
-/** Lists the credit and the payouts of a return, oldest first. */
-export function listReturnEntries(
-  {db}: QueryContext,
-  returnId: string,
-): Promise<LedgerEntry[]> {
-  return db
+const ENTRY_COLUMNS = {
+  id: ledgerEntryTable.id,
+  kind: ledgerEntryTable.kind,
+  partyId: ledgerEntryTable.partyId,
+  amount: ledgerEntryTable.amount,
+  documentId: ledgerEntryTable.documentId,
+  billId: ledgerEntryTable.billId,
+  reversesId: ledgerEntryTable.reversesId,
+  createdAt: ledgerEntryTable.createdAt,
+};
+
+/** Whether this phone holds the payments on which the state of a refund depends. A plant manager's does not. */
+export function canSeePayments({role}: Session): boolean {
+  return hasPermission(role, 'sell');
+}
+
+async function getAdvances(
+  context: QueryContext,
+  partyIds: string[],
+): Promise<Map<string | null, Money>> {
+  const creditors = await context.db
     .select()
-    .from(ledgerEntryTable)
-    .where(eq(ledgerEntryTable.documentId, returnId))
-    .orderBy(ledgerEntryTable.createdAt, ledgerEntryTable.id);
+    .from(partyBalanceTable)
+    .where(
+      and(
+        isAnyOf(partyBalanceTable.partyId, partyIds),
+        lt(partyBalanceTable.balance, 0),
+      ),
+    );
+  const advances = new Map<string | null, Money>();
+  for (const {partyId} of creditors) {
+    advances.set(partyId, (await getPartyCredit(context, partyId)).advance);
+  }
+  return advances;
 }
 
 /** A deposit that waits for its draft is not credit, so it is left out. */
-async function readPartyCredit(
-  context: QueryContext,
-  {partyId, createdAt}: GoodsReturn,
-  billIds: (string | null)[],
-): Promise<Pick<RefundLedger, 'partyCredit' | 'laterEntries'>> {
-  if (partyId === null || (await getPartyBalance(context, partyId)) >= 0) {
-    return {partyCredit: 0, laterEntries: []};
-  }
-  const partyCondition = and(
-    eq(ledgerEntryTable.partyId, partyId),
-    sql`coalesce(ledger_entry.bill_id, '') not in (select id from sales_draft where state = 'open' and customer_id = ${partyId})`,
-  );
-  const [{balance}] = await context.db
-    .select({balance: sumOrZero(ledgerEntryTable.amount)})
+function listLaterEntries(
+  {db}: QueryContext,
+  {partyId, sourceId, createdAt}: GoodsReturn,
+): Promise<RefundLedger['laterEntries']> {
+  return db
+    .select(ENTRY_COLUMNS)
     .from(ledgerEntryTable)
-    .where(partyCondition);
-  const entries = await context.db
-    .select()
-    .from(ledgerEntryTable)
-    .where(and(partyCondition, gt(ledgerEntryTable.createdAt, createdAt)));
-  return {
-    partyCredit: Math.max(0, -balance),
-    laterEntries: entries.filter(entry => !billIds.includes(entry.billId)),
-  };
+    .where(
+      and(
+        sql`${ledgerEntryTable.partyId} = ${partyId}`,
+        gt(ledgerEntryTable.createdAt, createdAt),
+        sql`coalesce(${ledgerEntryTable.billId}, '') not in (
+          select ${sourceId} union all select id from sales_draft where state = 'open' and customer_id = ${partyId})`,
+      ),
+    );
 }
 
-/** Whether this phone holds the payments on which the state of a refund depends. A plant manager's does not. */
-export function canSeePayments({
-  session,
-}: Pick<QueryContext, 'session'>): boolean {
-  return hasPermission(session.role, 'sell');
+/**
+ * Derives the refund of each of `returns`. On a phone without the payments, only a payout settles a refund, and only
+ * the return's own credit limits it.
+ */
+export async function listRefunds(
+  context: QueryContext,
+  returns: GoodsReturn[],
+): Promise<Refund[]> {
+  const {db, session} = context;
+  const isLedgerComplete = canSeePayments(session);
+  const sourceIds = returns.map(({sourceId}) => sourceId);
+  const entriesByBill = groupBy(
+    await db
+      .select(ENTRY_COLUMNS)
+      .from(ledgerEntryTable)
+      .where(isAnyOf(ledgerEntryTable.billId, sourceIds)),
+    entry => entry.billId,
+  );
+  const openBills = await db
+    .select({billId: openBillTable.billId})
+    .from(openBillTable)
+    .where(isAnyOf(openBillTable.billId, sourceIds));
+  const openBillIds = new Set(openBills.map(bill => bill.billId));
+  const advances = await getAdvances(
+    context,
+    returns.flatMap(({partyId}) => partyId ?? []),
+  );
+
+  const refunds: Refund[] = [];
+  for (const goodsReturn of returns) {
+    const {sourceId, partyId} = goodsReturn;
+    const partyCredit = advances.get(partyId) ?? 0;
+    const refund = deriveRefund(goodsReturn, {
+      isSourceOpen: !isLedgerComplete || openBillIds.has(sourceId),
+      billEntries: (entriesByBill.get(sourceId) ?? []).filter(
+        entry => entry.partyId === partyId,
+      ),
+      partyCredit,
+      laterEntries:
+        partyCredit > 0 ? await listLaterEntries(context, goodsReturn) : [],
+    });
+    refunds.push(
+      isLedgerComplete
+        ? refund
+        : {...refund, payoutLimit: refund.unsettledAmount},
+    );
+  }
+  return refunds;
 }
 
 export async function getRefund(
   context: QueryContext,
   goodsReturn: GoodsReturn,
 ): Promise<Refund> {
-  const {db} = context;
-  const billIds = (await listReturnEntries(context, goodsReturn.id)).flatMap(
-    entry => entry.billId ?? [],
-  );
-  const billEntries = await db
-    .select()
-    .from(ledgerEntryTable)
-    .where(isAnyOf(ledgerEntryTable.billId, billIds));
-  const refund = deriveRefund(goodsReturn, {
-    isSourceOpen:
-      !canSeePayments(context) ||
-      (await db.$count(openBillTable, isAnyOf(openBillTable.billId, billIds))) >
-        0,
-    billEntries: billEntries.filter(
-      entry => entry.partyId === goodsReturn.partyId,
-    ),
-    ...(await readPartyCredit(context, goodsReturn, billIds)),
-  });
-  return canSeePayments(context)
-    ? refund
-    : {...refund, payoutLimit: refund.unsettledAmount};
+  const [refund] = await listRefunds(context, [goodsReturn]);
+  return refund;
 }

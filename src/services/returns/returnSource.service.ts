@@ -23,9 +23,7 @@ import {
 } from './sourceDocuments';
 
 export interface SourceLine
-  extends
-    ReturnableLine,
-    Pick<PostedLine, 'id' | 'batchId' | 'billId' | 'businessDate'> {
+  extends ReturnableLine, Pick<PostedLine, 'id' | 'batchId' | 'businessDate'> {
   product: Product;
   colour: string;
   batchNumber: string;
@@ -130,16 +128,8 @@ async function listSourceLines(
 
   const lines: SourceLine[] = [];
   for (const line of postedLines) {
-    const {
-      id,
-      batchId,
-      billId,
-      businessDate,
-      unit,
-      quantity,
-      stockQuantity,
-      amount,
-    } = line;
+    const {id, batchId, businessDate, unit, quantity, stockQuantity, amount} =
+      line;
     const {product, batches} = stockByProduct[line.productId];
     const {colour, batchNumber} = await getRecord(context, 'batch', batchId);
     const stock = batches.find(batch => batch.id === batchId) ?? {
@@ -167,7 +157,6 @@ async function listSourceLines(
     lines.push({
       id,
       batchId,
-      billId,
       businessDate,
       product,
       colour,

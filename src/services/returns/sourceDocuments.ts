@@ -1,8 +1,6 @@
 // Reads the three kinds of source document into one shape.
-import {and, eq} from 'drizzle-orm';
-import {isAnyOf} from '../../database/expressions';
+import {eq} from 'drizzle-orm';
 import {getRecord} from '../../database/records';
-import {ledgerEntryTable} from '../../database/schema/ledger';
 import {incomingGoodsTable} from '../../database/schema/processing';
 import {salesLineTable} from '../../database/schema/sales';
 import type {BusinessDate} from '../../domain/dates';
@@ -24,7 +22,6 @@ export interface PostedLine extends LineFigures {
   billedAmount: Money;
   /** The document that posted the line's stock moves. */
   documentId: string;
-  billId: string;
   businessDate: BusinessDate;
 }
 
@@ -59,7 +56,6 @@ async function readSalesOrder(
       amount: line.netAmount,
       billedAmount: line.netAmount,
       documentId: id,
-      billId: id,
       businessDate: order.businessDate,
     })),
   };
@@ -77,7 +73,6 @@ async function readGoodsReceipt(
       ...line,
       amount: calculateLineAmount(line.quantity, line.currentUnitPrice),
       documentId: id,
-      billId: id,
       businessDate: receipt.businessDate,
     })),
   };
@@ -94,18 +89,6 @@ async function readProcessingOrder(
     .from(incomingGoodsTable)
     .where(eq(incomingGoodsTable.processingOrderId, id))
     .orderBy(incomingGoodsTable.businessDate, incomingGoodsTable.createdAt);
-  const fees = await context.db
-    .select()
-    .from(ledgerEntryTable)
-    .where(
-      and(
-        isAnyOf(
-          ledgerEntryTable.documentId,
-          lots.map(lot => lot.id),
-        ),
-        eq(ledgerEntryTable.kind, 'processingFee'),
-      ),
-    );
   return {
     document: order,
     partyId: order.processorId,
@@ -117,7 +100,6 @@ async function readProcessingOrder(
       amount: lot.fee,
       billedAmount: lot.fee,
       documentId: lot.id,
-      billId: fees.find(fee => fee.documentId === lot.id)?.billId ?? id,
     })),
   };
 }

@@ -1,6 +1,7 @@
 import {ApiError} from '../../errors.js';
+import type {EntityName} from '../../schemas/entities/index.js';
 import type {Session} from '../session.service.js';
-import type {StagedMutation} from '../sync/stagedMutation.js';
+import type {RecordUpdate, StagedMutation} from '../sync/stagedMutation.js';
 
 /**
  * Throws an `ApiError` to reject `staged`. A rule checks that a mutation agrees with itself and with the caller's
@@ -18,6 +19,22 @@ export function assertConsistent(
   if (!condition) {
     throw new ApiError('inconsistentMutation', message);
   }
+}
+
+/** Returns the mutation's locked update of a record, or rejects the mutation. */
+export function requireLock<Name extends EntityName>(
+  staged: StagedMutation,
+  entity: Name,
+  id: string,
+): RecordUpdate<Name> {
+  const update = staged
+    .listUpdated(entity)
+    .find(({after, isLocked}) => isLocked && after.id === id);
+  assertConsistent(
+    update,
+    `the mutation must lock ${entity} ${id} with expectedVersion`,
+  );
+  return update;
 }
 
 export function sumBy<Item>(

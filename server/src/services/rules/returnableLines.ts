@@ -1,0 +1,134 @@
+// A phone can resend a rejected mutation with a newer version, so the lock alone does not keep these sums right.
+import {ApiError} from '../../errors.js';
+import type {EntityRecord} from '../../schemas/entities/index.js';
+import type {StagedMutation} from '../sync/stagedMutation.js';
+import {sumBy} from './rule.js';
+
+/** A sales line, a receipt line or a lot of incoming goods, as it is after the staged mutation. */
+export interface ReturnableLine {
+  id: string;
+  /** The sales order, goods receipt or processing order. */
+  sourceId: string;
+  batchId: string;
+  quantity: number;
+  stockQuantity: number;
+  /** The value of the whole line at its current price. */
+  amount: number;
+  /** What the party was charged, with every price correction. */
+  billedAmount: number;
+}
+
+const AMOUNT_DIVISOR = 100_000;
+/** In minor units. Two returns that did not see each other round their running totals differently. */
+const ROUNDING_TOLERANCE = 2;
+
+export async function readReceiptLine(
+  staged: StagedMutation,
+  id: string,
+): Promise<(ReturnableLine & {correctionCount: number}) | undefined> {
+  const line = await staged.findRecord('receiptLine', id);
+  if (!line) {
+    return undefined;
+  }
+  const corrections: EntityRecord<'priceCorrection'>[] = [
+    ...(await staged.queryTable('priceCorrection', rows =>
+      rows.where({receiptLineId: id}).orderBy('correctionNumber'),
+    )),
+    ...staged
+      .listCreated('priceCorrection')
+      .filter(correction => correction.receiptLineId === id),
+  ];
+  return {
+    ...line,
+    sourceId: line.receiptId,
+    amount:
+      (line.quantity * (corrections.at(-1) ?? line).unitPrice) / AMOUNT_DIVISOR,
+    billedAmount:
+      line.amount + sumBy(corrections, correction => correction.amount),
+    correctionCount: corrections.length,
+  };
+}
+
+export async function readReturnableLine(
+  staged: StagedMutation,
+  {kind, sourceLineId}: EntityRecord<'returnLine'>,
+): Promise<ReturnableLine | undefined> {
+  switch (kind) {
+    case 'sales': {
+      const line = await staged.findRecord('salesLine', sourceLineId);
+      return (
+        line && {
+          ...line,
+          sourceId: line.orderId,
+          amount: line.netAmount,
+          billedAmount: line.netAmount,
+        }
+      );
+    }
+    case 'purchase':
+      return readReceiptLine(staged, sourceLineId);
+    case 'processing': {
+      const lot = await staged.findRecord('incomingGoods', sourceLineId);
+      return (
+        lot && {
+          ...lot,
+          sourceId: lot.processingOrderId,
+          stockQuantity: lot.quantity,
+          amount: lot.fee,
+          billedAmount: lot.fee,
+        }
+      );
+    }
+  }
+}
+
+/** Lists the stored and the staged returns of a line. */
+export async function listLineReturns(
+  staged: StagedMutation,
+  sourceLineId: string,
+): Promise<EntityRecord<'returnLine'>[]> {
+  return [
+    ...(await staged.queryTable('returnLine', rows =>
+      rows.where({sourceLineId}),
+    )),
+    ...staged
+      .listCreated('returnLine')
+      .filter(line => line.sourceLineId === sourceLineId),
+  ];
+}
+
+/** Asserts that what stays billed for `line` is the value of its unreturned quantity. */
+export function assertRemainingAmount(
+  line: ReturnableLine,
+  returnLines: EntityRecord<'returnLine'>[],
+): void {
+  const remainingQuantity =
+    line.quantity - sumBy(returnLines, ({quantity}) => quantity);
+  const remainingAmount =
+    line.billedAmount - sumBy(returnLines, ({amount}) => amount);
+  const expectedAmount = (line.amount * remainingQuantity) / line.quantity;
+  if (
+    remainingAmount < 0 ||
+    Math.abs(remainingAmount - expectedAmount) >
+      (remainingQuantity > 0 ? ROUNDING_TOLERANCE : 0)
+  ) {
+    throw new ApiError(
+      'lineValueChanged',
+      `line ${line.id} would stay billed at ${remainingAmount}, expected ${Math.round(expectedAmount)}`,
+    );
+  }
+}
+
+export function assertNotVoided({
+  state,
+  documentNumber,
+}: {
+  state: string;
+  documentNumber: string;
+}): void {
+  if (state === 'voided') {
+    throw new ApiError('sourceVoided', `document ${documentNumber} is voided`, {
+      number: documentNumber,
+    });
+  }
+}
