@@ -1,7 +1,9 @@
+import type {OrderPrefill} from '../../src/domain/orderPrefill';
 import type {Period} from '../../src/domain/periods';
 
 export type SalesRoutes = {
-  OrderForm: undefined;
+  /** Without `prefill`, it resumes the half-typed order or starts a blank one. */
+  OrderForm: {prefill: OrderPrefill} | undefined;
   OrderDetail: {orderId: string};
   /** The orders behind a figure. */
   OrderList: {
@@ -12,5 +14,6 @@ export type SalesRoutes = {
     createdBy?: string;
   };
   Drafts: undefined;
+  DraftDetail: {draftId: string};
   Calculator: undefined;
 };

@@ -31,7 +31,10 @@ export type OrderContent = {
   note: string;
 };
 
-type OrderAmounts = Pick<OrderContent, 'lines' | 'discount' | 'otherCharges'>;
+export type OrderAmounts = Pick<
+  OrderContent,
+  'lines' | 'discount' | 'otherCharges'
+>;
 
 export type OrderState = 'draft' | 'confirmed' | 'partPaid' | 'paid' | 'voided';
 

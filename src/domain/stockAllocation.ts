@@ -4,7 +4,6 @@ import {type Quantity, splitIntoPositiveShares} from './numbers';
 import type {LineRoll} from './rolls';
 import {
   type BatchStock,
-  type RollStock,
   type StockLine,
   type StockProduct,
   findBackorderBatch,

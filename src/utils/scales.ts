@@ -6,6 +6,8 @@ export interface Scales {
 }
 
 export const QUANTITY_SCALE = 3;
+/** A percentage with two decimals is a number of basis points. */
+export const PERCENT_SCALE = 2;
 
 // ISO 4217 exponents. `Intl` is not used, because its data differs between phones and would rescale stored amounts.
 const ZERO_DIGIT_CURRENCIES =

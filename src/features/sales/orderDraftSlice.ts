@@ -1,26 +1,24 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
-/** The order form's values, as typed. `id` is the id that the order will be posted with. */
-export type OrderDraft = {id: string};
-
 interface OrderDraftState {
-  draftsByUserId: Record<string, OrderDraft | undefined>;
+  /** The order form's values as JSON, which the store need not copy or freeze on each keystroke. */
+  jsonByUserId: Record<string, string | undefined>;
 }
 
 /** The order that each user is typing on this phone. It survives leaving the screen and killing the app. */
 export const orderDraftSlice = createSlice({
   name: 'orderDraft',
-  initialState: (): OrderDraftState => ({draftsByUserId: {}}),
+  initialState: (): OrderDraftState => ({jsonByUserId: {}}),
   reducers: {
     setOrderDraft(
       state,
-      {payload}: PayloadAction<{userId: string; draft: OrderDraft | undefined}>,
+      {payload}: PayloadAction<{userId: string; json: string | undefined}>,
     ) {
-      state.draftsByUserId[payload.userId] = payload.draft;
+      state.jsonByUserId[payload.userId] = payload.json;
     },
   },
   selectors: {
-    selectOrderDraft: (state, userId: string) => state.draftsByUserId[userId],
+    selectOrderDraft: (state, userId: string) => state.jsonByUserId[userId],
   },
 });
 

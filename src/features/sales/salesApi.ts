@@ -16,10 +16,7 @@ import {
   getRepeatPrefill,
   listPrefillProducts,
 } from '../../services/sales/orderPrefill.service';
-import {
-  isOrderPosted,
-  postSalesOrder,
-} from '../../services/sales/postOrder.service';
+import {postSalesOrder} from '../../services/sales/postOrder.service';
 import {listSaleableProducts} from '../../services/sales/priceSuggestion.service';
 import {voidSalesOrder} from '../../services/sales/voidOrder.service';
 import {
@@ -33,7 +30,6 @@ export const salesApi = localApi.injectEndpoints({
   endpoints: build => ({
     listOrders: definePagedQuery(build, listOrders),
     getOrderDetails: defineQuery(build, getOrderDetails),
-    isOrderPosted: defineQuery(build, isOrderPosted),
     getOrderProgress: defineQuery(build, getOrderProgress),
     getRepeatPrefill: defineQuery(build, getRepeatPrefill),
     getCopyPrefill: defineQuery(build, getCopyPrefill),

@@ -39,7 +39,7 @@ export const customers = {
   },
   orders: 'Orders',
   allOrders: 'See all',
-  noOrders: 'No orders yet. Tap New order to write the first.',
+  noOrders: 'Tap New order to write the first.',
   lastPrices: 'Last prices',
   errors: {
     invalidEmail: 'Enter an e-mail address such as lin@example.com.',

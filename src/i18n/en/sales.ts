@@ -32,7 +32,7 @@ export const sales = {
     'This colour comes from more than one batch. The shades may differ.',
   sample: 'Sample cut',
   billing: {
-    title: 'Deductions',
+    title: 'Roll count, deductions',
     rollCount: 'Number of rolls',
     rollDeduction: 'Less per roll',
     percent: 'Percent billed',
@@ -61,11 +61,8 @@ export const sales = {
     append: 'Add these goods to it',
     replace: 'Discard it and go on',
   },
-  credit: {
-    title: 'Over the credit limit',
-    warning: 'This takes {{name}} {{amount}} over the credit limit.',
-    confirm: 'Sell anyway',
-  },
+  creditWarning: 'This goes {{amount}} over the credit limit.',
+  paidInFullBy: 'Paid in full by',
   approval: {
     title: 'The owner must approve this',
     required:
@@ -79,7 +76,6 @@ export const sales = {
   },
   drafts: {
     title: 'Drafts',
-    link: 'Drafts · {{count}}',
     empty: 'No drafts',
     emptyHint: 'Save an order as a draft to book goods, or to take a deposit.',
     save: 'Save as draft',
@@ -90,6 +86,7 @@ export const sales = {
       'A deposit of {{amount}} has been paid towards this order.',
     open: 'Open order',
     closed: 'This draft was sold or discarded',
+    closedHint: 'A draft that was sold is in the Sales list.',
     discard: 'Discard',
     discardTitle: 'Discard this draft?',
     discardMessage: 'No stock or balance changes.',
@@ -105,10 +102,13 @@ export const sales = {
   repeat: 'Repeat order',
   copy: 'Copy order',
   return: 'Return',
+  recordPayment: 'Record payment',
+  settled: 'Settled in full',
   collect: 'Payment',
   void: {
     action: 'Void',
-    title: 'Void order',
+    title: 'Void {{number}}',
+    confirm: 'Void order',
     effect:
       'The goods go back into stock and the debt is cancelled. Money already paid stays as the customer’s credit.',
     walkInEffect:
@@ -129,7 +129,11 @@ export const sales = {
     toAccount: 'Moved to the account',
     toAccountHint: 'Kept as credit, or used on other bills',
   },
-  profit: {cost: 'Cost of goods', gross: 'Gross profit'},
+  profit: {
+    cost: 'Cost of goods',
+    gross: 'Gross profit',
+    provisional: 'An estimate: the cost of some of these goods is not final.',
+  },
 
   errors: {
     rollCountRequired: 'Enter the number of rolls to deduct for.',

@@ -40,7 +40,7 @@ export const customers: Translation<typeof english> = {
   },
   orders: '销售记录',
   allOrders: '查看全部',
-  noOrders: '还没有销售单，点“销售开单”开第一张。',
+  noOrders: '点“销售开单”开第一张。',
   lastPrices: '上次成交价',
   errors: {
     invalidEmail: '请输入邮箱，例如 lin@example.com。',

@@ -33,7 +33,7 @@ export const sales: Translation<typeof english> = {
   mixedBatches: '该颜色用了多个缸号，可能有缸差。',
   sample: '剪样',
   billing: {
-    title: '扣量',
+    title: '匹数与扣量',
     rollCount: '匹数',
     rollDeduction: '每匹纸管及空差',
     percent: '计费比例',
@@ -61,11 +61,8 @@ export const sales: Translation<typeof english> = {
     append: '把这些货加进去',
     replace: '放弃那张单并继续',
   },
-  credit: {
-    title: '超出信用额度',
-    warning: '开单后{{name}}将超出信用额度 {{amount}}。',
-    confirm: '仍然开单',
-  },
+  creditWarning: '本单将超出信用额度 {{amount}}。',
+  paidInFullBy: '全额收款方式',
   approval: {
     title: '需要老板审批',
     required: '{{name}}的信用等级为 D，老板批准前只能存为草稿。',
@@ -78,7 +75,6 @@ export const sales: Translation<typeof english> = {
   },
   drafts: {
     title: '草稿',
-    link: '草稿 · {{count}}',
     empty: '没有草稿',
     emptyHint: '客户订货或付定金时，可先把单存为草稿。',
     save: '存为草稿',
@@ -88,6 +84,7 @@ export const sales: Translation<typeof english> = {
     depositReceived: '本单已收定金 {{amount}}。',
     open: '继续开单',
     closed: '该草稿已开单或已删除',
+    closedHint: '已开单的草稿在销售列表中。',
     discard: '删除',
     discardTitle: '删除这张草稿？',
     discardMessage: '库存和欠款不受影响。',
@@ -102,10 +99,13 @@ export const sales: Translation<typeof english> = {
   repeat: '翻单',
   copy: '复制开单',
   return: '退货',
+  recordPayment: '登记收款',
+  settled: '已结清金额',
   collect: '收款',
   void: {
     action: '作废',
-    title: '作废销售单',
+    title: '作废 {{number}}',
+    confirm: '确认作废',
     effect: '货物退回库存，欠款冲销。已收的款转为该客户的预收款。',
     walkInEffect: '货物退回库存，已收的款记为退还散客。',
     copy: '复制成新单',
@@ -124,7 +124,11 @@ export const sales: Translation<typeof english> = {
     toAccount: '转入客户账上',
     toAccountHint: '留作预收款或抵其他单',
   },
-  profit: {cost: '销售成本', gross: '毛利'},
+  profit: {
+    cost: '销售成本',
+    gross: '毛利',
+    provisional: '部分货物的成本尚未确定，毛利为估算值。',
+  },
 
   errors: {
     rollCountRequired: '按匹扣量请先填写匹数。',

@@ -59,7 +59,7 @@ export function CustomersScreen({
             value={formatMoney(customer.balance)}
             trailing={<RatingBadge rating={customer.creditRating} />}
             onPress={() =>
-              navigation.navigate('CustomerForm', {customerId: customer.id})
+              navigation.navigate('CustomerProfile', {customerId: customer.id})
             }
           />
         )}

@@ -1,64 +1,108 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
 import {
+  ActionTiles,
   Button,
-  IconTile,
+  FieldRow,
   QueryView,
-  Row,
-  RowGroup,
   Screen,
   ScrollBody,
-  Section,
 } from '../../components';
-import {useFormatter} from '../../context/shopContext';
+import {usePermission} from '../../context/shopContext';
 import {salesApi} from '../../features/sales/salesApi';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {OrderDetails} from '../../services/sales/orderDetails.service';
-import {PaymentSheet} from '../finance/components/PaymentSheet';
+import {OrderHistory} from './components/OrderHistory';
 import {OrderLinesCard} from './components/OrderLinesCard';
+import {OrderPaymentSheet} from './components/OrderPaymentSheet';
+import {OrderProfitCard} from './components/OrderProfitCard';
 import {OrderSummaryCard} from './components/OrderSummaryCard';
+import {VoidOrderSheet} from './components/VoidOrderSheet';
+import {useOrderReuse} from './hooks/useOrderReuse';
 
 function OrderDetailBody(details: OrderDetails): ReactElement {
   const {t} = useTranslation();
-  const {formatAmount, formatDate} = useFormatter();
-  const payment = useDisclosure();
-  const {order, customerName, openAmount, receipts} = details;
+  const {navigate} = useNavigation();
+  const canViewCost = usePermission('viewCost');
+  const paymentSheet = useDisclosure();
+  const voidSheet = useDisclosure();
+  const {repeatOrder, copyOrder} = useOrderReuse();
+  const {order, openAmount} = details;
+  const {id, customerId} = order;
+  const isVoided = order.state === 'voided';
+  const openBill = (intent: 'share' | 'print'): void =>
+    navigate('DocumentPreview', {entity: 'salesOrder', id, intent});
   return (
     <ScrollBody
       footer={
         openAmount > 0 && (
-          <Button label={t('finance.payment.title')} onPress={payment.open} />
+          <Button
+            label={t('sales.recordPayment')}
+            onPress={paymentSheet.open}
+          />
         )
       }>
       <OrderSummaryCard {...details} />
+      <ActionTiles
+        actions={[
+          {
+            icon: 'share-outline',
+            label: t('common.share'),
+            onPress: () => openBill('share'),
+          },
+          {
+            icon: 'print-outline',
+            label: t('common.print'),
+            onPress: () => openBill('print'),
+          },
+          !isVoided && {
+            icon: 'return-down-back-outline',
+            label: t('sales.return'),
+            onPress: () =>
+              navigate('ReturnForm', {kind: 'sales', sourceId: id}),
+          },
+          isVoided
+            ? {
+                icon: 'copy-outline',
+                label: t('sales.copy'),
+                onPress: () => copyOrder(id),
+              }
+            : {
+                icon: 'ban-outline',
+                tone: 'danger',
+                label: t('sales.void.action'),
+                permission: 'voidDocuments',
+                onPress: voidSheet.open,
+              },
+        ]}
+      />
       <OrderLinesCard {...details} />
-      {receipts.length > 0 && (
-        <Section title={t('common.history')}>
-          <RowGroup>
-            {receipts.map(receipt => (
-              <Row
-                key={receipt.id}
-                isCompact
-                leading={<IconTile name="cash-outline" tone="success" />}
-                title={t(
-                  `common.paymentMethods.${receipt.paymentMethod ?? 'other'}`,
-                )}
-                subtitle={formatDate(receipt.businessDate)}
-                value={formatAmount(receipt.amount)}
-              />
-            ))}
-          </RowGroup>
-        </Section>
+      <FieldRow>
+        <Button
+          variant="secondary"
+          label={t('sales.repeat')}
+          onPress={() => repeatOrder(id)}
+        />
+        {customerId !== null && (
+          <Button
+            variant="secondary"
+            label={t('customers.profile')}
+            onPress={() => navigate('CustomerProfile', {customerId})}
+          />
+        )}
+      </FieldRow>
+      <OrderHistory {...details} />
+      {canViewCost && !isVoided && <OrderProfitCard orderId={id} />}
+      {paymentSheet.isOpen && (
+        <OrderPaymentSheet summary={details} onClose={paymentSheet.close} />
       )}
-      {payment.isOpen && order.customerId !== null && (
-        <PaymentSheet
-          partyType="customer"
-          partyId={order.customerId}
-          partyName={customerName ?? ''}
-          billId={order.id}
-          openAmount={openAmount}
-          onClose={payment.close}
+      {voidSheet.isOpen && (
+        <VoidOrderSheet
+          order={order}
+          onCopy={() => copyOrder(id)}
+          onClose={voidSheet.close}
         />
       )}
     </ScrollBody>

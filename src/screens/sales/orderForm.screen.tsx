@@ -1,78 +1,68 @@
-import {type ReactElement, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'react-redux';
-import {IconButton, Screen, ScrollBody} from '../../components';
-import {useShop} from '../../context/shopContext';
-import {
-  selectOrderDraft,
-  setOrderDraft,
-} from '../../features/sales/orderDraftSlice';
-import {salesApi} from '../../features/sales/salesApi';
-import {useDiscardConfirmation} from '../../hooks/useDiscardConfirmation';
+import type {ScreenProps} from '../../../models/navigation';
+import {Screen, ScrollBody, Skeleton} from '../../components';
 import {OrderAmounts} from './components/OrderAmounts';
 import {OrderCustomerField} from './components/OrderCustomerField';
+import {OrderExtraFields} from './components/OrderExtraFields';
+import {OrderFormActions} from './components/OrderFormActions';
 import {OrderLines} from './components/OrderLines';
+import {OrderNotices} from './components/OrderNotices';
 import {OrderTotalBar} from './components/OrderTotalBar';
-import {type OrderValues, createOrderValues} from './order.validation';
-import {useOrderForm} from './useOrderForm';
+import {UnfinishedOrderPrompt} from './components/UnfinishedOrderPrompt';
+import {useOrderForm} from './hooks/useOrderForm';
+import {useOrderStart} from './hooks/useOrderStart';
+import type {OrderValues} from './order.validation';
 
-function OrderFormBody({
+function OrderEditor({
   initialValues,
+  onStartOver,
 }: {
   initialValues: OrderValues;
+  onStartOver(): void;
 }): ReactElement {
+  const {t} = useTranslation();
   const form = useOrderForm(initialValues);
   return (
-    <ScrollBody footer={<OrderTotalBar form={form} />}>
-      <OrderCustomerField form={form} />
-      <OrderLines form={form} />
-      <OrderAmounts form={form} />
-    </ScrollBody>
+    <Screen title={t('sales.new')}>
+      <ScrollBody footer={<OrderTotalBar form={form} />}>
+        <OrderCustomerField form={form} />
+        <OrderNotices form={form} />
+        <OrderLines form={form} />
+        <OrderAmounts form={form} />
+        <OrderExtraFields form={form} />
+        <OrderFormActions form={form} onStartOver={onStartOver} />
+      </ScrollBody>
+    </Screen>
   );
 }
 
-/** Resumes the order that the user was typing, or starts a new one. */
-export function OrderFormScreen(): ReactElement {
+/** Resumes the order that the user was typing, or starts a new one from the route's `prefill`. */
+export function OrderFormScreen({
+  route,
+}: ScreenProps<'OrderForm'>): ReactElement {
   const {t} = useTranslation();
-  const {userId} = useShop().session;
-  const store = useStore<Parameters<typeof selectOrderDraft>[0]>();
-  const confirmDiscard = useDiscardConfirmation();
-  const [initialValues, setInitialValues] = useState<OrderValues>();
-  const [queryIsPosted] = salesApi.useLazyIsOrderPostedQuery();
-
-  useEffect(() => {
-    const draft =
-      (selectOrderDraft(store.getState(), userId) as OrderValues | undefined) ??
-      createOrderValues();
-    // The app can be killed between posting an order and clearing its draft.
-    queryIsPosted(draft.id).then(({data: isPosted}) =>
-      setInitialValues(isPosted ? createOrderValues() : draft),
-    );
-  }, [queryIsPosted, store, userId]);
-
-  function startOver(): void {
-    confirmDiscard(
-      selectOrderDraft(store.getState(), userId) !== undefined,
-      () => {
-        store.dispatch(setOrderDraft({userId, draft: undefined}));
-        setInitialValues(createOrderValues());
-      },
+  const prefill = route.params?.prefill;
+  const {state, resolveUnfinished, startOver} = useOrderStart(prefill);
+  if (state.status === 'editing') {
+    return (
+      <OrderEditor
+        key={state.formKey}
+        initialValues={state.values}
+        onStartOver={startOver}
+      />
     );
   }
-
   return (
-    <Screen
-      title={t('sales.new')}
-      headerAction={
-        <IconButton
-          icon="refresh"
-          tone="onFill"
-          label={t('sales.startOver')}
-          onPress={startOver}
+    <Screen title={t('sales.new')}>
+      {state.status === 'unfinished' && prefill ? (
+        <UnfinishedOrderPrompt
+          values={state.values}
+          prefill={prefill}
+          onChoose={choice => resolveUnfinished(state.values, choice)}
         />
-      }>
-      {initialValues && (
-        <OrderFormBody key={initialValues.id} initialValues={initialValues} />
+      ) : (
+        <Skeleton />
       )}
     </Screen>
   );

@@ -1,15 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, PagedList, Screen, SearchBar} from '../../components';
+import {Badge, IconTile, Row, RowGroup, Screen} from '../../components';
 import {salesApi} from '../../features/sales/salesApi';
-import {OrderRow} from './components/OrderRow';
+import {OrderList} from './components/OrderList';
 
 export function SalesScreen(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [search, setSearch] = useState('');
-  const query = salesApi.useListOrdersInfiniteQuery({search});
+  const {navigate} = useNavigation();
+  const {data: draftCount = 0} = salesApi.useCountOpenDraftsQuery();
   return (
     <Screen
       title={t('common.tabs.Sales')}
@@ -17,28 +16,24 @@ export function SalesScreen(): ReactElement {
         {
           icon: 'add',
           label: t('sales.new'),
-          onPress: () => navigation.navigate('OrderForm'),
+          onPress: () => navigate('OrderForm'),
         },
       ]}>
-      <PagedList
-        query={query}
-        controls={
-          <SearchBar
-            placeholder={t('sales.search')}
-            value={search}
-            onChange={setSearch}
-          />
+      <OrderList
+        header={
+          draftCount > 0 && (
+            <RowGroup>
+              <Row
+                title={t('sales.drafts.title')}
+                isCompact
+                hasChevron
+                leading={<IconTile name="bookmark-outline" />}
+                trailing={<Badge tone="accent" label={String(draftCount)} />}
+                onPress={() => navigate('Drafts')}
+              />
+            </RowGroup>
+          )
         }
-        isFiltered={search !== ''}
-        empty={
-          <EmptyState
-            icon="receipt-outline"
-            title={t('sales.empty')}
-            message={t('sales.emptyHint')}
-          />
-        }
-        getKey={({order}) => order.id}
-        renderItem={summary => <OrderRow {...summary} />}
       />
     </Screen>
   );

@@ -3,13 +3,20 @@ import {findRecord, listRecordsById} from '../../database/records';
 import {customerTable} from '../../database/schema/parties';
 import {type SalesDraft, salesDraftTable} from '../../database/schema/sales';
 import type {Money} from '../../domain/numbers';
-import type {OrderContent} from '../../domain/salesOrder';
+import {
+  type OrderContent,
+  type SalesLineInput,
+  calculateBilledQuantity,
+  calculateSalesLineAmount,
+  countLineRolls,
+} from '../../domain/salesOrder';
 import type {Page, QueryContext} from '../context';
 import {
   type CustomerWithBalance,
   getCustomer,
 } from '../parties/customer.service';
 import {getDepositAmount} from './billEntries';
+import type {BilledLine} from './orderDetails.service';
 
 export interface DraftSummary {
   draft: SalesDraft;
@@ -25,7 +32,7 @@ export interface DraftDetails {
   customer: CustomerWithBalance | null;
   authorName: string | undefined;
   depositAmount: Money;
-  products: {id: string; name: string; code: string}[];
+  lines: BilledLine[];
 }
 
 const IS_OPEN = eq(salesDraftTable.state, 'open');
@@ -71,6 +78,36 @@ export async function listSalesDrafts(
   return summaries;
 }
 
+async function describeLines(
+  context: QueryContext,
+  lines: SalesLineInput[],
+): Promise<BilledLine[]> {
+  const products = await listRecordsById(
+    context,
+    'product',
+    lines.map(line => line.productId),
+  );
+  const batches = await listRecordsById(
+    context,
+    'batch',
+    lines.flatMap(line => line.batchId ?? []),
+  );
+  return lines.map(line => {
+    const {name = '', code = ''} =
+      products.find(({id}) => id === line.productId) ?? {};
+    return {
+      ...line,
+      product: {name, code},
+      batchNumber:
+        batches.find(({id}) => id === line.batchId)?.batchNumber ?? '',
+      billedQuantity: calculateBilledQuantity(line),
+      rollCount: countLineRolls(line),
+      amount: calculateSalesLineAmount(line),
+      isSample: line.isSample ?? false,
+    };
+  });
+}
+
 /** Returns null unless `draftId` names an open draft. */
 export async function findDraftDetails(
   context: QueryContext,
@@ -81,11 +118,6 @@ export async function findDraftDetails(
     return null;
   }
   const content = draft.content as OrderContent;
-  const products = await listRecordsById(
-    context,
-    'product',
-    content.lines.map(line => line.productId),
-  );
   return {
     draft,
     content,
@@ -95,6 +127,6 @@ export async function findDraftDetails(
         : await getCustomer(context, draft.customerId),
     authorName: (await findRecord(context, 'member', draft.createdBy))?.name,
     depositAmount: await getDepositAmount(context, draft),
-    products: products.map(({id, name, code}) => ({id, name, code})),
+    lines: await describeLines(context, content.lines),
   };
 }

@@ -1,11 +1,15 @@
-import {and, eq, getTableColumns} from 'drizzle-orm';
+import {eq, getTableColumns} from 'drizzle-orm';
 import {findRecord, getRecord} from '../../database/records';
 import {openBillTable} from '../../database/schema/caches';
 import {productTable} from '../../database/schema/catalogue';
-import {type LedgerEntry, ledgerEntryTable} from '../../database/schema/ledger';
+import type {LedgerEntry} from '../../database/schema/ledger';
 import {type SalesLine, salesLineTable} from '../../database/schema/sales';
 import {batchTable} from '../../database/schema/stock';
+import type {Money} from '../../domain/numbers';
+import {sumBy} from '../../utils/collections';
 import type {QueryContext} from '../context';
+import {getDocumentNumbers} from '../documentLinks.service';
+import {listBillEntries} from './billEntries';
 import type {OrderSummary} from './orderList.service';
 
 export type OrderLine = SalesLine & {
@@ -14,10 +18,31 @@ export type OrderLine = SalesLine & {
   batchNumber: string;
 };
 
+/** What a bill shows of a line. */
+export type BilledLine = Pick<
+  OrderLine,
+  | 'product'
+  | 'colour'
+  | 'batchNumber'
+  | 'unit'
+  | 'quantity'
+  | 'billedQuantity'
+  | 'rolls'
+  | 'rollCount'
+  | 'unitPrice'
+  | 'amount'
+  | 'isSample'
+>;
+
+export type OrderHistoryEntry = LedgerEntry & {documentNumber: string | null};
+
 export interface OrderDetails extends OrderSummary {
   authorName: string | undefined;
   lines: OrderLine[];
-  receipts: LedgerEntry[];
+  /** The returns, receipts, payouts and write-offs that name the order, oldest first. */
+  history: OrderHistoryEntry[];
+  /** What the customer's other credit settled. Negative when the order was overpaid, and added to that credit. */
+  amountFromAccount: Money;
 }
 
 export function listOrderLines(
@@ -49,23 +74,23 @@ export async function getOrderDetails(
     .from(openBillTable)
     .where(eq(openBillTable.billId, orderId))
     .get();
+  const openAmount = openBill?.openAmount ?? 0;
+  const entries = await listBillEntries(context, order);
+  const documentNumbers = await getDocumentNumbers(context, entries);
   return {
     order,
     customerName:
       order.customerId &&
       (await getRecord(context, 'customer', order.customerId)).name,
-    openAmount: openBill?.openAmount ?? 0,
+    openAmount,
     authorName: (await findRecord(context, 'member', order.createdBy))?.name,
     lines: await listOrderLines(context, orderId),
-    receipts: await db
-      .select()
-      .from(ledgerEntryTable)
-      .where(
-        and(
-          eq(ledgerEntryTable.billId, orderId),
-          eq(ledgerEntryTable.kind, 'receipt'),
-        ),
-      )
-      .orderBy(ledgerEntryTable.createdAt),
+    history: entries
+      .filter(entry => entry.kind !== 'sale')
+      .map(entry => ({
+        ...entry,
+        documentNumber: documentNumbers.get(entry.documentId) ?? null,
+      })),
+    amountFromAccount: sumBy(entries, entry => entry.amount) - openAmount,
   };
 }

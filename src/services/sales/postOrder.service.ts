@@ -18,6 +18,7 @@ import {
 } from '../documents';
 import {buildLedgerEntry} from '../finance/ledgerPostings';
 import {recordPayment} from '../finance/payment.service';
+import {recordRecentChoice} from '../recentChoices.service';
 import {
   type BatchAllocation,
   allocateOutboundLines,
@@ -128,6 +129,9 @@ export async function postSalesOrder(
       dueDate,
     }),
   ]);
+  if (customer) {
+    await recordRecentChoice(context, {entity: 'customer', id: customer.id});
+  }
   if (paidAmount > 0) {
     await recordPayment(context, {
       ...bill,

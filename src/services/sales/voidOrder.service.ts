@@ -7,6 +7,7 @@ import {goodsReturnTable} from '../../database/schema/returns';
 import type {SalesOrder} from '../../database/schema/sales';
 import {AppError} from '../../domain/errors';
 import {type CommandContext, requirePermission} from '../context';
+import {buildPartyLock} from '../finance/ledgerPostings';
 import {buildDocumentReversals, buildLedgerReversal} from '../reversals';
 import {listBillEntries} from './billEntries';
 
@@ -56,5 +57,14 @@ export async function voidSalesOrder(
     }),
     ...(await buildDocumentReversals(context, orderId, reason)),
     ...settlements.map(entry => buildLedgerReversal(context, entry, reason)),
+    // A write-off takes this lock, so one from another phone cannot escape the reversal.
+    ...(order.customerId === null
+      ? []
+      : [
+          await buildPartyLock(context, {
+            partyType: 'customer',
+            partyId: order.customerId,
+          }),
+        ]),
   ]);
 }

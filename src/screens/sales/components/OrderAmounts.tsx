@@ -2,15 +2,18 @@ import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
+  FieldFrame,
   FieldRow,
   NumberField,
   PaymentMethodField,
-  TextField,
 } from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
+import type {Money} from '../../../domain/numbers';
+import {calculateRoundOffDiscount} from '../../../domain/salesOrder';
+import {salesApi} from '../../../features/sales/salesApi';
 import {formatFieldValue} from '../../../utils/validation';
-import {calculatePartialTotal} from '../order.validation';
-import type {OrderForm} from '../useOrderForm';
+import type {OrderForm} from '../hooks/useOrderForm';
+import {calculatePartialTotal, parsePartialAmounts} from '../order.validation';
 
 export function OrderAmounts({
   form: {control, getValues, setValue},
@@ -19,17 +22,34 @@ export function OrderAmounts({
 }): ReactElement {
   const {t} = useTranslation();
   const {scales, formatAmount} = useFormatter();
-  const paidAmount = useWatch({control, name: 'paidAmount'});
-  const payInFull = (): void =>
+  const [id, customerId, paidAmount] = useWatch({
+    control,
+    name: ['id', 'customerId', 'paidAmount'],
+  });
+  const {data: draftDetails} = salesApi.useFindDraftDetailsQuery(id);
+  const isWalkIn = customerId === null;
+
+  const setAmount = (field: 'discount' | 'paidAmount', amount: Money): void =>
     setValue(
-      'paidAmount',
-      formatFieldValue(
-        calculatePartialTotal(getValues(), scales),
-        scales.money,
-        scales.money,
-      ),
+      field,
+      formatFieldValue(amount > 0 ? amount : null, scales.money, scales.money),
       {shouldValidate: true},
     );
+  const roundOff = (): void =>
+    setAmount(
+      'discount',
+      calculateRoundOffDiscount(
+        parsePartialAmounts(getValues(), scales),
+        scales.money,
+      ),
+    );
+  const payInFull = (): void =>
+    setAmount(
+      'paidAmount',
+      calculatePartialTotal(getValues(), scales) -
+        (draftDetails?.depositAmount ?? 0),
+    );
+
   return (
     <>
       <FieldRow>
@@ -38,30 +58,23 @@ export function OrderAmounts({
           name="discount"
           label={t('sales.discount')}
           placeholder={formatAmount(0)}
+          action={{label: t('sales.roundOff'), onPress: roundOff}}
         />
-        <NumberField
-          control={control}
-          name="paidAmount"
-          label={t('sales.paidNow')}
-          placeholder={formatAmount(0)}
-          action={{label: t('sales.payInFull'), onPress: payInFull}}
-        />
+        {!isWalkIn && (
+          <NumberField
+            control={control}
+            name="paidAmount"
+            label={t('sales.paidNow')}
+            placeholder={formatAmount(0)}
+            action={{label: t('sales.payInFull'), onPress: payInFull}}
+          />
+        )}
       </FieldRow>
-      {paidAmount !== '' && (
-        <PaymentMethodField control={control} name="paymentMethod" />
+      {(isWalkIn || paidAmount !== '') && (
+        <FieldFrame label={t('sales.paidInFullBy')} isLabelHidden={!isWalkIn}>
+          <PaymentMethodField control={control} name="paymentMethod" />
+        </FieldFrame>
       )}
-      <NumberField
-        control={control}
-        name="otherCharges"
-        label={t('sales.otherCharges')}
-        placeholder={formatAmount(0)}
-      />
-      <TextField
-        control={control}
-        name="note"
-        label={t('common.note')}
-        multiline
-      />
     </>
   );
 }

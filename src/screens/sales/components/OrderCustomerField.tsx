@@ -1,23 +1,15 @@
-import {skipToken} from '@reduxjs/toolkit/query/react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  CardRow,
-  Chip,
-  ChipRow,
-  IconTile,
-  PartyPickerSheet,
-  SelectInput,
-  useField,
-} from '../../../components';
+import {Chip, ChipRow, SelectInput, useField} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
-import {customersApi} from '../../../features/customers/customersApi';
 import {pickersApi} from '../../../features/pickers/pickersApi';
 import {useBalanceText} from '../../../hooks/useBalanceText';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {joinParts} from '../../../utils/text';
 import {RatingBadge} from '../../customers/components/RatingBadge';
-import type {OrderForm} from '../useOrderForm';
+import {useOrderCustomer} from '../hooks/useOrderCustomer';
+import type {OrderForm} from '../hooks/useOrderForm';
+import {CustomerPickerSheet} from './CustomerPickerSheet';
 
 const RECENT_CUSTOMER_COUNT = 6;
 
@@ -43,22 +35,25 @@ function RecentCustomers({
   );
 }
 
-export function OrderCustomerField({
-  form: {control},
-}: {
-  form: OrderForm;
-}): ReactElement {
+export function OrderCustomerField({form}: {form: OrderForm}): ReactElement {
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
   const getBalanceText = useBalanceText();
   const picker = useDisclosure();
   const [{value: customerId, onChange, error}] = useField({
-    control,
+    control: form.control,
     name: 'customerId',
   });
-  const {currentData: customer} = customersApi.useGetCustomerQuery(
-    customerId || skipToken,
-  );
+  const customer = useOrderCustomer(form);
+
+  function pickCustomer(pickedId: string | null): void {
+    onChange(pickedId);
+    if (pickedId === null) {
+      // A walk-in's paid amount field is hidden, so an error in it could not be corrected.
+      form.setValue('paidAmount', '');
+    }
+  }
+
   return (
     <>
       <SelectInput
@@ -80,24 +75,10 @@ export function OrderCustomerField({
         onPress={picker.open}
       />
       {customerId === '' && !picker.isOpen && (
-        <RecentCustomers onPick={onChange} />
+        <RecentCustomers onPick={pickCustomer} />
       )}
       {picker.isOpen && (
-        <PartyPickerSheet
-          partyType="customer"
-          onPick={onChange}
-          onClose={picker.close}
-          extraChoice={
-            <CardRow
-              title={t('customers.walkIn')}
-              leading={<IconTile name="walk-outline" />}
-              onPress={() => {
-                picker.close();
-                onChange(null);
-              }}
-            />
-          }
-        />
+        <CustomerPickerSheet onPick={pickCustomer} onClose={picker.close} />
       )}
     </>
   );

@@ -3,13 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   AppText,
+  Banner,
   NumberInput,
   StockLineCard,
   memoizeLine,
 } from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
-import {calculateSalesLineAmount} from '../../../domain/salesOrder';
-import type {AllocatedLine} from '../../../domain/stockAllocation';
+import {
+  calculateBilledQuantity,
+  calculateSalesLineAmount,
+} from '../../../domain/salesOrder';
 import type {LineErrors, LineList} from '../../../hooks/useLineList';
 import {
   type SaleableProduct,
@@ -17,35 +20,83 @@ import {
 } from '../../../services/sales/priceSuggestion.service';
 import {joinParts} from '../../../utils/text';
 import {formatFieldValue} from '../../../utils/validation';
-import {type OrderLineValues, parsePartialOrderLine} from '../order.validation';
+import type {LineStock} from '../hooks/useOrderStock';
+import {
+  type OrderLineValues,
+  parsePartialOrderLine,
+} from '../orderLine.validation';
+import {DoubtBanner} from './DoubtBanner';
+import {LineBillingOptions} from './LineBillingOptions';
 
 interface OrderLineCardProps
   extends
-    AllocatedLine<SaleableProduct>,
+    LineStock,
     Pick<LineList<OrderLineValues>, 'updateLine' | 'removeLine'> {
   line: OrderLineValues;
   errors: LineErrors<OrderLineValues>;
+}
+
+function LineAmount({
+  line: values,
+  stock: {product, lastSale},
+}: {
+  line: OrderLineValues;
+  stock: SaleableProduct;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {scales, formatMoney, formatQuantity, formatUnitPrice, formatDate} =
+    useFormatter();
+  const line = parsePartialOrderLine(values, scales);
+  const billedQuantity = calculateBilledQuantity(line);
+  const hasTypedRollCount = line.rolls.length === 0 && Boolean(line.rollCount);
+  const billingText = joinParts(
+    hasTypedRollCount && t('lines.rollCount', {count: line.rollCount}),
+    billedQuantity !== line.quantity &&
+      t('sales.billing.billed', {
+        quantity: formatQuantity(billedQuantity, line.unit),
+      }),
+  );
+  return (
+    <View className="flex-row items-center gap-3">
+      <AppText variant="caption" className="flex-1">
+        {joinParts(
+          lastSale &&
+            t('sales.lastPrice', {
+              price: formatUnitPrice(lastSale.unitPrice, lastSale.unit),
+              date: formatDate(lastSale.businessDate),
+            }),
+          product.listPrice !== null &&
+            t('sales.listPrice', {
+              price: formatUnitPrice(product.listPrice, product.unit),
+            }),
+        )}
+      </AppText>
+      <View className="max-w-[55%] items-end">
+        <AppText variant="heading">
+          {formatMoney(calculateSalesLineAmount(line))}
+        </AppText>
+        {billingText !== '' && (
+          <AppText variant="small" tone="accent" className="text-right">
+            {billingText}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
 }
 
 export const OrderLineCard = memoizeLine(function OrderLineCard({
   line,
   stock,
   allocation,
+  hasMixedBatches,
   errors,
   updateLine,
   removeLine,
 }: OrderLineCardProps): ReactElement {
   const {t} = useTranslation();
-  const {
-    scales,
-    currencySymbol,
-    formatMoney,
-    formatUnit,
-    formatUnitPrice,
-    formatDate,
-  } = useFormatter();
-  const {key, unit, unitPrice, isPriceTyped} = line;
-  const {product, lastSale} = stock;
+  const {scales, currencySymbol, formatUnit} = useFormatter();
+  const {key, unit, unitPrice, isPriceTyped, doubtfulFields} = line;
   const suggestedPrice = formatFieldValue(
     suggestUnitPrice(stock, unit),
     scales.unitPrice,
@@ -58,6 +109,12 @@ export const OrderLineCard = memoizeLine(function OrderLineCard({
     }
   }, [isPriceTyped, key, suggestedPrice, unitPrice, updateLine]);
 
+  const editLine = (update: Partial<OrderLineValues>): void =>
+    updateLine(key, {
+      ...update,
+      doubtfulFields: doubtfulFields.filter(field => !(field in update)),
+    });
+
   return (
     <StockLineCard
       direction="outbound"
@@ -66,7 +123,7 @@ export const OrderLineCard = memoizeLine(function OrderLineCard({
       allocation={allocation}
       errors={errors}
       autoFocus={line.quantity === ''}
-      onChange={update => updateLine(key, update)}
+      onChange={editLine}
       onRemove={() => removeLine(key)}
       priceInput={
         <NumberInput
@@ -76,31 +133,18 @@ export const OrderLineCard = memoizeLine(function OrderLineCard({
           suffix={`${currencySymbol}/${formatUnit(unit)}`}
           value={unitPrice}
           error={errors.unitPrice}
-          onChange={text =>
-            updateLine(key, {unitPrice: text, isPriceTyped: true})
-          }
+          onChange={text => editLine({unitPrice: text, isPriceTyped: true})}
         />
       }>
-      <View className="flex-row items-center gap-3">
-        <AppText variant="caption" className="flex-1">
-          {joinParts(
-            lastSale &&
-              t('sales.lastPrice', {
-                price: formatUnitPrice(lastSale.unitPrice, lastSale.unit),
-                date: formatDate(lastSale.businessDate),
-              }),
-            product.listPrice !== null &&
-              t('sales.listPrice', {
-                price: formatUnitPrice(product.listPrice, product.unit),
-              }),
-          )}
-        </AppText>
-        <AppText variant="heading">
-          {formatMoney(
-            calculateSalesLineAmount(parsePartialOrderLine(line, scales)),
-          )}
-        </AppText>
-      </View>
+      <DoubtBanner
+        fields={doubtfulFields}
+        onConfirm={() => updateLine(key, {doubtfulFields: []})}
+      />
+      {hasMixedBatches && (
+        <Banner tone="warning" text={t('sales.mixedBatches')} />
+      )}
+      <LineAmount line={line} stock={stock} />
+      <LineBillingOptions line={line} errors={errors} onChange={editLine} />
     </StockLineCard>
   );
 });

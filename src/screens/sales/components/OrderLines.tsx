@@ -1,51 +1,47 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
+  Banner,
   FieldError,
-  ProductPickerSheet,
   SegmentedControl,
-  createStockLineValues,
   useField,
 } from '../../../components';
 import {useShop} from '../../../context/shopContext';
-import type {Product} from '../../../database/schema/catalogue';
-import {SALES_MODES} from '../../../domain/enums';
-import {getModeUnit, getUnitMode} from '../../../domain/salesOrder';
-import {useDisclosure} from '../../../hooks/useDisclosure';
+import {SALES_MODES, type SalesMode} from '../../../domain/enums';
+import {chooseLineUnit, getModeUnit} from '../../../domain/salesOrder';
 import {useLineList} from '../../../hooks/useLineList';
 import {joinParts} from '../../../utils/text';
-import type {OrderLineValues} from '../order.validation';
-import type {OrderForm} from '../useOrderForm';
-import {useOrderStock} from '../useOrderStock';
+import type {OrderForm} from '../hooks/useOrderForm';
+import {useOrderStock} from '../hooks/useOrderStock';
+import type {OrderLineValues} from '../orderLine.validation';
+import {AddLineButtons} from './AddLineButtons';
 import {OrderLineCard} from './OrderLineCard';
 
 export function OrderLines({form}: {form: OrderForm}): ReactElement {
   const {t} = useTranslation();
   const {shop, formatter} = useShop();
-  const picker = useDisclosure();
   const [modeField] = useField({control: form.control, name: 'mode'});
-  const {lines, listError, getLineErrors, addLine, updateLine, removeLine} =
+  const {lines, listError, getLineErrors, updateLine, removeLine} =
     useLineList<OrderLineValues>(form);
-  const allocatedLines = useOrderStock(form);
+  const {stockByLineKey, isLoaded} = useOrderStock(form);
 
-  function addProduct(product: Product, colour: string): void {
-    const productMode = getUnitMode(product.unit);
-    if (lines.length === 0) {
-      modeField.onChange(productMode);
+  /** A line with a typed quantity or price keeps its unit, because those figures are in it. */
+  function chooseMode(mode: SalesMode): void {
+    modeField.onChange(mode);
+    form.setValue('isModeChosen', true);
+    for (const {key, quantity, isPriceTyped} of lines) {
+      const product = stockByLineKey.get(key)?.stock.product;
+      if (product && quantity === '' && !isPriceTyped) {
+        updateLine(key, {unit: chooseLineUnit(product, mode, shop.lengthUnit)});
+      }
     }
-    addLine({
-      ...createStockLineValues(product, colour),
-      unit: getModeUnit(productMode, shop.lengthUnit),
-      unitPrice: '',
-      isPriceTyped: false,
-    });
   }
 
   return (
     <>
       <SegmentedControl
-        {...modeField}
+        value={modeField.value}
+        onChange={chooseMode}
         options={SALES_MODES.map(value => ({
           value,
           label: joinParts(
@@ -55,30 +51,35 @@ export function OrderLines({form}: {form: OrderForm}): ReactElement {
         }))}
       />
       {lines.map((line, index) => {
-        const allocatedLine = allocatedLines[index];
-        return (
-          allocatedLine && (
+        const lineStock = stockByLineKey.get(line.key);
+        if (lineStock) {
+          return (
             <OrderLineCard
               key={line.key}
-              {...allocatedLine}
+              {...lineStock}
               line={line}
               errors={getLineErrors(index)}
               updateLine={updateLine}
               removeLine={removeLine}
             />
+          );
+        }
+        return (
+          isLoaded && (
+            <Banner
+              key={line.key}
+              tone="danger"
+              text={t('errors.productMissing')}
+              action={{
+                label: t('common.remove'),
+                onPress: () => removeLine(line.key),
+              }}
+            />
           )
         );
       })}
-      <Button
-        variant="secondary"
-        icon="add"
-        label={t('lines.addProduct')}
-        onPress={picker.open}
-      />
+      <AddLineButtons form={form} />
       <FieldError error={listError} />
-      {picker.isOpen && (
-        <ProductPickerSheet onPick={addProduct} onClose={picker.close} />
-      )}
     </>
   );
 }

@@ -12,15 +12,23 @@ export function OrderRow({
   order,
   customerName,
   openAmount,
-}: OrderSummary): ReactElement {
+  isCustomerHidden,
+}: OrderSummary & {isCustomerHidden?: boolean}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatMoney, formatDate} = useFormatter();
   const state = deriveOrderState(order, openAmount);
   return (
     <CardRow
-      title={customerName ?? t('customers.walkIn')}
-      subtitle={joinParts(order.documentNumber, formatDate(order.businessDate))}
+      title={
+        isCustomerHidden
+          ? order.documentNumber
+          : (customerName ?? t('customers.walkIn'))
+      }
+      subtitle={joinParts(
+        !isCustomerHidden && order.documentNumber,
+        formatDate(order.businessDate),
+      )}
       value={formatMoney(order.total)}
       statusTone={TONE_BY_ORDER_STATE[state]}
       trailing={<OrderStateBadge state={state} />}

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, Card, ProgressBar} from '../../../components';
+import {AppText, Banner, Card, ProgressBar} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import {deriveOrderState} from '../../../domain/salesOrder';
 import type {OrderDetails} from '../../../services/sales/orderDetails.service';
@@ -34,15 +34,29 @@ export function OrderSummaryCard({
         </View>
         <OrderStateBadge state={deriveOrderState(order, openAmount)} />
       </View>
-      <View>
-        <AppText variant="label">{t('sales.stillToPay')}</AppText>
-        <AppText variant="display">{formatMoney(openAmount)}</AppText>
-      </View>
-      {order.state === 'confirmed' && (
-        <ProgressBar
-          tone="success"
-          ratio={isOpen ? 1 - openAmount / order.total : 1}
+      {order.voidDate ? (
+        <Banner
+          tone="danger"
+          text={t('sales.void.notice', {
+            date: formatDate(order.voidDate),
+            reason: order.voidReason,
+          })}
         />
+      ) : (
+        <>
+          <View>
+            <AppText variant="label">
+              {t(isOpen ? 'sales.stillToPay' : 'sales.settled')}
+            </AppText>
+            <AppText variant="display">
+              {formatMoney(isOpen ? openAmount : order.total)}
+            </AppText>
+          </View>
+          <ProgressBar
+            tone="success"
+            ratio={isOpen ? 1 - openAmount / order.total : 1}
+          />
+        </>
       )}
     </Card>
   );

@@ -1,28 +1,54 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Button, TotalBar} from '../../../components';
+import {
+  Banner,
+  Button,
+  TotalBar,
+  parsePartialDecimal,
+} from '../../../components';
 import {useShop} from '../../../context/shopContext';
+import {calculateCreditExcess} from '../../../domain/credit';
+import {useOrderCustomer} from '../hooks/useOrderCustomer';
+import type {OrderForm} from '../hooks/useOrderForm';
+import {useOrderStock} from '../hooks/useOrderStock';
 import {calculatePartialTotal} from '../order.validation';
-import type {OrderForm} from '../useOrderForm';
-import {useOrderStock} from '../useOrderStock';
 
 export function OrderTotalBar({form}: {form: OrderForm}): ReactElement {
   const {t} = useTranslation();
-  const {shop, formatter} = useShop();
-  const total = useWatch({
+  const {
+    shop,
+    formatter: {scales, formatMoney},
+  } = useShop();
+  const amounts = useWatch({
     control: form.control,
-    compute: values => calculatePartialTotal(values, formatter.scales),
+    compute: values => ({
+      total: calculatePartialTotal(values, scales),
+      paidAmount: parsePartialDecimal(values.paidAmount, scales.money),
+    }),
   });
-  const isShort = useOrderStock(form).some(line => line?.allocation.isShort);
+  const customer = useOrderCustomer(form);
+  const creditExcess = customer ? calculateCreditExcess(customer, amounts) : 0;
+  const {stockByLineKey} = useOrderStock(form);
+  const isShort = [...stockByLineKey.values()].some(
+    line => line.allocation.isShort,
+  );
   return (
-    <TotalBar label={t('common.total')} value={formatter.formatMoney(total)}>
-      <Button
-        label={t('common.save')}
-        isDisabled={isShort && !shop.allowNegativeStock}
-        isBusy={form.submission.isRunning}
-        onPress={form.submission.run}
-      />
-    </TotalBar>
+    <>
+      {creditExcess > 0 && (
+        <Banner
+          tone="danger"
+          text={t('sales.creditWarning', {amount: formatMoney(creditExcess)})}
+        />
+      )}
+      <TotalBar label={t('common.total')} value={formatMoney(amounts.total)}>
+        <Button
+          label={t('common.save')}
+          isDisabled={isShort && !shop.allowNegativeStock}
+          isBusy={form.submission.isRunning}
+          onPress={() => form.submitAs('order')}
+        />
+      </TotalBar>
+    </>
   );
 }
