@@ -90,7 +90,10 @@ it("changes nothing when a push reuses another shop's mutation and record ids", 
     {...sale.customer, fields: {name: 'Changed'}},
   ]);
   await otherOwner.push({...mutation, id: ids.mutation});
-  expect(await owner.pull()).toEqual(expectedPage);
+  expect(await owner.pull()).toEqual({
+    ...expectedPage,
+    serverTime: expect.any(Number),
+  });
 });
 
 it("does not notify another shop's sockets", async () => {
