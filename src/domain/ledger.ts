@@ -1,4 +1,4 @@
-import type {PartyType, Role} from './enums';
+import type {LedgerKind, PartyType, Role} from './enums';
 import type {Money} from './numbers';
 import {type Permission, hasPermission} from './permissions';
 
@@ -41,6 +41,7 @@ export type ReversalRefusal =
   | 'entryIsWalkIn';
 
 interface ReversalCandidate {
+  kind: LedgerKind;
   partyType: PartyType | null;
   partyId: string | null;
   documentId: string | null;
@@ -58,9 +59,15 @@ export function findReversalRefusal(
   if (entry.isReversed) {
     return 'entryAlreadyReversed';
   }
-  if (entry.documentId) {
+  // A processing extra names its order, but is posted apart from it.
+  if (entry.documentId && entry.kind !== 'processingExtra') {
     return 'entryHasDocument';
   }
   // A walk-in customer has no balance that could hold the resulting debt.
   return entry.partyType && !entry.partyId ? 'entryIsWalkIn' : null;
+}
+
+/** The unsigned size of an entry, whether it moves a balance, cash or both. */
+export function getEntryMagnitude(entry: {amount: Money; cashAmount: Money}): Money {
+  return Math.abs(entry.amount || entry.cashAmount);
 }
