@@ -1,9 +1,9 @@
 import * as v from 'valibot';
+import {getMinorDigits} from '../../currency.js';
 import {type PricePoint, pricePointSchema} from '../../schemas/priceIndex.js';
 import {
   UNIT_PRICE_EXTRA_DIGITS,
   convertToFixedPoint,
-  getMinorDigits,
 } from '../spreadsheets/cells/fixedPoint.js';
 import {findUnit} from '../spreadsheets/cells/vocabulary.js';
 import {readCsv} from '../spreadsheets/files/readCsv.js';

@@ -1,3 +1,4 @@
+import {getMinorDigits} from '../../../currency.js';
 import {isChinese, splitName} from '../tokens.js';
 import type {Catalogue, Customer, Product} from './catalogue.js';
 import {COMMON_COLOURS, buildColourKey} from './colours.js';
@@ -65,15 +66,11 @@ function indexCodes(products: Product[]): Map<string, Product[]> {
 export function indexCatalogue(catalogue: Catalogue): CatalogueIndex {
   const {currency, customers, products} = catalogue;
   const colours = listColourNames(catalogue);
-  const {maximumFractionDigits = 2} = new Intl.NumberFormat('en', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions();
   const words = [...products.map(product => product.name), ...colours].flatMap(
     splitName,
   );
   return {
-    minorUnitsPerMajor: 10 ** maximumFractionDigits,
+    minorUnitsPerMajor: 10 ** getMinorDigits(currency),
     customers: indexNames(customers, listPartialCustomerNames),
     products: indexNames(products, listPartialProductNames),
     colours: indexColours(colours),

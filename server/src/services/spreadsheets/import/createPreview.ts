@@ -1,14 +1,15 @@
+import {getMinorDigits} from '../../../currency.js';
 import {ApiError} from '../../../errors.js';
 import type {
   ImportQuery,
   PreviewSummary,
 } from '../../../schemas/importPreview.js';
 import type {ImportKind} from '../../../schemas/importRows.js';
-import {getMinorDigits} from '../cells/fixedPoint.js';
 import {readCsv} from '../files/readCsv.js';
-import {readXlsx} from '../files/readXlsx.js';
+import {hasWorkbookSignature, readXlsx} from '../files/readXlsx.js';
 import type {CellValue, Sheet} from '../files/sheet.js';
 import {createMappedColumns, describeColumns} from './columns.js';
+import {fillMergedCells} from './fillMergedCells.js';
 import {findTable} from './findTable.js';
 import {
   countMappedColumns,
@@ -45,8 +46,9 @@ export async function createPreview(request: PreviewRequest): Promise<Preview> {
   const detectMapping = createMappingDetector(kind);
   const countHeaders = (cells: CellValue[]): number =>
     countMappedColumns(detectMapping(cells));
+  // application/vnd.ms-excel is the content type of CSV, XLS and XLSX files alike.
   const sheets =
-    format === 'xlsx'
+    format === 'xlsx' || hasWorkbookSignature(content)
       ? await readXlsx(content)
       : [readCsv(content, encoding, countHeaders)];
   const table = findTable(
@@ -58,6 +60,7 @@ export async function createPreview(request: PreviewRequest): Promise<Preview> {
     request.mapping === undefined
       ? detectMapping(headers)
       : parseMapping(request.mapping, kind, headers.length);
+  fillMergedCells(table, mapping);
   return {
     kind,
     ...parseTable(table, {
