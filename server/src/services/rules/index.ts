@@ -3,6 +3,7 @@ import type {StagedMutation} from '../sync/stagedMutation.js';
 import {ledgerRules} from './ledger.rules.js';
 import {processingRules} from './processing.rules.js';
 import {purchaseRules} from './purchases.rules.js';
+import {reminderRules} from './reminders.rules.js';
 import {returnRules} from './returns.rules.js';
 import {salesRules} from './sales.rules.js';
 import {shopRules} from './shop.rules.js';
@@ -20,6 +21,7 @@ const rules = [
   ...processingRules,
   ...stocktakeRules,
   ...statementRules,
+  ...reminderRules,
 ];
 
 export async function checkConsistency(

@@ -1,17 +1,183 @@
+import {ApiError} from '../../errors.js';
+import type {EntityRecord} from '../../schemas/entities/index.js';
+import type {Session} from '../session.service.js';
 import type {StagedMutation} from '../sync/stagedMutation.js';
-import {type ConsistencyRule, assertConsistent} from './rule.js';
+import {type ConsistencyRule, assertConsistent, sumBy} from './rule.js';
 
-function checkReceipts(staged: StagedMutation): void {
-  for (const entry of staged.listCreated('ledgerEntry')) {
-    if (entry.kind === 'receipt' && !entry.reversesId) {
-      assertConsistent(
-        entry.partyType === 'customer' &&
-          entry.cashAmount > 0 &&
-          entry.amount === -entry.cashAmount,
-        `receipt ${entry.id} must credit a customer by its positive cashAmount`,
-      );
-    }
+type LedgerEntry = EntityRecord<'ledgerEntry'>;
+
+/** How each kind moves a balance and the cash. The other kinds are checked against their document. */
+const SHAPE_CHECKS: Partial<
+  Record<LedgerEntry['kind'], (entry: LedgerEntry) => boolean>
+> = {
+  receipt: ({partyType, amount, cashAmount}) =>
+    partyType === 'customer' && amount < 0 && cashAmount === -amount,
+  payment: ({partyType, partyId, amount, cashAmount}) =>
+    partyType === 'supplier' &&
+    partyId !== null &&
+    amount < 0 &&
+    cashAmount === amount,
+  payout: ({partyType, amount, cashAmount}) =>
+    partyType !== null &&
+    amount > 0 &&
+    cashAmount === (partyType === 'customer' ? -amount : amount),
+  writeOff: ({partyId, amount, cashAmount}) =>
+    partyId !== null && amount < 0 && cashAmount === 0,
+  openingBalance: ({partyId, cashAmount}) =>
+    partyId !== null && cashAmount === 0,
+  openingCash: ({partyType, amount, cashAmount}) =>
+    partyType === null && amount === 0 && cashAmount > 0,
+  income: ({partyType, amount, cashAmount}) =>
+    partyType === null && amount === 0 && cashAmount > 0,
+  expense: ({partyType, amount, cashAmount}) =>
+    partyType === null && amount === 0 && cashAmount < 0,
+};
+
+const FIELDS_SHARED_WITH_REVERSAL = [
+  'kind',
+  'partyType',
+  'partyId',
+  'paymentMethod',
+  'documentId',
+  'billId',
+] as const;
+
+function listOriginalEntries(staged: StagedMutation): LedgerEntry[] {
+  return staged.listCreated('ledgerEntry').filter(entry => !entry.reversesId);
+}
+
+function checkEntryShapes(staged: StagedMutation): void {
+  for (const entry of listOriginalEntries(staged)) {
+    assertConsistent(
+      SHAPE_CHECKS[entry.kind]?.(entry) ?? true,
+      `ledgerEntry ${entry.id} of kind ${entry.kind} cannot have partyType ${entry.partyType}, partyId ${entry.partyId}, amount ${entry.amount} and cashAmount ${entry.cashAmount}`,
+    );
   }
 }
 
-export const ledgerRules: ConsistencyRule[] = [checkReceipts];
+/** An entry that depends on the party's balance must lock the party, unless the same mutation creates it. */
+function checkPartyLocks(staged: StagedMutation): void {
+  const entries = listOriginalEntries(staged).filter(
+    ({kind, documentId}) =>
+      kind === 'openingBalance' ||
+      kind === 'writeOff' ||
+      (kind === 'payout' && !documentId),
+  );
+  if (entries.length === 0) {
+    return;
+  }
+  const lockedKeys = new Set(
+    staged.changes
+      .filter(change => change.isLocked || !change.before)
+      .map(change => `${change.entity} ${change.after.id}`),
+  );
+  for (const {id, kind, partyType, partyId} of entries) {
+    const partyKey = `${partyType} ${partyId}`;
+    assertConsistent(
+      lockedKeys.has(partyKey),
+      `ledgerEntry ${id} of kind ${kind} requires a lock on ${partyKey}`,
+    );
+  }
+}
+
+async function checkWriteOffCap(
+  staged: StagedMutation,
+  {role, shopId}: Session,
+): Promise<void> {
+  const writeOffs = listOriginalEntries(staged).filter(
+    entry => entry.kind === 'writeOff',
+  );
+  if (role === 'owner' || writeOffs.length === 0) {
+    return;
+  }
+  const amount = sumBy(writeOffs, entry => -entry.amount);
+  const writeOffCap =
+    (await staged.findRecord('shop', shopId))?.writeOffCap ?? 0;
+  if (amount > writeOffCap) {
+    throw new ApiError(
+      'writeOffExceedsCap',
+      `role ${role} may write off ${writeOffCap}, received ${amount}`,
+      {writeOffCap},
+    );
+  }
+}
+
+async function checkReversals(staged: StagedMutation): Promise<void> {
+  const reversedIds = new Set<string>();
+  for (const reversal of staged.listCreated('ledgerEntry')) {
+    if (!reversal.reversesId) {
+      continue;
+    }
+    const original = await staged.findRecord(
+      'ledgerEntry',
+      reversal.reversesId,
+    );
+    assertConsistent(
+      original?.reversesId === null &&
+        !reversedIds.has(original.id) &&
+        reversal.amount === -original.amount &&
+        reversal.cashAmount === -original.cashAmount &&
+        FIELDS_SHARED_WITH_REVERSAL.every(
+          field => reversal[field] === original[field],
+        ),
+      `ledgerEntry ${reversal.id} must be the only negation of the original entry ${reversal.reversesId}`,
+    );
+    reversedIds.add(original.id);
+  }
+  if (
+    reversedIds.size > 0 &&
+    (await staged.queryTable('ledgerEntry', rows =>
+      rows.whereIn('reversesId', [...reversedIds]).first('id'),
+    ))
+  ) {
+    throw new ApiError('conflict', 'a ledgerEntry is already reversed');
+  }
+}
+
+/** A write-off on a reversed bill would become the party's credit. Of the two, the one that arrives second conflicts. */
+async function checkWriteOffsOnReversedBills(
+  staged: StagedMutation,
+): Promise<void> {
+  const createdEntries = staged.listCreated('ledgerEntry');
+  const billKeys = createdEntries.flatMap(
+    ({kind, reversesId, partyId, billId}) =>
+      partyId && billId && (reversesId || kind === 'writeOff')
+        ? [[partyId, billId]]
+        : [],
+  );
+  if (billKeys.length === 0) {
+    return;
+  }
+  const storedEntries = await staged.queryTable<LedgerEntry[]>(
+    'ledgerEntry',
+    rows => rows.whereIn(['partyId', 'billId'], billKeys),
+  );
+  const entries = [...storedEntries, ...createdEntries];
+  const reversedIds = new Set(entries.map(entry => entry.reversesId));
+  const reversedBillIds = new Set(
+    entries
+      .filter(entry => entry.dueDate && reversedIds.has(entry.id))
+      .map(entry => entry.billId),
+  );
+  const writeOff = entries.find(
+    ({id, kind, reversesId, billId}) =>
+      kind === 'writeOff' &&
+      !reversesId &&
+      !reversedIds.has(id) &&
+      reversedBillIds.has(billId),
+  );
+  if (writeOff) {
+    throw new ApiError(
+      'conflict',
+      `write-off ${writeOff.id} applies to the reversed bill ${writeOff.billId}`,
+    );
+  }
+}
+
+export const ledgerRules: ConsistencyRule[] = [
+  checkEntryShapes,
+  checkWriteOffCap,
+  checkPartyLocks,
+  checkReversals,
+  checkWriteOffsOnReversedBills,
+];
