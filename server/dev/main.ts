@@ -3,6 +3,7 @@ import type {Mailer} from '../src/mailer.js';
 import {closeOnSignal, startServer} from '../src/server.js';
 import {createDatabaseIfMissing} from './database.js';
 import {developmentEnvironment} from './environment.js';
+import {seedSamplePrices} from './samplePrices.js';
 
 const printingMailer: Mailer = {
   async sendMail({to, subject, text}) {
@@ -28,4 +29,5 @@ try {
 
 const server = await startServer(config, printingMailer);
 closeOnSignal(server);
+await seedSamplePrices(server.context.database);
 process.send?.({url: server.url});

@@ -33,9 +33,13 @@ const suggestionSchema = v.object({
   id: itemIdSchema,
   quantity: positiveQuantitySchema,
   orderDate: dateSchema,
+  /** The sum of `dailySales`. */
+  soldQuantity: positiveQuantitySchema,
   expectedDailyDemand: positiveQuantitySchema,
   /** How long the stock and the open orders last at `expectedDailyDemand`. */
   daysOfCover: v.number(),
+  /** `reorderLevel` covers `expectedDailyDemand` for the lead time and this many more days. */
+  safetyDays: v.number(),
   /** An order is due when the stock and the open orders fall to this quantity. */
   reorderLevel: unsignedQuantitySchema,
   trend: v.picklist(['rising', 'steady', 'falling']),
