@@ -80,7 +80,7 @@ const previewSummarySchema = v.object({
   errors: v.array(rowErrorSchema),
   /** Also counts the rows whose errors were cut from `errors`. */
   invalidRowCount: v.number(),
-  /** Totals rows, repeated header rows, and a row of units below the header. */
+  /** Totals and footer rows, repeated header rows, and a row of units below the header. */
   skippedRowNumbers: v.array(v.number()),
   headerRowNumber: v.number(),
   columns: v.array(

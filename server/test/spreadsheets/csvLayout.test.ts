@@ -29,6 +29,14 @@ describe('CSV layout', () => {
       'a totals row with a unit and a currency code',
       `${CLEAN_CSV}Total,,m,RMB 1274.50`,
     ],
+    ['a separator line', `sep=;\n${CLEAN_CSV.replaceAll(',', ';')}`],
+    ['a code written as a formula', CLEAN_CSV.replace('008', '="008"')],
+    ['a code after an apostrophe', CLEAN_CSV.replace('008', "'008")],
+    [
+      'numbered blank rows',
+      'no,code,name,unit,price\n1,008,Twill,m,24.5\n2,A-12,Poplin,yd,1250\n3,,,,',
+    ],
+    ['a numbered totals row', `${CLEAN_CSV}3,合计,,1274.50`],
     ['a row of units', CLEAN_CSV.replace('\n', '\n,,,(元)\n')],
     [
       'a repeated header',
@@ -70,12 +78,34 @@ describe('CSV layout', () => {
     });
   });
 
-  it('keeps a customer whose name starts with a totals label', async () => {
-    const {rows} = await previewCsv('name,balance\nTotal Textiles,5', {
+  it.each([
+    '欠款合计,,900',
+    '合计欠款,,900',
+    '总额,,900',
+    '合计：900元,,',
+    '合计,共3家,900',
+    '合计（大写）,玖佰元整,900',
+    'Total balance due,,900',
+    '制表人：张三,,',
+  ])('does not read %s as a customer', async line => {
+    const preview = await previewCsv(`客户,电话,欠款\nLin,,900\n${line}`, {
       kind: 'customers',
     });
-    expect(rows).toMatchObject([{name: 'Total Textiles'}]);
+    expect(preview).toMatchObject({
+      rows: [{name: 'Lin'}],
+      skippedRowNumbers: [3],
+    });
   });
+
+  it.each(['Total Textiles', '合计达纺织'])(
+    'keeps the customer %s, whose name starts with a totals label',
+    async name => {
+      const {rows} = await previewCsv(`name,balance\n${name},5`, {
+        kind: 'customers',
+      });
+      expect(rows).toMatchObject([{name}]);
+    },
+  );
 
   it('rejects a row that an unquoted comma has shifted', async () => {
     const {errors} = await previewCsv(CLEAN_CSV.replace('24.50', '24,50'));
@@ -100,6 +130,8 @@ describe('CSV layout', () => {
   });
 
   it.each([
+    ['invalidEncoding', Buffer.from(CLEAN_CSV, 'utf16le')],
+    ['invalidWorkbook', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['emptyFile', '\n,,\n'],
     ['tooManyRows', `code,name,unit\n${'1,a,m\n'.repeat(100_001)}`],
     ['tooManyColumns', ','.repeat(256)],

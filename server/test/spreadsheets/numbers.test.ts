@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {previewColumn} from './support.js';
+import {previewColumn, previewCsv} from './support.js';
 
 describe('number cells', () => {
   it.each([
@@ -15,6 +15,11 @@ describe('number cells', () => {
     ['price', '-', {listPrice: null}],
     ['stock', '100.1 m', {openingStock: 100100}],
     ['stock', '1.2万', {openingStock: 12000000}],
+    ['price', '$1,250', {listPrice: 12500000}],
+    ['库存(万米)', '1.5', {openingStock: 15000000}],
+    ['门幅', '1.55', {widthCm: 155}],
+    ['widthCm', '1.5', {widthCm: 1.5}],
+    ['width', '15mm', {widthCm: 1.5}],
     ['width', '57/58"', {widthCm: 147.3}],
     ['Width (inch)', '72', {widthCm: 182.9}],
     ['门幅', '1.8米', {widthCm: 180}],
@@ -37,6 +42,7 @@ describe('number cells', () => {
     ['price', '1e30', 'outOfRange'],
     ['price', '32/kg', 'unitMismatch'],
     ['库存(匹)', '12', 'unitMismatch'],
+    ['库存(万码)', '12', 'unitMismatch'],
     ['gsm', '180g/y', 'unitMismatch'],
     ['barcode', '6.90123E+12', 'invalidValue'],
   ])('rejects %s %s with %s', async (column, value, code) => {
@@ -56,6 +62,22 @@ describe('number cells', () => {
       expect(rows[0]).toMatchObject({listPrice});
     },
   );
+
+  it.each([
+    ['the header', '客户,欠款(万元)\n林,1.5'],
+    ['a row of units', '客户,欠款\n,(万元)\n林,1.5'],
+    ['a title row', '单位：万元\n客户,欠款\n林,1.5'],
+  ])('multiplies a balance by the 万 in %s', async (_, csv) => {
+    const {rows} = await previewCsv(csv, {kind: 'customers'});
+    expect(rows).toMatchObject([{openingBalance: 1500000}]);
+  });
+
+  it('rejects an amount in 元 in a column of 万元', async () => {
+    const {errors} = await previewCsv('客户,欠款(万元)\n林,2000元', {
+      kind: 'customers',
+    });
+    expect(errors).toMatchObject([{cell: 'B2', code: 'unitMismatch'}]);
+  });
 
   it('rejects 1,250 in a column that mixes decimal marks', async () => {
     const {errors} = await previewColumn('price', [

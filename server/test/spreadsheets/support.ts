@@ -34,8 +34,11 @@ export function buildWorkbook(rows) {
 }
 
 export function editWorksheet(workbook, editXml) {
+  return editEntry(workbook, 'xl/worksheets/sheet1.xml', editXml);
+}
+
+export function editEntry(workbook, path, editXml) {
   const entries = unzipSync(workbook);
-  const path = 'xl/worksheets/sheet1.xml';
   return zipSync({
     ...entries,
     [path]: strToU8(editXml(strFromU8(entries[path]))),

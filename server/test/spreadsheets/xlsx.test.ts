@@ -1,7 +1,12 @@
 import {randomBytes} from 'node:crypto';
 import {zipSync} from 'fflate';
 import {describe, expect, it} from 'vitest';
-import {buildWorkbook, editWorksheet, previewXlsx} from './support.js';
+import {
+  buildWorkbook,
+  editEntry,
+  editWorksheet,
+  previewXlsx,
+} from './support.js';
 
 const HEADERS = ['code', 'name', 'unit', 'price'];
 const SHEETS = [
@@ -45,11 +50,75 @@ describe('XLSX import', () => {
     ]);
   });
 
+  it('rejects a formula that has no stored result', async () => {
+    const workbook = editWorksheet(await buildWorkbook(SHEETS[1].data), xml =>
+      xml.replace(/<c r="D2".*?<\/c>/, '<c r="D2"><f>2*3</f><v /></c>'),
+    );
+    expect((await previewXlsx(workbook)).errors).toMatchObject([
+      {cell: 'D2', code: 'invalidValue'},
+    ]);
+  });
+
+  describe('with cells merged over two rows', () => {
+    const mergedCells = ['008', 'Twill', 'm', 20, 100].map(value => ({
+      value,
+      rowSpan: 2,
+    }));
+    const data = [
+      [...HEADERS, 'stock', 'colour'],
+      [...mergedCells, 'Navy'],
+      [...mergedCells.map(() => null), 'White'],
+      ['009', 'Poplin', 'm', null, null, 'Red'],
+    ];
+    const previewRows = async () =>
+      (
+        await previewXlsx(
+          await buildWorkbook([SHEETS[0], {sheet: 'Stock', data}]),
+        )
+      ).rows;
+
+    it('gives both rows the merged value', async () => {
+      expect(await previewRows()).toMatchObject([
+        {code: '008', colour: 'Navy', listPrice: 200000},
+        {code: '008', colour: 'White', listPrice: 200000},
+        {code: '009', listPrice: null},
+      ]);
+    });
+
+    it('counts merged stock once', async () => {
+      const rows = await previewRows();
+      expect(rows.map(row => row.openingStock)).toEqual([100000, 0, 0]);
+    });
+  });
+
   it('selects the first sheet that has the headers', async () => {
     expect(await previewXlsx(await buildWorkbook(SHEETS))).toMatchObject({
       sheetName: 'Woven',
       sheetNames: ['Notes', 'Woven', 'Knit'],
     });
+  });
+
+  it('ignores a chart sheet', async () => {
+    const withSheet = editEntry(
+      await buildWorkbook(SHEETS),
+      'xl/workbook.xml',
+      xml =>
+        xml.replace(
+          '<sheets>',
+          '<sheets><sheet name="Chart" sheetId="9" r:id="rId99"/>',
+        ),
+    );
+    const workbook = editEntry(withSheet, 'xl/_rels/workbook.xml.rels', xml =>
+      xml.replace(
+        '</Relationships>',
+        '<Relationship Id="rId99" Type="http://schemas.openxmlformats.org/officeDocument/2006/relationships/chartsheet" Target="chartsheets/sheet1.xml"/></Relationships>',
+      ),
+    );
+    expect((await previewXlsx(workbook)).sheetNames).toEqual([
+      'Notes',
+      'Woven',
+      'Knit',
+    ]);
   });
 
   it('reads the requested sheet', async () => {

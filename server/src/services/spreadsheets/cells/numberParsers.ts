@@ -26,9 +26,14 @@ const UNIT_LOOKUPS = [
 const DASH_PLACEHOLDER = /^\p{Sc}?\s*[-–—/]+$/u;
 /** The lower bound in a width such as `57/58"`. */
 const WIDTH_LOWER_BOUND = /^\d{2,3}"?\s*[/~-]\s*(?=\d{2,3}\s*[^\d\s.,])/;
+/** A multiplier and a unit, such as 万米. 千克 is a unit itself. */
+const MULTIPLIED_UNIT = /^([万萬]|千(?!克))(.+)$/;
+/** No fabric is narrower, so a smaller width without a unit is in metres. */
+const MIN_WIDTH_CM = 5;
 
 export function isUnitText(text: string): boolean {
-  return UNIT_LOOKUPS.some(findValue => findValue(text) !== undefined);
+  const unitText = text.replace(MULTIPLIED_UNIT, '$2');
+  return UNIT_LOOKUPS.some(findValue => findValue(unitText) !== undefined);
 }
 
 function readNumber(
@@ -65,6 +70,14 @@ function createNumberParser(
     if (number instanceof InvalidCell) {
       return number;
     }
+    // In a column of 万元, 2000元 contradicts its header.
+    if (
+      findMultiplier(context.headerUnit) &&
+      !number.suffix &&
+      /[元圆块]$/.test(String(cell))
+    ) {
+      return new InvalidCell('unitMismatch');
+    }
     const unitText = number.suffix || context.headerUnit;
     const factor = unitText ? findFactor(unitText, context) : 1;
     return factor === undefined
@@ -83,6 +96,16 @@ function findProductUnitFactor(
     : findMultiplier(unitText);
 }
 
+function findQuantityFactor(
+  unitText: string,
+  context: CellContext,
+): number | undefined {
+  const [, multiplier, unit = ''] = MULTIPLIED_UNIT.exec(unitText) ?? [];
+  return multiplier && findUnit(unit) === context.productUnit
+    ? findMultiplier(multiplier)
+    : findProductUnitFactor(unitText, context);
+}
+
 function roundToTenth(value: number): number {
   return convertToFixedPoint(value, 1) / 10;
 }
@@ -98,7 +121,7 @@ export const parseUnitPrice = createNumberParser(
     convertToFixedPoint(value, minorDigits + UNIT_PRICE_EXTRA_DIGITS),
 );
 
-export const parseQuantity = createNumberParser(findProductUnitFactor, value =>
+export const parseQuantity = createNumberParser(findQuantityFactor, value =>
   convertToFixedPoint(value, QUANTITY_DIGITS),
 );
 
@@ -111,8 +134,14 @@ export const parseGsm = createNumberParser(findGsmPerUnit, roundToTenth);
 
 const parseLength = createNumberParser(findCentimetresPerUnit, roundToTenth);
 
-export const parseWidth: CellParser<number> = (cell, context) =>
-  parseLength(
-    typeof cell === 'string' ? cell.replace(WIDTH_LOWER_BOUND, '') : cell,
-    context,
-  );
+export const parseWidth: CellParser<number> = (cell, context) => {
+  const upperBound =
+    typeof cell === 'string' ? cell.replace(WIDTH_LOWER_BOUND, '') : cell;
+  const width = parseLength(upperBound, context);
+  return typeof width === 'number' && width < MIN_WIDTH_CM
+    ? parseLength(upperBound, {
+        ...context,
+        headerUnit: context.headerUnit || 'm',
+      })
+    : width;
+};

@@ -5,8 +5,8 @@ export const CURRENCY_SIGN = new RegExp(
   `(?:US|HK|NT|CN|JP|[ACRS])?\\p{Sc}|人民币|[元圆円块](?!\\d)|Rs\\.?|(?<![A-Z])(?:${CURRENCY_CODES})(?![A-Z])`,
   'u',
 );
-/** Signs of currencies that are written with a decimal point. */
-const POINT_LOCALE_SIGN = /[¥￥元円£₹]/;
+/** Signs of currencies that are written with a decimal point. `$1.250` stays ambiguous, because pesos use `$` too. */
+const POINT_LOCALE_SIGN = /[¥￥元円£₹]|(?<!R)\$ *\d+,/;
 const NUMBER_WITH_SUFFIX =
   /^([+-]?) *([.,]?\d(?:[\d.,' ]*\d)?)(e[+-]?\d+)?(.*)$/i;
 

@@ -22,8 +22,10 @@ const FORMULA_ERROR =
   /^#(N\/A|NAME\?|(DIV\/0|NULL|NUM|REF|VALUE|SPILL|CALC)!|##+)$/;
 /** How a spreadsheet saves a long barcode or phone number after dropping its last digits. */
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?E\+\d+$/i;
-/** CSV exports put an apostrophe before text that would otherwise be a formula. */
-const FORMULA_ESCAPE = /^'(?=[=+\-@])/;
+/** CSV exports put an apostrophe before text that would otherwise be a formula or a number. */
+const APOSTROPHE_ESCAPE = /^'(?=[=+\-@]|\d+$)/;
+/** Other exports keep leading zeros by writing `="008"`. */
+const FORMULA_ESCAPE = /^="([^"]*)"$/;
 
 function parseText(cell: string | number): string {
   return String(cell)
@@ -100,7 +102,9 @@ export function parseCell(
   }
   const parseValue = PARSERS[field] ?? parseText;
   return parseValue(
-    typeof cell === 'string' ? cell.replace(FORMULA_ESCAPE, '') : cell,
+    typeof cell === 'string'
+      ? cell.replace(APOSTROPHE_ESCAPE, '').replace(FORMULA_ESCAPE, '$1')
+      : cell,
     context,
   );
 }

@@ -1,8 +1,11 @@
-// read-excel-file reads an error cell such as #N/A as blank, and 8 with the number format 000 as 8.
-// These functions convert both to the text that a spreadsheet displays, before it reads them.
+// read-excel-file reads an error cell such as #N/A and a formula without a stored result as blank, and 8 with the
+// number format 000 as 8. These functions convert them to text before it reads them.
 
 const MAX_PADDED_DIGIT_COUNT = 20;
 const STYLED_INTEGER_CELL = /<c r="(\w+)" s="(\d+)"(?: t="n")?><v>(\d+)<\/v>/g;
+/** A formula whose result is empty text has `t="str"`, and does not match. */
+const UNCALCULATED_FORMULA_CELL =
+  /<c r="(\w+)"(?: s="\d+")?(?: t="n")?><f>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 
 /** Returns the digit count of each cell style whose number format pads with zeros, by style index. */
 export function findZeroPaddedStyles(stylesXml: string): Map<number, number> {
@@ -32,7 +35,9 @@ export function convertToDisplayedText(
   worksheetXml: string,
   zeroPaddedStyles: Map<number, number>,
 ): string {
-  const xml = worksheetXml.replaceAll(' t="e"', ' t="str"');
+  const xml = worksheetXml
+    .replaceAll(' t="e"', ' t="str"')
+    .replace(UNCALCULATED_FORMULA_CELL, '<c r="$1" t="str"><v>#N/A</v></c>');
   if (zeroPaddedStyles.size === 0) {
     return xml;
   }

@@ -9,20 +9,24 @@ const DELIMITERS = [',', ';', '\t'];
 type CountHeaders = (cells: string[]) => number;
 
 function decodeText(content: Uint8Array, encoding: Encoding): string {
+  const encodingError = new ApiError(
+    'unreadableFile',
+    `file is not text in the encoding ${encoding}`,
+    {reason: 'invalidEncoding', encodings: ENCODINGS},
+  );
   const decoder = new TextDecoder(encoding, {fatal: true});
+  let text: string;
   try {
     // Without `stream`, Node 20 decodes windows-1252 as Latin-1 and loses € and curly quotes.
-    return decoder.decode(content, {stream: true}) + decoder.decode();
+    text = decoder.decode(content, {stream: true}) + decoder.decode();
   } catch {
-    throw new ApiError(
-      'unreadableFile',
-      `file is not text in the encoding ${encoding}`,
-      {
-        reason: 'invalidEncoding',
-        encodings: ENCODINGS,
-      },
-    );
+    throw encodingError;
   }
+  // UTF-16 text can be valid in another encoding, with a NUL after each ASCII character.
+  if (text.includes('\n\0')) {
+    throw encodingError;
+  }
+  return text;
 }
 
 /** Selects the delimiter that yields the most known headers. Counting delimiters fails on title rows and decimal commas. */
@@ -86,5 +90,5 @@ export function readCsv(
       }
     },
   });
-  return {name: null, rows};
+  return {name: null, rows, mergedRanges: []};
 }

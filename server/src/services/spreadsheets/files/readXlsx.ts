@@ -3,8 +3,21 @@ import readXlsxFile, {type SheetData} from 'read-excel-file/universal';
 import {ApiError} from '../../../errors.js';
 import {convertToDisplayedText, findZeroPaddedStyles} from './displayedText.js';
 import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from './limits.js';
-import {type CellValue, type Sheet, type SheetRow, hasValue} from './sheet.js';
+import {listMergedRanges} from './mergedRanges.js';
+import {
+  type CellValue,
+  type MergedRange,
+  type Sheet,
+  type SheetRow,
+  hasValue,
+} from './sheet.js';
+import {listWorksheets} from './worksheetList.js';
 import {measureWorksheet} from './worksheetSize.js';
+
+interface PreparedWorkbook {
+  archive: Uint8Array;
+  mergedRangesBySheet: MergedRange[][];
+}
 
 /** fflate inflates an entry into a buffer of its declared size, so a false declaration cannot allocate more. */
 function unpackXmlEntries(content: Uint8Array): Unzipped {
@@ -23,11 +36,12 @@ function unpackXmlEntries(content: Uint8Array): Unzipped {
  * Returns an uncompressed copy of the workbook that is within the limits. read-excel-file has none of its own,
  * and allocates every cell between A1 and the last one.
  */
-function prepareWorkbook(content: Uint8Array): Uint8Array {
+function prepareWorkbook(content: Uint8Array): PreparedWorkbook {
   const entries = unpackXmlEntries(content);
-  const zeroPaddedStyles = findZeroPaddedStyles(
-    strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()),
-  );
+  const readEntry = (name: string): string =>
+    strFromU8(entries[name] ?? new Uint8Array());
+  const zeroPaddedStyles = findZeroPaddedStyles(readEntry('xl/styles.xml'));
+  const mergedRangesByPath = new Map<string, MergedRange[]>();
   let cellCount = 0;
   for (const [name, bytes] of Object.entries(entries)) {
     const xml = strFromU8(bytes);
@@ -38,9 +52,18 @@ function prepareWorkbook(content: Uint8Array): Uint8Array {
       enforceLimit('tooManyColumns', columnCount);
       enforceLimit('tooManyCells', cellCount);
       entries[name] = strToU8(convertToDisplayedText(xml, zeroPaddedStyles));
+      mergedRangesByPath.set(name, listMergedRanges(xml));
     }
   }
-  return zipSync(entries, {level: 0});
+  const {paths, workbookXml} = listWorksheets(
+    readEntry('xl/workbook.xml'),
+    readEntry('xl/_rels/workbook.xml.rels'),
+  );
+  entries['xl/workbook.xml'] = strToU8(workbookXml);
+  return {
+    archive: zipSync(entries, {level: 0}),
+    mergedRangesBySheet: paths.map(path => mergedRangesByPath.get(path) ?? []),
+  };
 }
 
 function convertCell(value: unknown): CellValue {
@@ -69,12 +92,20 @@ function countCharacters(sheets: Sheet[]): number {
   return characterCount;
 }
 
+/** Whether `content` starts like a ZIP archive, or like an XLS or password-protected workbook. */
+export function hasWorkbookSignature(content: Uint8Array): boolean {
+  const signature = Buffer.from(content.subarray(0, 4)).toString('hex');
+  return signature === '504b0304' || signature === 'd0cf11e0';
+}
+
 export async function readXlsx(content: Uint8Array): Promise<Sheet[]> {
   try {
-    const workbook = await readXlsxFile(new Blob([prepareWorkbook(content)]));
-    const sheets = workbook.map(({sheet, data}) => ({
+    const {archive, mergedRangesBySheet} = prepareWorkbook(content);
+    const workbook = await readXlsxFile(new Blob([archive]));
+    const sheets = workbook.map(({sheet, data}, index) => ({
       name: sheet,
       rows: convertRows(data),
+      mergedRanges: mergedRangesBySheet[index] ?? [],
     }));
     enforceLimit('tooMuchText', countCharacters(sheets));
     return sheets;

@@ -7,11 +7,19 @@ export interface SheetRow {
   cells: CellValue[];
 }
 
+/** A cell that is merged over several rows. */
+export interface MergedRange {
+  columnIndex: number;
+  firstRowNumber: number;
+  lastRowNumber: number;
+}
+
 export interface Sheet {
   /** Null for a CSV file. */
   name: string | null;
   /** Excludes blank rows. */
   rows: SheetRow[];
+  mergedRanges: MergedRange[];
 }
 
 const MAX_EXCERPT_LENGTH = 80;

@@ -19,6 +19,19 @@ export interface MappedColumn {
   decimalMark: DecimalMark | null;
 }
 
+function findColumnUnit(
+  table: Table,
+  columnIndex: number,
+  field: ImportField,
+): string {
+  const isMoney = field === 'openingBalance' || field === 'creditLimit';
+  return (
+    findHeaderUnit(table.headerRow.cells[columnIndex] ?? '') ||
+    table.columnUnits[columnIndex] ||
+    (isMoney ? table.moneyMultiplier : '')
+  );
+}
+
 function findColumnDecimalMarks(
   {dataRows}: Table,
   columnIndex: number,
@@ -53,7 +66,7 @@ export function createMappedColumns(
       ? {
           index,
           field,
-          headerUnit: findHeaderUnit(table.headerRow.cells[index] ?? ''),
+          headerUnit: findColumnUnit(table, index, field),
           decimalMark:
             requestedMark ??
             getConsistentMark(marksByColumn[index] ?? []) ??

@@ -1,47 +1,28 @@
 import {ApiError} from '../../../errors.js';
-import {isUnitText} from '../cells/numberParsers.js';
-import {CURRENCY_SIGN, parseNumberText} from '../cells/numberText.js';
 import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from '../files/limits.js';
 import {
   type CellValue,
+  type MergedRange,
   type Sheet,
   type SheetRow,
-  formatCell,
   hasValue,
 } from '../files/sheet.js';
-
-const TOTALS_LABEL =
-  /^((grand|sub-?)?totals?|(本页)?[合总總小共][计計]|汇总):?(\(.*\)|\d+(items|rows|项|条|家)?)?$/i;
+import {
+  findMoneyMultiplier,
+  isTotalsOrFooterRow,
+  parseUnitsRow,
+} from './rowKinds.js';
 
 export interface Table {
   sheetName: string | null;
   headerRow: SheetRow;
   dataRows: SheetRow[];
   skippedRowNumbers: number[];
-}
-
-function isTotalsLabel(text: string): boolean {
-  return TOTALS_LABEL.test(text.normalize('NFKC').replace(/\s/g, ''));
-}
-
-function isAmountOrUnit(text: string): boolean {
-  return (
-    !/\p{L}/u.test(text) || isUnitText(text) || parseNumberText(text) !== null
-  );
-}
-
-function isTotalsRow({cells}: SheetRow): boolean {
-  const [label = '', ...otherTexts] = cells.filter(hasValue).map(formatCell);
-  return isTotalsLabel(label) && otherTexts.every(isAmountOrUnit);
-}
-
-function isUnitsRow({cells}: SheetRow): boolean {
-  return cells.every(cell => {
-    const text = formatCell(cell)
-      .replace(CURRENCY_SIGN, '')
-      .replace(/[()[\]（）]/g, '');
-    return text === '' || isUnitText(text);
-  });
+  mergedRanges: MergedRange[];
+  /** From a row of units below the header. Empty without one. */
+  columnUnits: string[];
+  /** From the title rows. Empty when they name none. */
+  moneyMultiplier: string;
 }
 
 function hasSameCells(row: SheetRow, otherRow: SheetRow): boolean {
@@ -73,11 +54,15 @@ export function findTable(
   const {sheet, headerRow, index} = bestCandidate;
   const dataRows: SheetRow[] = [];
   const skippedRowNumbers: number[] = [];
+  const nextRow = sheet.rows[index + 1];
+  const columnUnits =
+    nextRow?.rowNumber === headerRow.rowNumber + 1
+      ? parseUnitsRow(nextRow)
+      : null;
   for (const row of sheet.rows.slice(index + 1)) {
-    const isBelowHeader = row.rowNumber === headerRow.rowNumber + 1;
     if (
-      (isBelowHeader && isUnitsRow(row)) ||
-      isTotalsRow(row) ||
+      (columnUnits && row === nextRow) ||
+      isTotalsOrFooterRow(row) ||
       hasSameCells(row, headerRow)
     ) {
       skippedRowNumbers.push(row.rowNumber);
@@ -86,5 +71,13 @@ export function findTable(
     }
   }
   enforceLimit('tooManyRows', dataRows.length);
-  return {sheetName: sheet.name, headerRow, dataRows, skippedRowNumbers};
+  return {
+    sheetName: sheet.name,
+    headerRow,
+    dataRows,
+    skippedRowNumbers,
+    mergedRanges: sheet.mergedRanges,
+    columnUnits: columnUnits ?? [],
+    moneyMultiplier: findMoneyMultiplier(sheet.rows.slice(0, index)),
+  };
 }

@@ -18,11 +18,11 @@ interface HeaderMatch {
   rank: number;
 }
 
-/** Splits `单价(元/米)` or `Price per kg` into the name and its annotations. */
+/** Splits `单价(元/米)`, `Width cm` or `Price per kg` into the name and its annotations. */
 function splitHeader(header: CellValue): string[] {
   return formatCell(header)
     .normalize('NFKC')
-    .split(/[()[\]【】/]| per /i)
+    .split(/[()[\]【】/]| per |(?=cm$)/i)
     .filter(part => part.trim() !== '');
 }
 

@@ -54,6 +54,14 @@ function findShiftedRows({headerRow, dataRows}: Table): Set<SheetRow> {
   );
 }
 
+/** Whether a row holds only what a blank form does: numbers, such as a serial number, in columns that are ignored. */
+function isUnusedRow({cells}: SheetRow, {columns}: RowFormat): boolean {
+  return (
+    !columns.some(({index}) => hasValue(cells[index] ?? '')) &&
+    cells.every(cell => Number.isFinite(Number(cell)))
+  );
+}
+
 /** An error without a field points at the first cell past the header. */
 function locateError(
   error: FieldError,
@@ -97,6 +105,9 @@ export function parseTable(table: Table, format: RowFormat): ParsedTable {
   for (const sheetRow of table.dataRows) {
     if (shiftedRows.has(sheetRow)) {
       rejectRow(sheetRow, [{field: null, code: 'extraCells'}]);
+      continue;
+    }
+    if (isUnusedRow(sheetRow, format)) {
       continue;
     }
     const result = parseRow(sheetRow.cells, format);
