@@ -1,12 +1,11 @@
-import {execFile} from 'node:child_process';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {promisify} from 'node:util';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {seedSamplePrices} from '../../dev/samplePrices.js';
 import {parsePriceCsv} from '../../src/services/priceIndex/parsePriceCsv.js';
 import {savePricePoints} from '../../src/services/priceIndex/priceIndex.service.js';
+import {runServerCommand} from '../support/commands.js';
 import {signUpOwner, useTestServer} from '../support/testServer.js';
 
 const server = useTestServer();
@@ -25,23 +24,11 @@ async function runImportCommand(csv, source) {
   const directory = await mkdtemp(join(tmpdir(), 'prices-'));
   onTestFinished(() => rm(directory, {recursive: true}));
   await writeFile(join(directory, 'prices.csv'), csv);
-  return promisify(execFile)(
-    process.execPath,
-    [
-      '--import',
-      'tsx',
-      'src/commands/importPrices.ts',
-      'prices.csv',
-      '--source',
-      source,
-    ],
-    {
-      env: {
-        ...process.env,
-        DATABASE_URL: server.context.config.DATABASE_URL,
-        INIT_CWD: directory,
-      },
-    },
+  return runServerCommand(
+    server,
+    'importPrices',
+    ['prices.csv', '--source', source],
+    {INIT_CWD: directory},
   );
 }
 
