@@ -2,6 +2,7 @@ import type {Quantity, UnitPrice} from '../../src/domain/numbers';
 
 export type PurchasesRoutes = {
   Suppliers: undefined;
+  SupplierForm: {supplierId: string} | undefined;
   SupplierProfile: {supplierId: string};
   Purchases: undefined;
   PurchaseForm:
@@ -16,5 +17,7 @@ export type PurchasesRoutes = {
       }
     | undefined;
   PurchaseDetail: {purchaseOrderId: string};
+  PurchaseEdit: {purchaseOrderId: string};
+  ReceiptForm: {purchaseOrderId: string};
   ReceiptDetail: {receiptId: string};
 };

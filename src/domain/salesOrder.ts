@@ -94,7 +94,7 @@ export function calculateRoundOffDiscount(
 export function deriveOrderState(
   order: {state: 'confirmed' | 'voided'; total: Money},
   openAmount: Money,
-): OrderState {
+): Exclude<OrderState, 'draft'> {
   if (order.state === 'voided') {
     return 'voided';
   }

@@ -5,6 +5,7 @@ export const returns = {
   search: 'Name or document number',
   empty: 'No returns yet',
   emptyHint: 'Start one here, or from the order that the goods came with.',
+  allKinds: 'All kinds',
   kinds: {sales: 'Sales', purchase: 'Purchase', processing: 'Processing'},
   states: {
     pending: 'Pending',
@@ -27,7 +28,6 @@ export const returns = {
   returnAll: 'Return all',
   credit: 'Credit',
   saved: 'Return saved',
-  source: 'Source',
   method: 'Refund method',
   methods: {offset: 'Offset on account', payout: 'Money back'},
   methodHints: {
@@ -48,7 +48,6 @@ export const returns = {
     saved: 'Refund saved',
     reverse: 'Reverse refund',
     reverseHint: 'An opposite entry cancels it, and the refund is open again.',
-    reversed: 'Refund reversed',
   },
   errors: {
     noReturnedGoods: 'Enter a quantity for at least one line.',

@@ -8,6 +8,7 @@ export const returns: Translation<typeof english> = {
   search: '名称或单号',
   empty: '还没有退货',
   emptyHint: '可以在这里新建，也可以从原单发起。',
+  allKinds: '全部类型',
   kinds: {sales: '销售', purchase: '采购', processing: '加工'},
   states: {pending: '待退款', partRefunded: '部分退款', refunded: '已退清'},
   partialLedger:
@@ -26,7 +27,6 @@ export const returns: Translation<typeof english> = {
   returnAll: '全退',
   credit: '退货金额',
   saved: '退货已保存',
-  source: '原单',
   method: '退款方式',
   methods: {offset: '抵扣货款', payout: '退钱'},
   methodHints: {
@@ -47,7 +47,6 @@ export const returns: Translation<typeof english> = {
     saved: '退款已保存',
     reverse: '冲销退款',
     reverseHint: '用一笔相反的记录冲销，这笔钱重新变为待退。',
-    reversed: '退款已冲销',
   },
   errors: {
     noReturnedGoods: '请至少填写一行退货数量。',

@@ -5,11 +5,9 @@ import {supplierTable} from '../../database/schema/parties';
 import type {Page, QueryContext} from '../context';
 import type {SupplierWithBalance} from './supplier.service';
 
-export const SUPPLIER_GROUPS = ['active', 'processors', 'archived'] as const;
-
 export interface SupplierFilter {
   search: string;
-  group: (typeof SUPPLIER_GROUPS)[number];
+  group: 'active' | 'processors' | 'archived';
 }
 
 export function listSuppliers(

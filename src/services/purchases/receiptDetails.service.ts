@@ -14,7 +14,7 @@ import {type ReceiptLineDetails, listReceiptLines} from './receiptLines';
 export interface ReceiptDetails {
   receipt: GoodsReceipt;
   supplierName: string;
-  paymentState: OrderState;
+  paymentState: Exclude<OrderState, 'draft'>;
   lines: ReceiptLineDetails[];
   /** The receipt's total with every price correction. */
   billedAmount: Money;

@@ -1,11 +1,21 @@
-import {AppError} from '../../domain/errors';
+import type {Unit} from '../../domain/enums';
+import {
+  AppError,
+  type ErrorDescription,
+  describeError,
+} from '../../domain/errors';
 import {
   type LineFigures,
   type ReturnRequest,
   getReturnableQuantity,
   measureReturn,
 } from '../../domain/goodsReturn';
-import {splitProportionally} from '../../domain/numbers';
+import {
+  type Money,
+  type Quantity,
+  multiplyAndDivide,
+  splitProportionally,
+} from '../../domain/numbers';
 import type {LineRoll} from '../../domain/rolls';
 import {
   type LineAllocation,
@@ -121,4 +131,42 @@ export function planReturnLine(
       .filter(roll => roll.quantity > 0),
     moves,
   };
+}
+
+export interface ReturnPreview {
+  amount: Money;
+  error: ErrorDescription | null;
+}
+
+/** Like `planReturnLine` for a form, which shows a refusal beside the line. */
+export function previewReturnLine(
+  line: SourceLine,
+  request: ReturnRequest,
+): ReturnPreview {
+  try {
+    return {amount: planReturnLine(line, request).amount, error: null};
+  } catch (error) {
+    if (error instanceof AppError) {
+      return {amount: 0, error: describeError(error)};
+    }
+    throw error;
+  }
+}
+
+/** Returns the unreturned quantity of `line` in `unit`, less any received goods that the shop no longer holds. */
+export function getMaximumReturn(line: SourceLine, unit: Unit): Quantity {
+  const {quantityOnHand, remaining} = line;
+  const returnableQuantity = getReturnableQuantity(line, unit) ?? 0;
+  if (quantityOnHand === null || quantityOnHand >= remaining.stockQuantity) {
+    return returnableQuantity;
+  }
+  const quantity = multiplyAndDivide(
+    returnableQuantity,
+    quantityOnHand,
+    remaining.stockQuantity,
+  );
+  const isRoundedUp =
+    (measureReturn(line, {unit, quantity, rolls: []})?.stockQuantity ?? 0) >
+    quantityOnHand;
+  return isRoundedUp ? quantity - 1 : quantity;
 }

@@ -12,6 +12,7 @@ import {matchesPartyOrNumber} from '../documentSearch';
 import {correctedTotalExpression} from '../purchases/receiptLines';
 
 export interface SourceSummary {
+  kind: ReturnKind;
   id: string;
   documentNumber: string;
   businessDate: BusinessDate;
@@ -51,6 +52,7 @@ export function listReturnSources(
   const {id, documentNumber, businessDate} = sourceTable;
   return db
     .select({
+      kind: sql<ReturnKind>`${kind}`,
       id,
       documentNumber,
       businessDate,

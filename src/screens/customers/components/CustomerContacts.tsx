@@ -9,7 +9,7 @@ import {buildEmailUrl, buildPhoneUrl} from '../../../utils/contactUrls';
 export function CustomerContacts({
   customer: {phone, email},
 }: {
-  customer: Customer;
+  customer: Pick<Customer, 'phone' | 'email'>;
 }): ReactElement {
   const {t} = useTranslation();
   const {showToast} = useFeedback();

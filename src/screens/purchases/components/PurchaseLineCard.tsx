@@ -1,0 +1,106 @@
+import {type ReactElement, useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  AppText,
+  NumberInput,
+  StockLineCard,
+  memoizeLine,
+} from '../../../components';
+import {useFormatter} from '../../../context/shopContext';
+import type {LineErrors, LineList} from '../../../hooks/useLineList';
+import {
+  type PurchasableProduct,
+  suggestPurchasePrice,
+} from '../../../services/purchases/purchasePrice.service';
+import {formatFieldValue} from '../../../utils/validation';
+import {
+  type PurchaseLineValues,
+  calculatePartialTotal,
+} from '../purchase.validation';
+
+interface PurchaseLineCardProps extends Pick<
+  LineList<PurchaseLineValues>,
+  'updateLine' | 'removeLine'
+> {
+  line: PurchaseLineValues;
+  stock: PurchasableProduct;
+  direction: 'planned' | 'inbound';
+  /** Replaces the last price. */
+  caption?: string;
+  errors: LineErrors<PurchaseLineValues>;
+}
+
+export const PurchaseLineCard = memoizeLine(function PurchaseLineCard({
+  line,
+  stock,
+  direction,
+  caption,
+  errors,
+  updateLine,
+  removeLine,
+}: PurchaseLineCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {
+    scales,
+    currencySymbol,
+    formatMoney,
+    formatUnit,
+    formatUnitPrice,
+    formatDate,
+  } = useFormatter();
+  const {key, unit, unitPrice, isPriceTyped} = line;
+  const {lastPurchase} = stock;
+  const suggestedPrice = formatFieldValue(
+    suggestPurchasePrice(stock, unit),
+    scales.unitPrice,
+    scales.money,
+  );
+
+  useEffect(() => {
+    if (!isPriceTyped && unitPrice !== suggestedPrice) {
+      updateLine(key, {unitPrice: suggestedPrice});
+    }
+  }, [isPriceTyped, key, suggestedPrice, unitPrice, updateLine]);
+
+  return (
+    <StockLineCard
+      direction={direction}
+      line={line}
+      stock={stock}
+      errors={errors}
+      autoFocus={line.quantity === ''}
+      onChange={update => updateLine(key, update)}
+      onRemove={() => removeLine(key)}
+      priceInput={
+        <NumberInput
+          label={t('lines.price')}
+          placeholder={t('lines.price')}
+          isLabelHidden
+          suffix={`${currencySymbol}/${formatUnit(unit)}`}
+          value={unitPrice}
+          error={errors.unitPrice}
+          onChange={text =>
+            updateLine(key, {unitPrice: text, isPriceTyped: true})
+          }
+        />
+      }>
+      <View className="flex-row items-center gap-3">
+        <AppText variant="caption" className="flex-1">
+          {caption ??
+            (lastPurchase &&
+              t('purchases.lastPrice', {
+                price: formatUnitPrice(
+                  lastPurchase.unitPrice,
+                  lastPurchase.unit,
+                ),
+                date: formatDate(lastPurchase.businessDate),
+              }))}
+        </AppText>
+        <AppText variant="heading">
+          {formatMoney(calculatePartialTotal([line], scales))}
+        </AppText>
+      </View>
+    </StockLineCard>
+  );
+});
