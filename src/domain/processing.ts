@@ -12,6 +12,9 @@ import {type FabricMeasurements, convertQuantity} from './units';
 export const FEE_BASES = ['perOutputUnit', 'perInputUnit', 'lumpSum'] as const;
 export type FeeBasis = (typeof FEE_BASES)[number];
 
+export const EXTRA_CATEGORIES = ['freight', 'packaging', 'other'] as const;
+export type ExtraCategory = (typeof EXTRA_CATEGORIES)[number];
+
 export const PROCESSING_STATES = [
   'draft',
   'sent',
@@ -143,18 +146,22 @@ export function calculateClosingFee(
     : Math.min(0, unchargedFee + totals.creditedFee);
 }
 
-/** The part of an open order's input, as a quantity or a value, that has not come back as output. */
-export function calculateUnprocessedShare(
-  total: number,
-  receivedQuantity: Quantity,
-  expectedQuantity: Quantity,
-): number {
-  return total - multiplyAndDivide(total, receivedQuantity, expectedQuantity);
-}
-
 interface MeasuredGoods {
   product: FabricMeasurements & {unit: Unit};
   quantity: Quantity;
+}
+
+/** Estimates the part of an open order's `input` that has not come back as output, to a tenth of a unit or a whole piece. */
+export function estimateInputAtProcessor(
+  {product, quantity}: MeasuredGoods,
+  receivedQuantity: Quantity,
+  expectedQuantity: Quantity,
+): Quantity {
+  const precision = product.unit === 'pcs' ? 1000 : 100;
+  const usedQuantity =
+    precision *
+    multiplyAndDivide(quantity, receivedQuantity, expectedQuantity * precision);
+  return Math.max(0, quantity - usedQuantity);
 }
 
 /**

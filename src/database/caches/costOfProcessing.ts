@@ -4,12 +4,10 @@ import type {LedgerKind} from '../../domain/enums';
 import {
   type Money,
   type Quantity,
+  multiplyAndDivide,
   splitProportionally,
 } from '../../domain/numbers';
-import {
-  type ProcessingState,
-  calculateUnprocessedShare,
-} from '../../domain/processing';
+import type {ProcessingState} from '../../domain/processing';
 import {sumQuantities} from '../../domain/stockAllocation';
 import {groupBy, removeDuplicates, sumBy} from '../../utils/collections';
 import {insertRows} from '../bulkInsert';
@@ -147,14 +145,14 @@ function valueOrder(sources: OrderSources): {
   const receivedQuantity = sumQuantities(outputLines);
   const isEnded = state === 'completed' || state === 'cancelled';
 
-  const unprocessedValue = isEnded
-    ? 0
-    : calculateUnprocessedShare(
+  const transferredValue = isEnded
+    ? inputValue + extras
+    : multiplyAndDivide(
         inputValue + extras,
         receivedQuantity,
         expectedQuantity,
       );
-  const outputValue = receivedQuantity > 0 ? totalValue - unprocessedValue : 0;
+  const outputValue = receivedQuantity > 0 ? transferredValue + fee : 0;
   const remainingValue = totalValue - outputValue;
   const linesByBatch = groupBy(outputLines, line => line.batchId);
   const batchIds = [...linesByBatch.keys()].sort();

@@ -12,7 +12,7 @@ import {
 } from '../../database/schema/stock';
 import type {BusinessDate} from '../../domain/dates';
 import type {Quantity} from '../../domain/numbers';
-import {OPEN_STATES, calculateUnprocessedShare} from '../../domain/processing';
+import {OPEN_STATES, estimateInputAtProcessor} from '../../domain/processing';
 import type {QueryContext} from '../context';
 
 /** What one open order still has at its processor from one batch. */
@@ -73,8 +73,8 @@ export async function listStockAtProcessors({
   return rows
     .map(({sentQuantity, receivedQuantity, expectedQuantity, ...stock}) => ({
       ...stock,
-      quantity: calculateUnprocessedShare(
-        sentQuantity,
+      quantity: estimateInputAtProcessor(
+        {product: stock.product, quantity: sentQuantity},
         receivedQuantity,
         expectedQuantity,
       ),

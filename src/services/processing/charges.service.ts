@@ -7,6 +7,7 @@ import {type BusinessDate, calculateDueDate} from '../../domain/dates';
 import type {PaymentMethod} from '../../domain/enums';
 import {AppError} from '../../domain/errors';
 import type {Money} from '../../domain/numbers';
+import type {ExtraCategory} from '../../domain/processing';
 import type {CommandContext} from '../context';
 import type {DocumentReference} from '../documents';
 import {buildLedgerEntry} from '../finance/ledgerPostings';
@@ -14,11 +15,11 @@ import {requireOperation} from './orderStatus';
 
 export interface ProcessingExtraInput {
   orderId: string;
-  /** What was paid for, such as freight. */
-  category: string;
+  category: ExtraCategory;
   amount: Money;
   /** Paid now, or owed to a supplier. */
   settlement: {paymentMethod: PaymentMethod} | {supplierId: string};
+  note?: string;
   businessDate?: BusinessDate;
 }
 
@@ -33,7 +34,7 @@ async function getDueDate(
   );
 }
 
-/** Builds the entry that changes the processor's balance by `amount`, unless it is 0. An order's fees are one bill. */
+/** Builds the entry that changes the processor's balance by `amount`, unless it is 0. Each lot's fee is a bill of its own. */
 export async function buildFeeEntries(
   context: CommandContext,
   order: ProcessingOrder,
@@ -49,7 +50,7 @@ export async function buildFeeEntries(
       kind: 'processingFee',
       partyType: 'supplier',
       partyId: order.processorId,
-      billId: order.id,
+      billId: reference.documentId,
       amount,
       dueDate:
         amount > 0
@@ -67,6 +68,7 @@ export async function addProcessingExtra(
     category,
     amount,
     settlement,
+    note,
     businessDate = context.today,
   }: ProcessingExtraInput,
 ): Promise<void> {
@@ -100,6 +102,7 @@ export async function addProcessingExtra(
       documentType: 'processingOrder',
       documentId: orderId,
       category,
+      note,
       businessDate,
       ...settlementFields,
     }),

@@ -2,6 +2,7 @@ import {buildCreation, buildLockedUpdate} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
 import {findRecord} from '../../database/records';
 import type {BusinessDate} from '../../domain/dates';
+import {AppError} from '../../domain/errors';
 import {splitProportionally} from '../../domain/numbers';
 import {calculateLotFee} from '../../domain/processing';
 import type {StockLine} from '../../domain/stockLine';
@@ -16,7 +17,7 @@ export interface IncomingGoodsInput {
   id: string;
   orderId: string;
   /** A lot of the order's output product. */
-  line: Omit<StockLine, 'productId'>;
+  line: StockLine;
   note?: string;
   businessDate?: BusinessDate;
 }
@@ -33,6 +34,9 @@ export async function receiveIncomingGoods(
   }
   const {order} = status;
   requireDateAfterSending(order, businessDate);
+  if (line.productId !== order.outputProductId) {
+    throw new AppError('conflict');
+  }
   const reference = {
     documentType: 'incomingGoods',
     documentId: id,
@@ -41,7 +45,7 @@ export async function receiveIncomingGoods(
   const {batchId, stockQuantity, rolls, changes} = await buildInboundPosting(
     context,
     {...reference, lineId: id},
-    {...line, productId: order.outputProductId, source: 'processing'},
+    {...line, source: 'processing'},
   );
   const rollQuantities = splitProportionally(
     stockQuantity,

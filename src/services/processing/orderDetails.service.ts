@@ -1,5 +1,7 @@
 import {eq} from 'drizzle-orm';
-import {findRecord, getRecord} from '../../database/records';
+import {sumOrZero} from '../../database/expressions';
+import {findRecord, getRecord, listRecordsById} from '../../database/records';
+import type {Product} from '../../database/schema/catalogue';
 import {
   type IncomingGoods,
   incomingGoodsTable,
@@ -9,7 +11,6 @@ import {
   goodsReturnTable,
   returnLineTable,
 } from '../../database/schema/returns';
-import {sumOrZero} from '../../database/expressions';
 import {type Batch, batchTable} from '../../database/schema/stock';
 import type {Quantity} from '../../domain/numbers';
 import {calculateShrinkage} from '../../domain/processing';
@@ -18,6 +19,8 @@ import {type OrderStatus, getOrderStatus} from './orderStatus';
 
 export interface ProcessingDetails extends OrderStatus {
   processorName: string;
+  /** The products of the order's `draftLines`. */
+  inputProducts: Product[];
   lots: {lot: IncomingGoods; batch: Batch}[];
   returns: {goodsReturn: GoodsReturn; quantity: Quantity}[];
   /** The share of the input that was lost. Null until the order completes, or when the units do not convert. */
@@ -40,6 +43,11 @@ export async function getProcessingDetails(
     ...status,
     processorName: (await getRecord(context, 'supplier', order.processorId))
       .name,
+    inputProducts: await listRecordsById(
+      context,
+      'product',
+      order.draftLines.map(line => line.productId),
+    ),
     lots: await db
       .select({lot: incomingGoodsTable, batch: batchTable})
       .from(incomingGoodsTable)

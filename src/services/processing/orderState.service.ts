@@ -5,7 +5,7 @@ import type {CommandContext} from '../context';
 import type {DocumentReference} from '../documents';
 import {buildFeeEntries} from './charges.service';
 import {requireOperation} from './orderStatus';
-import {buildInputReturn} from './unusedInput.service';
+import {buildInputReturns, listReturnableLines} from './unusedInput.service';
 
 /** What becomes of the cloth of an order that is cancelled after sending. */
 export type InputDisposal = 'bringBack' | 'writeOff';
@@ -61,17 +61,18 @@ export async function cancelProcessingOrder(
   {orderId, disposal}: {orderId: string; disposal: InputDisposal},
 ): Promise<void> {
   const {order, inputs} = await requireOperation(context, orderId, 'cancel');
-  const returnedInputs = disposal === 'bringBack' ? inputs : [];
+  const returnedLines =
+    disposal === 'bringBack' ? inputs.flatMap(listReturnableLines) : [];
   await commitMutation(context, 'cancelProcessingOrder', [
     buildLockedUpdate('processingOrder', order, {
       state: 'cancelled',
       closedDate: context.today,
     }),
-    ...returnedInputs.flatMap(input =>
-      buildInputReturn(context, getOrderReference(context, orderId), input, {
-        quantity: input.quantity,
-        rollIds: input.rolls.map(roll => roll.id),
-      }),
+    ...buildInputReturns(
+      context,
+      getOrderReference(context, orderId),
+      inputs,
+      returnedLines,
     ),
   ]);
 }

@@ -22,12 +22,9 @@ import {
   requireOperation,
 } from './orderStatus';
 
-export interface UnusedInputLine {
+/** A quantity, in the product's unit, of one sent roll or of the cloth that was sent without a roll list. */
+export interface UnusedInputLine extends LineRoll {
   batchId: string;
-  /** In the product's unit. */
-  quantity: Quantity;
-  /** The sent rolls that `quantity` refills, in order. What they do not hold comes back without a roll. */
-  rollIds: string[];
 }
 
 export interface UnusedInput {
@@ -36,41 +33,60 @@ export interface UnusedInput {
   businessDate?: BusinessDate;
 }
 
-/** Builds the moves that put `quantity` of `input` back into its batch. */
-export function buildInputReturn(
+/** Lists everything of `input` that can come back. */
+export function listReturnableLines({
+  batch,
+  quantity,
+  rolls,
+}: SentInput): UnusedInputLine[] {
+  return [
+    ...rolls.map(roll => ({rollId: roll.id, quantity: roll.quantity})),
+    {rollId: null, quantity: quantity - sumQuantities(rolls)},
+  ]
+    .filter(line => line.quantity > 0)
+    .map(line => ({...line, batchId: batch.id}));
+}
+
+function requireReturnable(input: SentInput, lines: UnusedInputLine[]): void {
+  const returnableLines = listReturnableLines(input);
+  for (const [rollId, rollLines] of groupBy(lines, line => line.rollId)) {
+    const requested = sumQuantities(rollLines);
+    const available = sumQuantities(
+      returnableLines.filter(line => line.rollId === rollId),
+    );
+    if (requested > available) {
+      const {name: product, unit} = input.product;
+      throw new AppError('unusedInputExceedsSent', {
+        product,
+        unit,
+        requested,
+        available,
+      });
+    }
+  }
+}
+
+/** Builds the moves that put `lines` of `inputs` back into their batches. */
+export function buildInputReturns(
   context: CommandContext,
   reference: DocumentReference,
-  input: SentInput,
-  {quantity, rollIds}: Omit<UnusedInputLine, 'batchId'>,
+  inputs: SentInput[],
+  lines: UnusedInputLine[],
 ): Change[] {
-  const {product, batch} = input;
-  if (quantity > input.quantity) {
-    throw new AppError('unusedInputExceedsSent', {
-      product: product.name,
-      unit: product.unit,
-      requested: quantity,
-      available: input.quantity,
-    });
-  }
-  const moves: LineRoll[] = [];
-  for (const rollId of new Set(rollIds)) {
-    const sentQuantity =
-      input.rolls.find(roll => roll.id === rollId)?.quantity ?? 0;
-    moves.push({
-      rollId,
-      quantity: Math.min(sentQuantity, quantity - sumQuantities(moves)),
-    });
-  }
-  moves.push({rollId: null, quantity: quantity - sumQuantities(moves)});
-  return buildStockMoves(
-    context,
-    reference,
-    {
-      productId: product.id,
-      batchId: batch.id,
-      moves: moves.filter(move => move.quantity > 0),
+  return [...groupBy(lines, line => line.batchId)].flatMap(
+    ([batchId, moves]) => {
+      const input = inputs.find(({batch}) => batch.id === batchId);
+      if (!input) {
+        throw new AppError('notFound', {entity: 'batch', id: batchId});
+      }
+      requireReturnable(input, moves);
+      return buildStockMoves(
+        context,
+        reference,
+        {productId: input.product.id, batchId, moves},
+        1,
+      );
     },
-    1,
   );
 }
 
@@ -102,7 +118,10 @@ export async function returnUnusedInput(
   const status = await requireOperation(context, orderId, 'returnInput');
   const {order} = status;
   requireDateAfterSending(order, businessDate);
-  if (lines.length === 0 || lines.some(line => !(line.quantity > 0))) {
+  if (lines.length === 0) {
+    throw new AppError('noUnusedInput');
+  }
+  if (lines.some(line => !(line.quantity > 0))) {
     throw new AppError('mustBePositive');
   }
   const reference = {
@@ -110,18 +129,7 @@ export async function returnUnusedInput(
     documentId: orderId,
     businessDate,
   } as const;
-  const moves = [...groupBy(lines, line => line.batchId)].flatMap(
-    ([batchId, batchLines]) => {
-      const input = status.inputs.find(({batch}) => batch.id === batchId);
-      if (!input) {
-        throw new AppError('notFound', {entity: 'batch', id: batchId});
-      }
-      return buildInputReturn(context, reference, input, {
-        quantity: sumQuantities(batchLines),
-        rollIds: batchLines.flatMap(line => line.rollIds),
-      });
-    },
-  );
+  const moves = buildInputReturns(context, reference, status.inputs, lines);
   const inputQuantity = status.inputQuantity - sumQuantities(lines);
   if (inputQuantity === 0) {
     throw new AppError('unusedInputIsEverything');

@@ -120,7 +120,13 @@ function checkIncomingGoods(staged: StagedMutation): void {
 function checkFees(staged: StagedMutation): void {
   for (const entry of staged.listCreated('ledgerEntry')) {
     if (entry.kind === 'processingFee' && !entry.reversesId) {
-      const order = findChangedOrder(staged, entry.billId);
+      const lot = staged
+        .listCreated('incomingGoods')
+        .find(({id}) => id === entry.documentId);
+      const order = findChangedOrder(
+        staged,
+        lot?.processingOrderId ?? entry.documentId,
+      );
       assertConsistent(
         entry.partyType === 'supplier' &&
           entry.partyId === order?.processorId &&
