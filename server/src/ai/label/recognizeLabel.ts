@@ -6,7 +6,7 @@ import {parseLabel} from './parser/parseLabel.js';
 
 export const LABEL_WORKER: WorkerDefinition = {
   moduleUrl: new URL('./label.worker.js', import.meta.url),
-  timeoutMs: 20_000,
+  timeoutMs: 25_000,
   maxThreads: 2,
   maxQueueLength: 8,
 };

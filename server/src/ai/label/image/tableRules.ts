@@ -7,6 +7,8 @@ const MIN_HORIZONTAL_LENGTH = TEXT_HEIGHT * 4;
 const MIN_VERTICAL_LENGTH = TEXT_HEIGHT * 2.5;
 /** Covers the blurred edge of a rule, which is below the ink threshold. */
 const EDGE_MARGIN = 2;
+/** Perspective slants a vertical rule, so a run may continue in a neighbouring column. */
+const SLANT_OFFSETS = [0, -EDGE_MARGIN, EDGE_MARGIN];
 
 /** Returns the start and length of each run of at least `minLength` ink pixels. */
 function findRuns(
@@ -36,18 +38,19 @@ export function eraseTableRules({mask, darkness}: InkMap): void {
       MIN_HORIZONTAL_LENGTH,
       x => getPixel(mask, x, top) === 1,
     );
-    rules.push(...runs.map(([left, width]) => ({left, top, width, height: 1})));
+    rules.push(
+      ...runs.map(([left, width]) =>
+        padBox({left, top, width, height: 1}, EDGE_MARGIN, mask),
+      ),
+    );
   }
   for (let left = 0; left < mask.width; left++) {
-    const runs = findRuns(
-      mask.height,
-      MIN_VERTICAL_LENGTH,
-      y => getPixel(mask, left, y) === 1,
+    const runs = findRuns(mask.height, MIN_VERTICAL_LENGTH, y =>
+      SLANT_OFFSETS.some(offset => getPixel(mask, left + offset, y) === 1),
     );
     rules.push(...runs.map(([top, height]) => ({left, top, width: 1, height})));
   }
-  for (const rule of rules) {
-    const {left, top, width, height} = padBox(rule, EDGE_MARGIN, mask);
+  for (const {left, top, width, height} of rules) {
     for (let y = top; y < top + height; y++) {
       const start = y * mask.width + left;
       mask.pixels.fill(0, start, start + width);

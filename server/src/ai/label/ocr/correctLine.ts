@@ -35,6 +35,11 @@ const CORRECTIONS: Correction[] = [
   },
   {pattern: /(?<=\d[sd]? ?)[x×*]{2,3}(?= ?\d)/gi, replacement: '×'},
   {pattern: /(?<=\d ?)g\/m(?:z2|[?*°'’"”^®z])/gi, replacement: 'g/m2'},
+  {
+    context: WIDTH_CAPTION,
+    pattern: /(?<=\d ?)(?:em|crn)\b/gi,
+    replacement: 'cm',
+  },
   {pattern: /氧纶/g, replacement: '氨纶'},
   {
     pattern: /(?<=(?:width|门幅|幅宽)[\s:]*)(1|2(?=\d\d))(\d\d?)(?= ?[m米]$)/gi,

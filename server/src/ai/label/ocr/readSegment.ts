@@ -104,11 +104,12 @@ export async function readSegment(
 }
 
 /** Percentages that total 100 confirm a reading of any confidence. */
-export function isPlausible({text, confidence}: Reading): boolean {
-  return (
-    confidence >= MIN_CONFIDENCE ||
-    (text.includes('%') && parseLabel(text).composition !== null)
-  );
+export function hasCompleteBlend({text}: Reading): boolean {
+  return text.includes('%') && parseLabel(text).composition !== null;
+}
+
+function isPlausible(reading: Reading): boolean {
+  return reading.confidence >= MIN_CONFIDENCE || hasCompleteBlend(reading);
 }
 
 function getDigits({text}: Reading): string {

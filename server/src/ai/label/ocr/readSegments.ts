@@ -1,5 +1,7 @@
 import {
+  type Box,
   clusterBoxes,
+  getHorizontalGap,
   getVerticalGap,
   getVerticalOverlap,
   mergeBoxes,
@@ -11,7 +13,7 @@ import {countLabelFields} from '../parser/parseLabel.js';
 import {correctLine} from './correctLine.js';
 import {
   type SegmentReading,
-  isPlausible,
+  hasCompleteBlend,
   readSegment,
   verifyReading,
 } from './readSegment.js';
@@ -19,24 +21,34 @@ import type {Engines, Reading} from './tesseract.js';
 
 /** An orientation is abandoned when none of its first segments is legible. */
 const PROBE_SEGMENT_COUNT = 4;
+/** Later segments are read only near a caption or value. The rest are the pattern of the cloth. */
+const SEARCH_SEGMENT_COUNT = 14;
 const LEGIBLE_CONFIDENCE = 75;
 
 const MAX_ROW_GAP = TEXT_HEIGHT * 5;
+const MAX_COLUMN_GAP = TEXT_HEIGHT * 25;
 
-function hasLabelContent(reading: Reading): boolean {
-  const {text} = reading;
+/** A row of dots or checks is read confidently too, but as one or two repeated characters. */
+function isLegible({text, confidence}: Reading): boolean {
+  const characters = new Set(text.toLowerCase().match(/[\p{L}\d%]/gu));
+  return confidence >= LEGIBLE_CONFIDENCE && characters.size >= 4;
+}
+
+/** A caption, or a value too long to be a misread motif. */
+function isLabelEvidence(reading: Reading): boolean {
+  const {text, confidence} = reading;
   return (
-    isPlausible(reading) &&
-    (listCaptionFields(text).length > 0 || countLabelFields(text) > 0)
+    (confidence >= LEGIBLE_CONFIDENCE && listCaptionFields(text).length > 0) ||
+    (isLegible(reading) && countLabelFields(text) > 0) ||
+    hasCompleteBlend(reading)
   );
 }
 
-/** A row of dots or checks is read confidently too, but as one or two repeated characters. */
-function isLegible(reading: Reading): boolean {
-  const characters = new Set(reading.text.toLowerCase().match(/[\p{L}\d%]/gu));
-  return (
-    (reading.confidence >= LEGIBLE_CONFIDENCE && characters.size >= 5) ||
-    hasLabelContent(reading)
+function isNearAny(segment: Box, others: Box[]): boolean {
+  return others.some(
+    other =>
+      getVerticalGap(segment, other) < MAX_ROW_GAP &&
+      getHorizontalGap(segment, other) < MAX_COLUMN_GAP,
   );
 }
 
@@ -63,21 +75,28 @@ export async function readSegments(
   segments: TextSegment[],
 ): Promise<string> {
   const readings: SegmentReading[] = [];
-  for (const segment of segments) {
-    if (readings.length === PROBE_SEGMENT_COUNT && !readings.some(isLegible)) {
+  const evidence: SegmentReading[] = [];
+  for (const [index, segment] of segments.entries()) {
+    if (
+      index === PROBE_SEGMENT_COUNT &&
+      evidence.length === 0 &&
+      !readings.some(isLegible)
+    ) {
       return '';
     }
-    readings.push({...segment, ...(await readSegment(engines, segment))});
+    if (index < SEARCH_SEGMENT_COUNT || isNearAny(segment, evidence)) {
+      const reading = {...segment, ...(await readSegment(engines, segment))};
+      readings.push(reading);
+      if (isLabelEvidence(reading)) {
+        evidence.push(reading);
+      }
+    }
   }
-  const labelReadings = readings.filter(hasLabelContent);
   const verifiedReadings: SegmentReading[] = [];
-  for (const reading of readings) {
-    // Rows far from every caption and value are the pattern of the cloth.
-    const isOnLabel = labelReadings.some(
-      other => getVerticalGap(reading, other) < MAX_ROW_GAP,
-    );
-    const verifiedReading =
-      isOnLabel && (await verifyReading(engines, reading));
+  for (const reading of readings.filter(segment =>
+    isNearAny(segment, evidence),
+  )) {
+    const verifiedReading = await verifyReading(engines, reading);
     if (verifiedReading) {
       verifiedReadings.push({...reading, ...verifiedReading});
     }

@@ -35,7 +35,7 @@ function findWidthsCm(text: string): number[] {
 /** The usual widths in metres, inches and centimetres do not overlap. */
 function findUnitlessWidthsCm(value: string): number[] {
   return findMeasurements(
-    /^[\d./-]+(?![\d./-]| ?(?:[%克米码]|g|oz|[cm]?m\b|y(?:ar)?ds?\b))/i.exec(
+    /^[\d./-]+(?![\w./-]| ?(?:[%克米码]|g|oz|[cm]?m\b|y(?:ar)?ds?\b))/i.exec(
       value,
     )?.[0] ?? '',
     '',
