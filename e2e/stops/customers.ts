@@ -10,6 +10,15 @@ export const customersStops: TourStop[] = [
     ],
   },
   {
+    name: 'customers-profile',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      messages.common.tabs.More,
+      messages.settings.links.Customers,
+      'Lin',
+    ],
+  },
+  {
     name: 'customers-new',
     roles: ['owner', 'sales'],
     getSteps: messages => [

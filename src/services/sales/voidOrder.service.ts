@@ -1,30 +1,35 @@
-import {eq} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
+import type {Change} from '../../../models';
 import {buildLockedUpdate} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
 import {getRecord} from '../../database/records';
-import type {LedgerEntry} from '../../database/schema/ledger';
+import {ledgerEntryTable} from '../../database/schema/ledger';
 import {goodsReturnTable} from '../../database/schema/returns';
-import type {SalesOrder} from '../../database/schema/sales';
 import {AppError} from '../../domain/errors';
 import {type CommandContext, requirePermission} from '../context';
+import {IS_EFFECTIVE_ENTRY} from '../finance/entryConditions';
 import {buildPartyLock} from '../finance/ledgerPostings';
 import {buildDocumentReversals, buildLedgerReversal} from '../reversals';
-import {listBillEntries} from './billEntries';
 
-/** A write-off is not money, so it cannot stay as credit. Nor can a walk-in's receipt, which has no account to stay on. */
-async function listSettlementsToReverse(
+/** A walk-in has no account to hold credit, so their payment is handed back. */
+async function buildWalkInRefunds(
   context: CommandContext,
-  order: SalesOrder,
-): Promise<LedgerEntry[]> {
-  const entries = await listBillEntries(context, order);
-  const reversedIds = new Set(entries.map(entry => entry.reversesId));
-  return entries.filter(
-    ({id, kind, reversesId}) =>
-      reversesId === null &&
-      !reversedIds.has(id) &&
-      (kind === 'writeOff' ||
-        (kind === 'receipt' && order.customerId === null)),
-  );
+  orderId: string,
+  reason: string,
+): Promise<Change[]> {
+  const receipts = await context.db
+    .select()
+    .from(ledgerEntryTable)
+    .where(
+      and(
+        eq(ledgerEntryTable.billId, orderId),
+        eq(ledgerEntryTable.kind, 'receipt'),
+        IS_EFFECTIVE_ENTRY,
+      ),
+    );
+  return receipts
+    .filter(receipt => receipt.partyId === null)
+    .map(receipt => buildLedgerReversal(context, receipt, reason));
 }
 
 /** Reverses the order's stock moves and debt, dated today. A customer's receipts stay as credit. */
@@ -48,7 +53,6 @@ export async function voidSalesOrder(
   ) {
     throw new AppError('orderHasReturn');
   }
-  const settlements = await listSettlementsToReverse(context, order);
   await commitMutation(context, 'voidSalesOrder', [
     buildLockedUpdate('salesOrder', order, {
       state: 'voided',
@@ -56,10 +60,9 @@ export async function voidSalesOrder(
       voidDate: context.today,
     }),
     ...(await buildDocumentReversals(context, orderId, reason)),
-    ...settlements.map(entry => buildLedgerReversal(context, entry, reason)),
-    // A write-off takes this lock, so one from another phone cannot escape the reversal.
+    // A write-off locks the customer too, so one from another phone cannot escape the reversal.
     ...(order.customerId === null
-      ? []
+      ? await buildWalkInRefunds(context, orderId, reason)
       : [
           await buildPartyLock(context, {
             partyType: 'customer',
