@@ -1,9 +1,11 @@
-import {eq, lt} from 'drizzle-orm';
+import {inArray, lt} from 'drizzle-orm';
 import {batchStockTable} from '../database/schema/caches';
-import {outboxTable} from '../database/schema/local';
+import {UNACCEPTED_STATES, outboxTable} from '../database/schema/local';
 import {type Permission, hasPermission} from '../domain/permissions';
 import type {Messages} from '../i18n/messages';
 import type {QueryContext} from './context';
+import {countSimilarPayments} from './finance/similarPayments.service';
+import {countDueReminders} from './reminders/reminder.service';
 import {countPendingApprovals} from './sales/draftList.service';
 
 export type AlertKind = keyof Messages['settings']['alerts']['kinds'];
@@ -23,12 +25,18 @@ const ALERT_SOURCES: AlertSource[] = [
   {
     kind: 'rejectedChanges',
     countRecords: ({db}) =>
-      db.$count(outboxTable, eq(outboxTable.state, 'rejected')),
+      db.$count(outboxTable, inArray(outboxTable.state, UNACCEPTED_STATES)),
   },
   {
     kind: 'pendingApprovals',
     permission: 'manageCredit',
     countRecords: countPendingApprovals,
+  },
+  {kind: 'dueReminders', permission: 'sell', countRecords: countDueReminders},
+  {
+    kind: 'similarPayments',
+    permission: 'manageFinance',
+    countRecords: countSimilarPayments,
   },
   {
     kind: 'negativeStock',

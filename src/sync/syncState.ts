@@ -1,6 +1,10 @@
-import {eq, inArray} from 'drizzle-orm';
+import {inArray} from 'drizzle-orm';
 import {defineLocalValue} from '../database/localState';
-import {UNSENT_STATES, outboxTable} from '../database/schema/local';
+import {
+  UNACCEPTED_STATES,
+  UNSENT_STATES,
+  outboxTable,
+} from '../database/schema/local';
 import type {Reader, Transaction} from '../database/transaction';
 import type {Role} from '../domain/enums';
 import type {Session} from '../domain/session';
@@ -51,7 +55,7 @@ export async function getOutboxCounts(reader: Reader): Promise<OutboxCounts> {
     pendingCount: await countUnsentEntries(reader),
     rejectedCount: await reader.db.$count(
       outboxTable,
-      eq(outboxTable.state, 'rejected'),
+      inArray(outboxTable.state, UNACCEPTED_STATES),
     ),
   };
 }

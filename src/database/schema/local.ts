@@ -13,6 +13,9 @@ export const UNSENT_STATES = ['pending', 'resubmitted'] as const;
 /** A `replaying` entry is sent again to a server that was restored from a dump. It has no local rows either. */
 export const QUEUED_STATES = [...UNSENT_STATES, 'replaying'] as const;
 
+/** The entries that stay out of the books until their author or another phone acts. */
+export const UNACCEPTED_STATES = ['rejected', 'replaying'] as const;
+
 export const outboxTable = sqliteTable(
   'outbox',
   {

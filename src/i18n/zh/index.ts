@@ -1,4 +1,5 @@
 export {analysis} from './analysis';
+export {audit} from './audit';
 export {auth} from './auth';
 export {calculator} from './calculator';
 export {common} from './common';
