@@ -68,6 +68,9 @@ export function findReversalRefusal(
 }
 
 /** The unsigned size of an entry, whether it moves a balance, cash or both. */
-export function getEntryMagnitude(entry: {amount: Money; cashAmount: Money}): Money {
+export function getEntryMagnitude(entry: {
+  amount: Money;
+  cashAmount: Money;
+}): Money {
   return Math.abs(entry.amount || entry.cashAmount);
 }

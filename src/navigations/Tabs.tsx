@@ -7,6 +7,7 @@ import type {TabRoutes} from '../../models/navigation';
 import {AppText, Icon} from '../components';
 import {usePermittedItems} from '../context/shopContext';
 import {DashboardScreen} from '../screens/dashboard/dashboard.screen';
+import {FinanceScreen} from '../screens/finance/finance.screen';
 import {MoreScreen} from '../screens/more/more.screen';
 import {SalesScreen} from '../screens/sales/sales.screen';
 import {StockScreen} from '../screens/stock/stock.screen';
@@ -21,6 +22,12 @@ const TABS: TabDefinition[] = [
   {name: 'Dashboard', icon: 'home', component: DashboardScreen},
   {name: 'Sales', icon: 'receipt', component: SalesScreen, permission: 'sell'},
   {name: 'Stock', icon: 'layers', component: StockScreen},
+  {
+    name: 'Finance',
+    icon: 'wallet',
+    component: FinanceScreen,
+    permission: 'sell',
+  },
   {name: 'More', icon: 'grid', component: MoreScreen},
 ];
 

@@ -1,9 +1,16 @@
+import {and, desc, eq, ne, sql} from 'drizzle-orm';
 import {commitMutation} from '../../database/commitMutation';
-import type {BusinessDate} from '../../domain/dates';
+import {isInDateRange, sumOrZero} from '../../database/expressions';
+import {ledgerEntryTable} from '../../database/schema/ledger';
+import type {BusinessDate, DateRange} from '../../domain/dates';
 import type {PaymentMethod} from '../../domain/enums';
 import type {CashCategory, CashEntryKind} from '../../domain/ledger';
 import type {Money} from '../../domain/numbers';
-import {type CommandContext, requirePermission} from '../context';
+import {
+  type CommandContext,
+  type QueryContext,
+  requirePermission,
+} from '../context';
 import {buildLedgerEntry, requirePositiveAmount} from './ledgerPostings';
 
 export interface CashEntryInput {
@@ -42,4 +49,25 @@ export async function recordCashEntry(
       businessDate,
     }),
   ]);
+}
+
+/** Sums the expenses of `dateRange` by category, largest first. */
+export function listExpenseTotals(
+  context: QueryContext,
+  dateRange: DateRange,
+): Promise<{category: string; amount: Money}[]> {
+  requirePermission(context, 'manageFinance');
+  const amount = sumOrZero(sql`-${ledgerEntryTable.cashAmount}`);
+  return context.db
+    .select({category: ledgerEntryTable.category, amount})
+    .from(ledgerEntryTable)
+    .where(
+      and(
+        isInDateRange(ledgerEntryTable.businessDate, dateRange),
+        eq(ledgerEntryTable.kind, 'expense'),
+      ),
+    )
+    .groupBy(ledgerEntryTable.category)
+    .having(ne(amount, 0))
+    .orderBy(desc(amount));
 }

@@ -13,6 +13,7 @@ import {LENGTH_UNITS} from '../../../domain/enums';
 import {shopApi} from '../../../features/shop/shopApi';
 import {useAction} from '../../../hooks/useAction';
 import {useCommand} from '../../../hooks/useCommand';
+import {WriteOffCapInput} from '../../finance/components/WriteOffCapInput';
 
 export function ShopSettings(): ReactElement {
   const {t} = useTranslation();
@@ -42,6 +43,7 @@ export function ShopSettings(): ReactElement {
         value={shop.currency}
         onChange={currency => updateShop({currency})}
       />
+      <WriteOffCapInput />
     </Section>
   );
 }
