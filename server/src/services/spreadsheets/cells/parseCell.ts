@@ -96,15 +96,16 @@ export function parseCell(
   if (cell === '') {
     return undefined;
   }
+  const parseValue = PARSERS[field] ?? parseText;
+  if (typeof cell === 'number') {
+    return parseValue(cell, context);
+  }
   // No field is a date: a date is a value such as 3-12 that the spreadsheet converted.
-  if (cell instanceof Date || FORMULA_ERROR.test(String(cell))) {
+  if (cell instanceof Date || FORMULA_ERROR.test(cell)) {
     return new InvalidCell('invalidValue');
   }
-  const parseValue = PARSERS[field] ?? parseText;
   return parseValue(
-    typeof cell === 'string'
-      ? cell.replace(APOSTROPHE_ESCAPE, '').replace(FORMULA_ESCAPE, '$1')
-      : cell,
+    cell.replace(APOSTROPHE_ESCAPE, '').replace(FORMULA_ESCAPE, '$1'),
     context,
   );
 }
