@@ -14,6 +14,7 @@ import {
   splitIntoPositiveShares,
 } from './numbers';
 import {type Permission, hasPermission} from './permissions';
+import {type CreditedLine, calculateCredit} from './returnCredit';
 import type {LineRoll} from './rolls';
 import type {RollStock, StockProduct} from './stockLine';
 import {convertQuantity} from './units';
@@ -68,12 +69,10 @@ export interface LineFigures extends QuantityPair {
 }
 
 /** A sales line, a receipt line or a lot of incoming goods. */
-export interface ReturnableLine {
+export interface ReturnableLine extends CreditedLine {
   product: StockProduct;
   unit: Unit;
-  /** The whole line. Its `amount` is net of deductions, the order discount and price corrections. */
   total: LineFigures;
-  /** The part that is not returned yet. */
   remaining: LineFigures;
   /** The tracked rolls that can still be returned. */
   rolls: (RollStock & QuantityPair)[];
@@ -106,21 +105,6 @@ export function getReturnableQuantity(
   );
 }
 
-/** Returns the value of the `remainingQuantity` of a line. It rounds the running total of what was returned. */
-export function calculateRemainingAmount(
-  total: {quantity: Quantity; amount: Money},
-  remainingQuantity: Quantity,
-): Money {
-  return (
-    total.amount -
-    multiplyAndDivide(
-      total.amount,
-      total.quantity - remainingQuantity,
-      total.quantity,
-    )
-  );
-}
-
 /** A positive share never rounds down to nothing. */
 function scaleQuantity(
   quantity: Quantity,
@@ -138,7 +122,7 @@ export function measureReturn(
   line: ReturnableLine,
   request: ReturnRequest,
 ): ReturnMeasurement | null {
-  const {total, remaining} = line;
+  const {remaining} = line;
   const returnableQuantity = getReturnableQuantity(line, request.unit) ?? 0;
   if (!(request.quantity > 0) || request.quantity > returnableQuantity) {
     return null;
@@ -168,10 +152,11 @@ export function measureReturn(
   return {
     quantity,
     stockQuantity,
-    amount: Math.max(
-      0,
-      remaining.amount -
-        calculateRemainingAmount(total, remaining.quantity - quantity),
+    amount: calculateCredit(
+      line,
+      isLastReturn || request.rolls.length === 0
+        ? [quantity]
+        : request.rolls.map(roll => roll.quantity),
     ),
     stockRolls: splitIntoPositiveShares(stockQuantity, rollStockQuantities).map(
       (rollQuantity, index) => ({

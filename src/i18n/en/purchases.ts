@@ -114,9 +114,12 @@ export const purchases = {
     purchaseIsOrdered:
       '{{number}} is already placed, and nothing has arrived yet.',
     purchaseIsPartReceived:
-      'Part of {{number}} has arrived. Close it short, or void its receipts first.',
+      '{{number}} has already brought {{received, quantity}} of {{ordered, quantity}} of {{product}}. Close it short, or void its receipts first.',
     purchaseIsReceived:
-      '{{number}} is complete. Enter further goods as a new purchase.',
+      '{{number}} is complete, with {{received, quantity}} of {{ordered, quantity}} of {{product}}. Enter further goods as a new purchase.',
+    purchaseHasReceipt: 'Goods of {{number}} were received on another phone.',
+    purchaseIsClosed:
+      '{{number}} was closed. Enter further goods as a new purchase.',
     purchaseIsCancelled: '{{number}} was cancelled.',
     purchaseLinesChanged:
       'The order was edited meanwhile. Open it again to receive goods.',

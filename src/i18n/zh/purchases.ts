@@ -105,8 +105,11 @@ export const purchases: Translation<typeof english> = {
     purchaseIsDraft: '{{number}} 还是草稿，请先下单。',
     purchaseIsOrdered: '{{number}} 已下单，还没有到货。',
     purchaseIsPartReceived:
-      '{{number}} 已部分到货。请直接结单，或先作废入库单。',
-    purchaseIsReceived: '{{number}} 已完成，再到的货请新建采购。',
+      '{{number}} 的{{product}}订了 {{ordered, quantity}}，已到 {{received, quantity}}。请直接结单，或先作废入库单。',
+    purchaseIsReceived:
+      '{{number}} 已完成：{{product}}订了 {{ordered, quantity}}，已到 {{received, quantity}}。再到的货请新建采购。',
+    purchaseHasReceipt: '{{number}} 已在另一台手机上入库。',
+    purchaseIsClosed: '{{number}} 已结单，再到的货请新建采购。',
     purchaseIsCancelled: '{{number}} 已取消。',
     purchaseLinesChanged: '采购单刚被修改过，请重新打开后再入库。',
     priceUnchanged: '与现在的单价相同。',

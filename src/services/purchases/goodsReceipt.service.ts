@@ -26,7 +26,7 @@ import {
   buildPurchaseOrder,
   validatePricedLines,
 } from './purchaseOrder.service';
-import {requirePurchaseAction} from './purchaseState';
+import {requirePurchaseAction} from './purchaseActions';
 
 export interface ImmediatePayment {
   paidAmount?: Money;

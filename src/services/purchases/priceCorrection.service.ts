@@ -5,7 +5,7 @@ import {commitMutation} from '../../database/commitMutation';
 import {getRecord} from '../../database/records';
 import {priceCorrectionTable} from '../../database/schema/purchases';
 import {AppError} from '../../domain/errors';
-import {calculateRemainingAmount} from '../../domain/goodsReturn';
+import {calculateRemainingAmount} from '../../domain/returnCredit';
 import {
   type Money,
   type UnitPrice,

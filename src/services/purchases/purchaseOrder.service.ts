@@ -16,7 +16,7 @@ import {
 import {type CommandContext, requirePermission} from '../context';
 import {getAuthorFields, issueDocumentNumber} from '../documents';
 import {requireStockQuantity} from '../stock/stockPostings';
-import {requirePurchaseAction} from './purchaseState';
+import {requirePurchaseAction} from './purchaseActions';
 
 export interface PurchaseInput {
   /** Chosen when the form opens, so that saving the same form twice creates one order. */

@@ -37,6 +37,18 @@ export interface ReturnSource extends Omit<SourceDocument, 'postedLines'> {
   lines: SourceLine[];
 }
 
+function getRollDeduction({
+  rollDeduction,
+  rolls,
+}: PostedLine): ReturnableLine['rollDeduction'] {
+  return rollDeduction && rolls.length > 0
+    ? {
+        quantityPerRoll: rollDeduction,
+        rollQuantities: rolls.map(roll => roll.quantity),
+      }
+    : null;
+}
+
 function subtractReturns(
   line: PostedLine,
   returnLines: ReturnLine[],
@@ -163,6 +175,7 @@ async function listSourceLines(
       batchNumber,
       unit,
       total: {quantity, stockQuantity, amount},
+      rollDeduction: getRollDeduction(line),
       remaining: subtractReturns(line, lineReturns),
       rolls,
       quantityOnHand:

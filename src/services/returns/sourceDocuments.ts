@@ -6,7 +6,11 @@ import {salesLineTable} from '../../database/schema/sales';
 import type {BusinessDate} from '../../domain/dates';
 import type {ReturnKind, Unit} from '../../domain/enums';
 import type {LineFigures} from '../../domain/goodsReturn';
-import {type Money, calculateLineAmount} from '../../domain/numbers';
+import {
+  type Money,
+  type Quantity,
+  calculateLineAmount,
+} from '../../domain/numbers';
 import type {LineRoll} from '../../domain/rolls';
 import type {QueryContext} from '../context';
 import {listReceiptLines} from '../purchases/receiptLines';
@@ -18,6 +22,8 @@ export interface PostedLine extends LineFigures {
   batchId: string;
   unit: Unit;
   rolls: LineRoll[];
+  /** What a sales line did not bill of each roll. */
+  rollDeduction?: Quantity;
   /** What the party was charged. It differs from `amount` when a price was corrected after a return. */
   billedAmount: Money;
   /** The document that posted the line's stock moves. */

@@ -12,21 +12,18 @@ export async function checkReturnPayouts(
   for (const returnId of new Set(
     payouts.flatMap(entry => entry.documentId ?? []),
   )) {
-    const {partyId, refundAmount} = requireLock(
+    const {partyId, sourceId, refundAmount} = requireLock(
       staged,
       'goodsReturn',
       returnId,
     ).after;
     const entries = payouts.filter(entry => entry.documentId === returnId);
-    for (const entry of entries) {
-      assertConsistent(
-        entry.partyId === partyId &&
-          (entry.amount > 0 || entry.reversesId) &&
-          entry.cashAmount ===
-            (entry.partyType === 'customer' ? -entry.amount : entry.amount),
-        `payout ${entry.id} must debit party ${partyId} by the cash that it moves`,
-      );
-    }
+    assertConsistent(
+      entries.every(
+        entry => entry.partyId === partyId && entry.billId === sourceId,
+      ),
+      `payouts of goodsReturn ${returnId} must have partyId ${partyId} and billId ${sourceId}`,
+    );
     const storedEntries: {amount: number}[] = await staged.queryTable(
       'ledgerEntry',
       rows =>

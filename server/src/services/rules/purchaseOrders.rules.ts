@@ -10,7 +10,7 @@ export function assertOrderOpen({
 }: EntityRecord<'purchaseOrder'>): void {
   if (state === 'closed' || state === 'cancelled') {
     throw new ApiError(
-      state === 'closed' ? 'purchaseIsReceived' : 'purchaseIsCancelled',
+      state === 'closed' ? 'purchaseIsClosed' : 'purchaseIsCancelled',
       `purchaseOrder ${id} is ${state}`,
       {number: documentNumber},
     );
@@ -69,7 +69,7 @@ export async function checkPurchaseOrders(
     const hasReceipt = await hasConfirmedReceipt(staged, after.id);
     if (hasReceipt !== (after.state === 'closed')) {
       throw new ApiError(
-        hasReceipt ? 'purchaseIsPartReceived' : 'purchaseIsOrdered',
+        hasReceipt ? 'purchaseHasReceipt' : 'purchaseIsOrdered',
         `purchaseOrder ${after.id} cannot change ${changedFields.join(', ')} ${hasReceipt ? 'with' : 'without'} a confirmed goodsReceipt`,
         {number: after.documentNumber},
       );

@@ -12,8 +12,8 @@ export interface ReturnableLine {
   batchId: string;
   quantity: number;
   stockQuantity: number;
-  /** The value of the whole line at its current price. */
-  amount: number;
+  /** The current price of a receipt line. No other line can be repriced. */
+  correctedPrice?: number;
   /** What the party was charged, with every price correction. */
   billedAmount: number;
 }
@@ -41,8 +41,7 @@ export async function readReceiptLine(
   return {
     ...line,
     sourceId: line.receiptId,
-    amount:
-      (line.quantity * (corrections.at(-1) ?? line).unitPrice) / AMOUNT_DIVISOR,
+    correctedPrice: (corrections.at(-1) ?? line).unitPrice,
     billedAmount:
       line.amount + sumBy(corrections, correction => correction.amount),
     correctionCount: corrections.length,
@@ -60,7 +59,6 @@ export async function readReturnableLine(
         line && {
           ...line,
           sourceId: line.orderId,
-          amount: line.netAmount,
           billedAmount: line.netAmount,
         }
       );
@@ -74,7 +72,6 @@ export async function readReturnableLine(
           ...lot,
           sourceId: lot.processingOrderId,
           stockQuantity: lot.quantity,
-          amount: lot.fee,
           billedAmount: lot.fee,
         }
       );
@@ -106,15 +103,19 @@ export function assertRemainingAmount(
     line.quantity - sumBy(returnLines, ({quantity}) => quantity);
   const remainingAmount =
     line.billedAmount - sumBy(returnLines, ({amount}) => amount);
-  const expectedAmount = (line.amount * remainingQuantity) / line.quantity;
+  const priceDeviation =
+    line.correctedPrice === undefined
+      ? 0
+      : remainingAmount -
+        (remainingQuantity * line.correctedPrice) / AMOUNT_DIVISOR;
   if (
     remainingAmount < 0 ||
-    Math.abs(remainingAmount - expectedAmount) >
-      (remainingQuantity > 0 ? ROUNDING_TOLERANCE : 0)
+    (remainingQuantity === 0 && remainingAmount > 0) ||
+    Math.abs(priceDeviation) > ROUNDING_TOLERANCE
   ) {
     throw new ApiError(
       'lineValueChanged',
-      `line ${line.id} would stay billed at ${remainingAmount}, expected ${Math.round(expectedAmount)}`,
+      `line ${line.id} would keep amount ${remainingAmount} for quantity ${remainingQuantity}`,
     );
   }
 }
