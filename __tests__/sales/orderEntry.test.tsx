@@ -99,6 +99,17 @@ it('keeps a half-typed order when the app is killed', async () => {
   expect(await screen.findByLabelText('Customer: Lin')).toBeOnTheScreen();
 });
 
+it('keeps a half-typed roll list when the app is killed', async () => {
+  const shop = await openShop();
+  await typeOrder({quantity: ''});
+  await pressText('Rolls');
+  await fillField('Roll list', '25.3 24.8');
+  await quitAfterStoring(shop, '25.3 24.8');
+  await reopenForm(shop);
+  await pressText('Done');
+  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('50.1');
+});
+
 it('finishes a stored order whose product and customer no longer exist', async () => {
   const shop = await openShop();
   await typeOrder({quantity: '37.5'});
@@ -178,6 +189,19 @@ it('asks for a typed price again after a change of unit', async () => {
   await pressText('yd');
   await pressText('Done');
   expect(await screen.findByLabelText('Price')).toHaveDisplayValue('');
+});
+
+it('warns when a line takes two batches', async () => {
+  await openShop({
+    product: {
+      openingStock: [
+        {colour: '', batchNumber: 'G2', quantity: 500_000},
+        {colour: '', batchNumber: 'G3', quantity: 440_000},
+      ],
+    },
+  });
+  await typeOrder({quantity: '800'});
+  expect(await screen.findByText(/more than one batch/)).toBeOnTheScreen();
 });
 
 it('warns about the credit limit until enough is paid', async () => {

@@ -58,8 +58,7 @@ it("sells to a customer rated D after the approval on the owner's phone", async 
   const sales = await createStaffPhone(owner, 'sales');
   await openAppAs(sales);
   await typeOrder();
-  const saveButton = screen.getByText('Save');
-  await fireEventAsync.press(saveButton);
+  await pressText('Save');
   await pressText('Send to the owner');
   await waitForPendingApprovals(owner, 1);
   await quitApp();

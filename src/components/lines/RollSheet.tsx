@@ -27,11 +27,14 @@ interface RollSheetProps {
   rolls: LineRoll[];
   /** The tracked rolls that can be picked, in `unit`. */
   pickableRolls?: PickableRoll[];
+  /** What `onEntryChange` last reported, to continue from after the app was killed. */
+  unsavedEntry?: RollEntry;
+  onEntryChange?(entry: RollEntry): void;
   onSave(rolls: LineRoll[]): void;
   onClose(): void;
 }
 
-interface RollEntry {
+export interface RollEntry {
   typedText: string;
   /** The quantity taken from each picked roll, by its id. */
   pickedTexts: Record<string, string | undefined>;
@@ -62,6 +65,8 @@ export function RollSheet({
   unit,
   rolls: initialRolls,
   pickableRolls = [],
+  unsavedEntry,
+  onEntryChange,
   onSave,
   onClose,
 }: RollSheetProps): ReactElement {
@@ -73,7 +78,7 @@ export function RollSheet({
   const [initialEntry] = useState(() =>
     createRollEntry(initialRolls, pickableRolls),
   );
-  const [entry, setEntry] = useState(initialEntry);
+  const [entry, setEntry] = useState(unsavedEntry ?? initialEntry);
   const {typedText, pickedTexts} = entry;
 
   const {quantities, invalidEntry} = parseRollList(typedText);
@@ -90,8 +95,13 @@ export function RollSheet({
     ...quantities.map(quantity => ({rollId: null, quantity})),
   ];
 
+  function changeEntry(nextEntry: RollEntry): void {
+    setEntry(nextEntry);
+    onEntryChange?.(nextEntry);
+  }
+
   function appendText(suffix: string): void {
-    setEntry({...entry, typedText: typedText.trimEnd() + suffix});
+    changeEntry({...entry, typedText: typedText.trimEnd() + suffix});
     inputRef.current?.focus();
   }
 
@@ -136,7 +146,7 @@ export function RollSheet({
         autoFocus={pickableRolls.length === 0}
         value={typedText}
         onChange={text =>
-          setEntry({...entry, typedText: convertDecimalMark(text)})
+          changeEntry({...entry, typedText: convertDecimalMark(text)})
         }
         error={
           invalidEntry === null || typedText.endsWith('*')
@@ -161,7 +171,7 @@ export function RollSheet({
                     : undefined
                 }
                 onChange={text =>
-                  setEntry({
+                  changeEntry({
                     ...entry,
                     pickedTexts: {...pickedTexts, [roll.id]: text},
                   })

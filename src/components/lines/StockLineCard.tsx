@@ -13,13 +13,16 @@ import {Card} from '../layout/Card';
 import {LineHeader} from './LineHeader';
 import type {StockLineProps} from './lineProps';
 import {RollGrid} from './RollGrid';
-import {RollSheet} from './RollSheet';
+import {type RollEntry, RollSheet} from './RollSheet';
 import {createRollValues, parsePartialLine} from './stockLine.validation';
 
 interface StockLineCardProps extends StockLineProps {
   /** Shown beside the quantity. */
   priceInput?: ReactNode;
   autoFocus?: boolean;
+  /** The content of the open roll sheet, for a form that outlives the app. It reopens the sheet. */
+  rollEntry?: RollEntry;
+  onRollEntryChange?(entry: RollEntry | undefined): void;
   onRemove?(): void;
 }
 
@@ -27,13 +30,15 @@ interface StockLineCardProps extends StockLineProps {
 export function StockLineCard({
   priceInput,
   autoFocus,
+  rollEntry,
+  onRollEntryChange,
   children,
   ...props
 }: PropsWithChildren<StockLineCardProps>): ReactElement {
   const {t} = useTranslation();
   const {formatUnit} = useFormatter();
   const getStockText = useStockText();
-  const rollSheet = useDisclosure();
+  const rollSheet = useDisclosure(rollEntry !== undefined);
   const {
     line,
     stock: {product, batches},
@@ -136,7 +141,12 @@ export function StockLineCard({
           onSave={rolls =>
             onChange(rolls.length > 0 ? createRollValues(rolls) : {rolls})
           }
-          onClose={rollSheet.close}
+          unsavedEntry={rollEntry}
+          onEntryChange={onRollEntryChange}
+          onClose={() => {
+            rollSheet.close();
+            onRollEntryChange?.(undefined);
+          }}
         />
       )}
     </Card>

@@ -97,7 +97,6 @@ export const sales = {
     title: 'Filter orders',
     period: 'Period',
     allCustomers: 'All customers',
-    clear: 'Clear filters',
   },
   repeat: 'Repeat order',
   copy: 'Copy order',
@@ -114,7 +113,7 @@ export const sales = {
     walkInEffect:
       'The goods go back into stock, and the payment is recorded as handed back.',
     copy: 'Copy it to a new order',
-    copyHint: 'To correct a mistake',
+    copyHint: 'To correct a mistake. Do not enter its payment again.',
     voidAndCopy: 'Void and copy',
     done: 'Order voided',
     notice: 'Voided on {{date}}: {{reason}}',

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import {
+  type RollEntry,
   type StockLineValues,
   parsePartialDecimal,
   parsePartialLine,
@@ -29,6 +30,8 @@ export type OrderLineValues = StockLineValues & {
   billingAdjustment: string;
   isSample: boolean;
   doubtfulFields: DoubtfulLineField[];
+  /** What is typed in the roll sheet while it is open. */
+  rollEntry?: RollEntry;
 };
 
 export function createOrderLineSchema(

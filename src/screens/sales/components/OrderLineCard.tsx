@@ -123,6 +123,8 @@ export const OrderLineCard = memoizeLine(function OrderLineCard({
       allocation={allocation}
       errors={errors}
       autoFocus={line.quantity === ''}
+      rollEntry={line.rollEntry}
+      onRollEntryChange={rollEntry => updateLine(key, {rollEntry})}
       onChange={editLine}
       onRemove={() => removeLine(key)}
       priceInput={
