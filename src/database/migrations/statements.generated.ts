@@ -126,5 +126,13 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `audit_entry_rejections` ON `audit_entry` (`user_id`,`sequence`) WHERE error is not null;",
     "ALTER TABLE `outbox` ADD `acknowledged_at` integer;",
     "CREATE INDEX `outbox_by_acknowledgement` ON `outbox` (`acknowledged_at`);"
+  ],
+  [
+    "DROP INDEX `sales_line_by_order`;",
+    "DROP INDEX `sales_line_by_product`;",
+    "CREATE INDEX `sales_line_by_order` ON `sales_line` (`order_id`,`product_id`);",
+    "CREATE INDEX `sales_line_by_product` ON `sales_line` (`product_id`,`order_id`);",
+    "DROP INDEX `sales_order_by_business_date`;",
+    "CREATE INDEX `sales_order_by_business_date` ON `sales_order` (`business_date`,`id`,`state`,`document_number`,`customer_id`);"
   ]
 ];

@@ -47,7 +47,14 @@ export const salesOrderTable = sqliteTable(
     createdAt: integer().notNull(),
   },
   table => [
-    index('sales_order_by_business_date').on(table.businessDate, table.id),
+    // The last three columns let the list's search and state filter scan the index alone.
+    index('sales_order_by_business_date').on(
+      table.businessDate,
+      table.id,
+      table.state,
+      table.documentNumber,
+      table.customerId,
+    ),
     index('sales_order_by_customer').on(
       table.customerId,
       table.businessDate,
@@ -84,8 +91,8 @@ export const salesLineTable = sqliteTable(
     isSample: integer({mode: 'boolean'}).notNull().default(false),
   },
   table => [
-    index('sales_line_by_order').on(table.orderId),
-    index('sales_line_by_product').on(table.productId),
+    index('sales_line_by_order').on(table.orderId, table.productId),
+    index('sales_line_by_product').on(table.productId, table.orderId),
   ],
 );
 export type SalesLine = typeof salesLineTable.$inferSelect;

@@ -37,9 +37,18 @@ export interface OrderFilter {
   createdBy?: string;
 }
 
+/** Redundant beside the join, but it lets SQLite start from the few open bills instead of every order. */
+const HAS_OPEN_BILL = sql`${salesOrderTable.id} in (select ${openBillTable.billId} from ${openBillTable})`;
+
 const CONDITION_BY_STATE: Record<PostedOrderState, SQL | undefined> = {
-  confirmed: gte(openBillTable.openAmount, salesOrderTable.total),
-  partPaid: lt(openBillTable.openAmount, salesOrderTable.total),
+  confirmed: and(
+    HAS_OPEN_BILL,
+    gte(openBillTable.openAmount, salesOrderTable.total),
+  ),
+  partPaid: and(
+    HAS_OPEN_BILL,
+    lt(openBillTable.openAmount, salesOrderTable.total),
+  ),
   paid: and(
     eq(salesOrderTable.state, 'confirmed'),
     isNull(openBillTable.billId),
