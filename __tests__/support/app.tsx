@@ -92,3 +92,11 @@ export async function openAppAs(phone, dependencies = installApp()) {
   await screen.findByText('Synced');
   return dependencies;
 }
+
+export async function toggleSwitch(label, isOn) {
+  await fireEventAsync(
+    await findTopmost(screen.findAllByLabelText(label)),
+    'valueChange',
+    isOn,
+  );
+}

@@ -1,3 +1,50 @@
+import {scrollToEnd} from '../support/preview';
 import type {TourStop} from '../support/tour';
 
-export const staffStops: TourStop[] = [];
+function openSetting(messages, link) {
+  return [
+    messages.common.tabs.More,
+    messages.settings.links.Settings,
+    messages.settings.links[link],
+  ];
+}
+
+export const staffStops: TourStop[] = [
+  {
+    name: 'staff',
+    roles: ['owner'],
+    getSteps: messages => openSetting(messages, 'Staff'),
+  },
+  {
+    name: 'staff-invite',
+    roles: ['owner'],
+    getSteps: messages => [
+      ...openSetting(messages, 'Staff'),
+      scrollToEnd,
+      messages.staff.invite.action,
+    ],
+  },
+  {
+    name: 'staff-member',
+    roles: ['owner'],
+    getSteps: messages => [...openSetting(messages, 'Staff'), 'Jun'],
+  },
+  {
+    name: 'staff-account',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: messages => openSetting(messages, 'Account'),
+  },
+  {
+    name: 'staff-account-deletion',
+    roles: ['owner'],
+    getSteps: messages => [
+      ...openSetting(messages, 'Account'),
+      messages.staff.account.delete,
+    ],
+  },
+  {
+    name: 'staff-shop-details',
+    roles: ['owner'],
+    getSteps: messages => openSetting(messages, 'ShopDetails'),
+  },
+];

@@ -1,4 +1,6 @@
 export type AuthRoutes = {
   SignIn: undefined;
   CreateShop: undefined;
+  JoinShop: undefined;
+  ResetPassword: {login: string};
 };

@@ -12,6 +12,7 @@ import {
   createWorkspace,
   getDatabaseFileName,
 } from '../services/workspace';
+import {getMediaDirectory} from '../sync/media';
 import {INITIAL_SYNC_STATUS, SyncEngine} from '../sync/syncEngine';
 import {setAuthState} from './auth/authSlice';
 import type {Dependencies} from './dependencies';
@@ -56,6 +57,18 @@ export class Runtime {
   stop(): Promise<void> {
     this.isStopped = true;
     return this.runTransition(() => this.closeSession());
+  }
+
+  /** Signs out, and deletes the database and the media of `session` from the phone. */
+  async deleteLocalData(session: Session): Promise<void> {
+    const {sqlite, capabilities} = this.dependencies;
+    await this.client.setTokens(null);
+    await this.runTransition(async () => {
+      await (
+        await sqlite.openConnection(getDatabaseFileName(session))
+      ).deleteFile();
+      await capabilities.files.deleteDirectory(getMediaDirectory(session));
+    });
   }
 
   getWorkspace(): Workspace {

@@ -1,6 +1,8 @@
 import {useRuntime} from '../context/runtimeContext';
+import {useShop} from '../context/shopContext';
 import {useDateRefresh} from '../hooks/useDateRefresh';
 import {useForegroundEffect} from '../hooks/useForegroundEffect';
+import {useMediaUri} from '../hooks/useMediaUri';
 import {useReminderTasks} from '../screens/reminders/useReminderTasks';
 
 /** The work that goes on whichever screen is open. */
@@ -8,6 +10,10 @@ export function BackgroundTasks(): null {
   const runtime = useRuntime();
   useForegroundEffect(() => runtime.getSyncEngine().requestSync());
   useDateRefresh();
+  // Bills show these two pictures, also offline.
+  const {logoKey, paymentQrKey} = useShop().shop;
+  useMediaUri(logoKey);
+  useMediaUri(paymentQrKey);
   useReminderTasks();
   return null;
 }

@@ -5,6 +5,7 @@ import {entityTables} from '../database/entities';
 import {defineLocalValue} from '../database/localState';
 import {auditEntryTable, outboxTable} from '../database/schema/local';
 import type {Transaction} from '../database/transaction';
+import {requeueUploadedMedia} from '../services/media/mediaQueue.service';
 import type {SyncContext} from './syncContext';
 import {pullState, updatePullState} from './syncState';
 
@@ -60,5 +61,6 @@ export function startReplay(context: SyncContext): Promise<void> {
     await clearRecords(transaction, context);
     await updatePullState(transaction, {checkpoint: undefined});
     await isDeviceCodeStale.write(transaction, true);
+    await requeueUploadedMedia(transaction);
   });
 }

@@ -6,6 +6,7 @@ import type {Transaction} from '../database/transaction';
 import type {Role} from '../domain/enums';
 import {hasPermission} from '../domain/permissions';
 import {clearRecords} from './fullPull';
+import {getMediaDirectory} from './media';
 import type {PushOutcome} from './push';
 import {settlePush} from './settlePush';
 import type {SyncContext} from './syncContext';
@@ -94,9 +95,7 @@ export async function recreateDatabase(
   });
   if (isCleared) {
     await database.rewriteFile();
-    await context.files.deleteDirectory(
-      `media-${session.shopId}-${session.userId}`,
-    );
+    await context.files.deleteDirectory(getMediaDirectory(session));
     await database.write(transaction => updatePullState(transaction, {role}));
   }
 }

@@ -5,6 +5,7 @@ import {
   rewindAfterUpgrade,
   startReplay,
 } from './fullPull';
+import {uploadPendingMedia} from './media';
 import {pullChanges} from './pull';
 import {pushOutbox} from './push';
 import type {SyncContext} from './syncContext';
@@ -49,6 +50,7 @@ export async function runSync(context: SyncContext): Promise<void> {
     await exchangeChanges(context);
   }
   await renewSession(context);
+  await uploadPendingMedia(context);
 }
 
 /** Replaces the phone's records by the server's. Nothing is deleted unless the outbox could be sent first. */

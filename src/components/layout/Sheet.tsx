@@ -59,7 +59,6 @@ export function Sheet({
           />
           <Animated.View entering={ENTERING_ANIMATION} style={sizeStyle}>
             <View
-              aria-modal
               className="rounded-t-[30px] bg-background"
               style={[sizeStyle, {paddingBottom: bottom}]}>
               <View className="mt-2.5 h-1.5 w-11 self-center rounded-full bg-border" />

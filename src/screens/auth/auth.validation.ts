@@ -38,3 +38,16 @@ export const createShopSchema = v.object({
   currency: v.string(),
   timeZone: timeZoneSchema,
 });
+
+export const joinShopSchema = v.object({
+  inviteCode: requiredTextSchema,
+  name: requiredTextSchema,
+  login: requiredTextSchema,
+  password: newPasswordSchema,
+});
+
+export const resetPasswordSchema = v.object({
+  login: requiredTextSchema,
+  code: requiredTextSchema,
+  newPassword: newPasswordSchema,
+});

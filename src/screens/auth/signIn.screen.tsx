@@ -1,19 +1,26 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
-import {Button} from '../../components';
+import {Button, FieldRow} from '../../components';
+import {describeError} from '../../domain/errors';
 import {authApi} from '../../features/auth/authApi';
 import {useCommand} from '../../hooks/useCommand';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {signInSchema} from './auth.validation';
 import {AuthLayout} from './components/AuthLayout';
 import {LoginField, PasswordField} from './components/credentialFields';
+import {
+  type Credentials,
+  DeleteInactiveAccountButton,
+} from './components/DeleteInactiveAccountButton';
 
 export function SignInScreen({
   navigation,
 }: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation();
-  const {control, submission} = useValidatedForm({
+  const signIn = useCommand(authApi.endpoints.signIn);
+  const [inactiveCredentials, setInactiveCredentials] = useState<Credentials>();
+  const {control, submission, getValues, reset} = useValidatedForm({
     schema: signInSchema,
     defaultValues: {login: '', password: ''},
     errorFields: {
@@ -22,7 +29,15 @@ export function SignInScreen({
       invalidCredentials: 'password',
       rateLimited: 'password',
     },
-    onSubmit: useCommand(authApi.endpoints.signIn),
+    onSubmit: credentials =>
+      signIn(credentials).catch(error => {
+        setInactiveCredentials(
+          describeError(error).code === 'memberInactive'
+            ? credentials
+            : undefined,
+        );
+        throw error;
+      }),
   });
   return (
     <AuthLayout
@@ -34,14 +49,41 @@ export function SignInScreen({
         />
       }
       links={
-        <Button
-          variant="link"
-          label={t('auth.goToCreateShop')}
-          onPress={() => navigation.navigate('CreateShop')}
-        />
+        <>
+          <Button
+            variant="link"
+            label={t('auth.goToCreateShop')}
+            onPress={() => navigation.navigate('CreateShop')}
+          />
+          <FieldRow>
+            <Button
+              variant="link"
+              label={t('staff.join.link')}
+              onPress={() => navigation.navigate('JoinShop')}
+            />
+            <Button
+              variant="link"
+              label={t('staff.reset.link')}
+              onPress={() =>
+                navigation.navigate('ResetPassword', {
+                  login: getValues('login'),
+                })
+              }
+            />
+          </FieldRow>
+        </>
       }>
       <LoginField control={control} name="login" />
       <PasswordField control={control} name="password" />
+      {inactiveCredentials && (
+        <DeleteInactiveAccountButton
+          credentials={inactiveCredentials}
+          onDelete={() => {
+            setInactiveCredentials(undefined);
+            reset();
+          }}
+        />
+      )}
     </AuthLayout>
   );
 }

@@ -50,6 +50,7 @@ type TextFieldName =
 /** `lines` holds the opening stock of a new product. */
 export type ProductValues = Record<TextFieldName, string> & {
   unit: Unit;
+  photoKey: string | null;
   lines: OpeningStockValues[];
 };
 export type ProductOutput = ProductFields & {lines: OpeningStock[]};
@@ -67,6 +68,7 @@ export function createProductSchema(
     code: requiredTextSchema,
     category: textSchema,
     unit: v.picklist(UNITS),
+    photoKey: v.nullable(v.string()),
     composition: textSchema,
     widthCm: measurementSchema,
     gsm: measurementSchema,
@@ -141,6 +143,7 @@ export function createProductValues(
     yarnCount,
     density,
     barcode,
+    photoKey: product.photoKey ?? null,
     widthCm: formatMeasurement(product.widthCm),
     gsm: formatMeasurement(product.gsm),
     colours: colours.join(', '),

@@ -5,6 +5,8 @@ import {
   AppText,
   ArchiveFilter,
   CardRow,
+  IconTile,
+  MediaImage,
   PagedList,
   Screen,
   SearchBar,
@@ -57,6 +59,14 @@ export function ProductsScreen({
         renderItem={({product, batches}) => (
           <CardRow
             title={getProductTitle(product)}
+            leading={
+              <MediaImage
+                mediaKey={product.photoKey}
+                label={t('media.photo')}
+                size={44}
+                fallback={<IconTile name="shirt-outline" size={44} />}
+              />
+            }
             subtitle={getSpecificationText(product)}
             value={
               product.listPrice === null

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText} from '../../../components';
+import {AppText, MediaImage} from '../../../components';
 import {usePermission, useShop} from '../../../context/shopContext';
 import {financeApi} from '../../../features/finance/financeApi';
 import {joinParts} from '../../../utils/text';
@@ -28,9 +28,17 @@ export function ShopHeader(): ReactElement {
     <View className="rounded-b-3xl bg-accentFill" style={{paddingTop: top}}>
       <View className="flex-row items-center gap-3 px-4 py-5">
         <View className="h-[52px] w-[52px] items-center justify-center rounded-full border-2 border-onFill bg-fillShade">
-          <AppText variant="heading" tone="onFill">
-            {getInitials(shop.name)}
-          </AppText>
+          <MediaImage
+            mediaKey={shop.logoKey}
+            label={t('staff.shop.logo')}
+            size={48}
+            isRound
+            fallback={
+              <AppText variant="heading" tone="onFill">
+                {getInitials(shop.name)}
+              </AppText>
+            }
+          />
         </View>
         <View className="flex-1">
           <AppText

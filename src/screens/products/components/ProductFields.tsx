@@ -6,6 +6,7 @@ import {
   ChoiceField,
   Collapsible,
   FieldRow,
+  ImageField,
   NumberField,
   Section,
   TextField,
@@ -120,6 +121,7 @@ export function SpecificationFields({
         hint={t('products.reorderPointHint')}
         suffix={formatUnit(unit)}
       />
+      <ImageField control={control} name="photoKey" label={t('media.photo')} />
       <Collapsible
         title={t('products.moreDetails')}
         isForcedOpen={Boolean(
