@@ -1,13 +1,16 @@
+import {randomUUID} from 'node:crypto';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {signInPhone} from '../../dev/headlessPhone';
+import {toQuantity} from '../../dev/inputs';
 import {buildLockedUpdate} from '../../src/database/changes';
 import {commitMutation} from '../../src/database/commitMutation';
 import {ENTITY_NAMES, entityTables} from '../../src/database/entities';
 import {findRecord, getRecord} from '../../src/database/records';
 import {outboxTable} from '../../src/database/schema/local';
 import {AppError} from '../../src/domain/errors';
+import {postReturn} from '../../src/services/returns/postReturn.service';
 import {TEST_SERVER_URL} from '../support/phones';
 
 const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'weftbook-sync-'));
@@ -111,5 +114,24 @@ export function updateMember(owner, member, body) {
   return owner.client.requestJson('patch', '/members/{id}', {
     path: {id: member.session.userId},
     body,
+  });
+}
+
+/** Returns `quantity` metres of the shop's only sales line. */
+export async function addSalesReturn(phone, quantity) {
+  const [line] = await readRows(phone, 'salesLine');
+  await phone.runCommand(postReturn, {
+    id: randomUUID(),
+    kind: 'sales',
+    sourceId: line.orderId,
+    refundMethod: 'offset',
+    lines: [
+      {
+        sourceLineId: line.id,
+        unit: 'm',
+        quantity: toQuantity(quantity),
+        rolls: [],
+      },
+    ],
   });
 }

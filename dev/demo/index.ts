@@ -13,6 +13,7 @@ import {HISTORY_DAY_COUNT, seedSalesHistory} from './salesHistory';
 import {staffSteps} from './staff';
 import {statementsSteps} from './statements';
 import {stocktakesSteps} from './stocktakes';
+import {syncSteps} from './sync';
 
 const SHOP = {
   name: 'Jinfeng Fabrics',
@@ -30,6 +31,7 @@ const STEPS: DemoStep[] = [
   ...financeSteps,
   ...statementsSteps,
   ...staffSteps,
+  ...syncSteps,
 ];
 
 function getPastDate(dayCount: number): string {

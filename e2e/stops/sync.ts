@@ -1,3 +1,84 @@
+import {fillField} from '../support/preview';
 import type {TourStop} from '../support/tour';
 
-export const syncStops: TourStop[] = [];
+const openSetting = (messages, route) => [
+  messages.common.tabs.More,
+  messages.settings.links.Settings,
+  messages.settings.links[route],
+];
+
+/** Answers the next push in the browser, so the demo shop does not change. */
+function rejectNextPush(page) {
+  return page.route(
+    '**/sync/push',
+    route =>
+      route.fulfill({
+        json: {
+          results: route
+            .request()
+            .postDataJSON()
+            .mutations.map(({id}) => ({
+              id,
+              status: 403,
+              error: {code: 'memberInactive', message: ''},
+            })),
+          records: {},
+          serverTime: Date.now(),
+        },
+      }),
+    {times: 1},
+  );
+}
+
+export const syncStops: TourStop[] = [
+  {
+    name: 'sync-audit-log',
+    roles: ['owner'],
+    getSteps: messages => openSetting(messages, 'AuditLog'),
+  },
+  {
+    name: 'sync-audit-sale',
+    roles: ['owner'],
+    getSteps: messages => [
+      ...openSetting(messages, 'AuditLog'),
+      messages.audit.allKinds,
+      messages.audit.kinds.sales,
+      messages.actions.createSalesOrder,
+    ],
+  },
+  {
+    name: 'sync-audit-accept',
+    roles: ['owner'],
+    getSteps: messages => [
+      ...openSetting(messages, 'AuditLog'),
+      messages.audit.allKinds,
+      messages.audit.kinds.rejected,
+      messages.actions.recordReceipt,
+    ],
+  },
+  {
+    name: 'sync-backup',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: messages => [
+      ...openSetting(messages, 'Backup'),
+      messages.sync.backup.backUpNow,
+      page => page.getByText(messages.sync.backup.verified).waitFor(),
+    ],
+  },
+  {
+    name: 'sync-rejected-changes',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      rejectNextPush,
+      messages.common.tabs.More,
+      messages.settings.links.Customers,
+      messages.customers.new,
+      page => fillField(page, messages.common.name, 'Yongxin Uniforms'),
+      messages.common.save,
+      messages.common.back,
+      messages.common.tabs.Dashboard,
+      new RegExp(`^${messages.settings.alerts.title}`),
+      messages.settings.alerts.kinds.rejectedChanges,
+    ],
+  },
+];

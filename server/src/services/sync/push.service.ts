@@ -21,15 +21,15 @@ import {
 } from './authorizeChange.js';
 import {formatCursor, verifyCursor} from './cursor.js';
 import {
+  type CommitMutations,
+  commitIsolatingFailures,
+} from './failureIsolation.js';
+import {
   createAcceptedLogEntry,
   createRejectedLogEntry,
   pickFields,
 } from './logEntry.js';
-import {
-  type ParsedMutation,
-  parseMutations,
-  requireApiError,
-} from './parseMutations.js';
+import {type ParsedMutation, requireApiError} from './parseMutations.js';
 import {checkDependencies, checkExpectedUnits} from './preconditions.js';
 import {selectRecordsById} from './recordSql.js';
 import {checkReferences, listRequiredRecords} from './references.js';
@@ -190,21 +190,27 @@ export async function pushMutations(
   session: Session,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const parsedMutations = parseMutations(session, request.mutations);
-  const response = await context.database.transaction(async transaction => {
-    const writer = await ShopWriter.lockShop(transaction, session.shopId);
-    // The role can change while the push waits for the lock.
-    const currentSession = await getSession(transaction, session.deviceId);
-    await verifyCursor(transaction, session.shopId, request.cursor);
-    const pushResponse = await applyMutations(
-      writer,
-      currentSession,
-      parsedMutations,
-      request.rejectedRecords,
-    );
-    await writer.flush();
-    return pushResponse;
-  });
+  const commitMutations: CommitMutations = (parsedMutations, rejectedRecords) =>
+    context.database.transaction(async transaction => {
+      const writer = await ShopWriter.lockShop(transaction, session.shopId);
+      // The role can change while the push waits for the lock.
+      const currentSession = await getSession(transaction, session.deviceId);
+      await verifyCursor(transaction, session.shopId, request.cursor);
+      const pushResponse = await applyMutations(
+        writer,
+        currentSession,
+        parsedMutations,
+        rejectedRecords,
+      );
+      await writer.flush();
+      return pushResponse;
+    });
+  const response = await commitIsolatingFailures(
+    context,
+    session,
+    request,
+    commitMutations,
+  );
   // Two phones with deferred mutations would otherwise keep waking each other.
   if (response.checkpoint) {
     context.notifier.notifyChanges(session.shopId, session.deviceId);
