@@ -48,7 +48,8 @@ export class WorkerPools {
     if (!pool) {
       pool = new Piscina({
         filename: definition.moduleUrl.href,
-        minThreads: 0,
+        // With 0, nothing would replace a terminated thread for the tasks that are already queued.
+        minThreads: 1,
         maxThreads: definition.maxThreads,
         idleTimeout: IDLE_TIMEOUT_MS,
       });

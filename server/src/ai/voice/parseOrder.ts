@@ -7,18 +7,29 @@ import {applySharedFields} from './draft/sharedFields.js';
 import {readSpokenLine} from './draft/spokenLine.js';
 import {resolveAmbiguousWords} from './parser/ambiguousWords.js';
 import {assignAmountRoles} from './parser/amountRoles.js';
-import {mergeMoneyAmounts, mergeNumberPairs} from './parser/compoundAmounts.js';
-import {applyCorrections} from './parser/corrections.js';
+import {
+  mergeMoneyAmounts,
+  mergeTrailingFractions,
+} from './parser/compoundAmounts.js';
+import {applyCorrections, applyUnitCorrections} from './parser/corrections.js';
+import {mergeNumberPairs} from './parser/numberPairs.js';
+import {removeOtherNumbers} from './parser/otherNumbers.js';
+import {resolvePaymentMethods} from './parser/payments.js';
 import {resolveProductCodes} from './parser/productCodes.js';
-import {markRollLists} from './parser/rollLists.js';
+import {expandRollMultiples, markRollLists} from './parser/rollLists.js';
 import {scanTerms} from './parser/scanTerms.js';
 import {splitLines} from './parser/splitLines.js';
 import {hasRole, isAmount} from './parser/terms.js';
 import type {Token} from './tokens.js';
 
 const STAGES = [
+  expandRollMultiples,
   resolveAmbiguousWords,
+  applyUnitCorrections,
   mergeMoneyAmounts,
+  mergeTrailingFractions,
+  removeOtherNumbers,
+  resolvePaymentMethods,
   markRollLists,
   mergeNumberPairs,
   assignAmountRoles,
@@ -55,9 +66,12 @@ export function parseOrder(
   );
   const lines = applySharedFields(
     splitLines(lineTerms).map(readSpokenLine),
-  ).map(line => buildDraftLine(line, catalogueIndex.minorUnitsPerMajor));
+  ).map(line =>
+    buildDraftLine(line, catalogueIndex.minorUnitsPerMajor, isSpoken),
+  );
   const hasCustomer = terms.some(term => term.kind === 'customer');
-  if (!lines.some(line => isOrderLine(line, hasCustomer))) {
+  const isReturn = scannedTerms.some(term => term.kind === 'returnMarker');
+  if (isReturn || !lines.some(line => isOrderLine(line, hasCustomer))) {
     return null;
   }
 

@@ -34,7 +34,6 @@ const catalogueCache = new LRUCache<string, CompiledCatalogue>({
       catalogueIndex: indexCatalogue(catalogue),
     };
   },
-  dispose: ({recognizer}) => recognizer.releaseMemory(),
 });
 
 export default async function recognizeOrder({
@@ -53,6 +52,8 @@ export default async function recognizeOrder({
     if (error instanceof ApiError) {
       return {error: error.toBody()};
     }
+    // The decoder's state is unknown after an error.
+    catalogueCache.delete(catalogueJson);
     throw error;
   }
 }

@@ -1,3 +1,5 @@
+import {normalizeNumberPunctuation} from './numbers/numberPunctuation.js';
+
 /** A lower-case word, a number in digits, one Chinese character, or a symbol. */
 export interface Token {
   text: string;
@@ -10,27 +12,31 @@ export const UNRECOGNIZED_TEXT = '[?]';
 export const SEPARATOR_TEXT = ',';
 
 const TOKEN_PATTERN =
-  /\[\?\]|\d+(?:\.\d+)?|\p{sc=Han}|(?:(?!\p{sc=Han})\p{L})+|[,@#/=+*×\p{Sc}]/gu;
-const GROUPED_NUMBER_PATTERN =
-  /(?<![\d.,])\d{1,2}(?:,\d{3})+(?!\d|,\d)|(?<![\d.,])\d{3},0\d\d(?!\d)/g;
-const DECIMAL_COMMA_PATTERN =
-  /(?<![\d.]|\d,)(\d{1,3})[,:](\d{1,2})(?![.,]?\d|号)/g;
+  /\[\?\]|\d+(?:\.\d+)?|\p{sc=Han}|(?:(?!\p{sc=Han})\p{L})+|[,@#%/=+*×\p{Sc}]/gu;
+
+function convertFinancialNumerals(numerals: string): string {
+  return [...numerals]
+    .map(
+      numeral =>
+        '一二三四五六七八九十百千'['壹贰叁肆伍陆柒捌玖拾佰仟'.indexOf(numeral)],
+    )
+    .join('');
+}
 
 function normalizeText(text: string): string {
-  return (
-    text
-      // A full-width comma is never part of a number, and NFKD would make it an ASCII one.
-      .replaceAll('，', ';')
-      .normalize('NFKD')
-      .toLowerCase()
-      .replaceAll('&', ' and ')
-      .replace(/\p{M}|['’]s\b|['’]/gu, '')
-      .replace(GROUPED_NUMBER_PATTERN, number => number.replaceAll(',', ''))
-      .replace(DECIMAL_COMMA_PATTERN, '$1.$2')
-      .replace(/(?<=^|[\s@\p{Sc}])\.(?=\d)/gu, '0.')
-      .replace(/\b(mrs?|ms|dr|no|co|[a-z])\./g, '$1 ')
-      .replace(/[;!。、\n]|\?(?!\])|\.(?!\d)/g, SEPARATOR_TEXT)
-  );
+  const plainText = text
+    // A full-width comma is never part of a number, and NFKD would make it an ASCII one.
+    .replaceAll('，', ';')
+    .replace(/[¼½¾]/g, ' $&')
+    .replace(/[壹贰叁肆伍陆柒捌玖拾佰仟]{2,}/g, convertFinancialNumerals)
+    .normalize('NFKD')
+    .toLowerCase()
+    .replaceAll('&', ' and ')
+    .replace(/(?<=\d)["”]/g, ' inch ')
+    .replace(/\p{M}|['’]s\b|['’]/gu, '');
+  return normalizeNumberPunctuation(plainText)
+    .replace(/\b(mrs?|ms|dr|no|co|[a-z])\./g, '$1 ')
+    .replace(/[;!。、\n]|\?(?!\])|\.(?!\d)/g, SEPARATOR_TEXT);
 }
 
 export function tokenizeText(text: string, isDoubtful = false): Token[] {

@@ -1,7 +1,7 @@
 import type {ServerContext} from '../../context.js';
 import {ApiError} from '../../errors.js';
 import type {VoiceOrderResponse} from '../../schemas/voiceOrder.js';
-import type {WorkerDefinition} from '../../workerPools.js';
+import type {WorkerDefinition, WorkerPools} from '../../workerPools.js';
 import {selectCatalogueJson} from './catalogue/catalogue.js';
 import type {SpeechResult, SpeechTask} from './speech.worker.js';
 import type {TranscriptTask} from './transcript.worker.js';
@@ -34,18 +34,28 @@ export async function draftOrderFromTranscript(
   });
 }
 
-export async function draftOrderFromAudio(
-  {database, workers}: VoiceContext,
-  shopId: string,
-  content: Buffer,
+export async function runSpeechTask(
+  workers: WorkerPools,
+  task: SpeechTask,
 ): Promise<VoiceOrderResponse> {
-  const result = await workers.runTask<SpeechTask, SpeechResult>(speechWorker, {
-    content,
-    catalogueJson: await selectCatalogueJson(database, shopId),
-  });
+  const result = await workers.runTask<SpeechTask, SpeechResult>(
+    speechWorker,
+    task,
+  );
   if ('error' in result) {
     const {code, message, details} = result.error;
     throw new ApiError(code, message, details);
   }
   return result;
+}
+
+export async function draftOrderFromAudio(
+  {database, workers}: VoiceContext,
+  shopId: string,
+  content: Buffer,
+): Promise<VoiceOrderResponse> {
+  return runSpeechTask(workers, {
+    content,
+    catalogueJson: await selectCatalogueJson(database, shopId),
+  });
 }

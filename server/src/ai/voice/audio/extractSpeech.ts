@@ -1,5 +1,6 @@
 import {createUnreadableError} from './audioErrors.js';
 import type {MonoAudio} from './decodeAudio.js';
+import {measureLevel, splitIntoFrames} from './frames.js';
 
 const FRAME_SECONDS = 0.02;
 /** −60 dBFS. */
@@ -9,14 +10,6 @@ const RELATIVE_PAUSE_LEVEL = 0.016;
 const MARGIN_FRAME_COUNT = 10;
 const TARGET_LEVEL = 0.2;
 const DITHER_AMPLITUDE = 0.0002;
-
-/** Returns the standard deviation of `frame`, which ignores a DC offset. */
-function measureLevel(frame: Float32Array): number {
-  const mean = frame.reduce((sum, sample) => sum + sample, 0) / frame.length;
-  return Math.sqrt(
-    frame.reduce((sum, sample) => sum + (sample - mean) ** 2, 0) / frame.length,
-  );
-}
 
 /** The acoustic model has never seen digital silence. The noise is seeded, so equal input gives equal output. */
 function addDither(samples: Float32Array): Float32Array {
@@ -31,11 +24,7 @@ function addDither(samples: Float32Array): Float32Array {
 /** Shortens pauses, which skew the decoder's cepstral mean, and normalises the level. */
 export function extractSpeech({samples, sampleRate}: MonoAudio): MonoAudio {
   const frameLength = Math.round(sampleRate * FRAME_SECONDS);
-  const frames = Array.from(
-    {length: Math.floor(samples.length / frameLength)},
-    (_frame, index) =>
-      samples.subarray(index * frameLength, (index + 1) * frameLength),
-  );
+  const frames = splitIntoFrames(samples, frameLength);
   const levels = frames.map(measureLevel);
   const peakLevel = Math.max(0, ...levels);
   if (peakLevel < SILENCE_LEVEL) {

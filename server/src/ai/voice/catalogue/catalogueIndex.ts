@@ -21,11 +21,11 @@ export interface CatalogueIndex {
 }
 
 /** Omits colour numbers, which are read as numbers. */
-export function listColourNames({products, batchColours}: Catalogue): string[] {
+export function listShopColours({products, batchColours}: Catalogue): string[] {
   const productColours = products.flatMap(product => product.colours);
-  return [
-    ...new Set([...productColours, ...batchColours, ...COMMON_COLOURS]),
-  ].filter(colour => /\D/.test(buildColourKey(colour)));
+  return [...new Set([...productColours, ...batchColours])].filter(colour =>
+    /\D/.test(buildColourKey(colour)),
+  );
 }
 
 function indexNames<Value extends {name: string}>(
@@ -65,7 +65,7 @@ function indexCodes(products: Product[]): Map<string, Product[]> {
 
 export function indexCatalogue(catalogue: Catalogue): CatalogueIndex {
   const {currency, customers, products} = catalogue;
-  const colours = listColourNames(catalogue);
+  const colours = [...listShopColours(catalogue), ...COMMON_COLOURS];
   const words = [...products.map(product => product.name), ...colours].flatMap(
     splitName,
   );

@@ -16,6 +16,15 @@ const COLOUR_SYNONYMS = [
   ['brown', '棕色', '咖啡色'],
   ['beige', '米色'],
   ['khaki', '卡其色'],
+  ['off-white', '米白色'],
+  ['cream', '奶白色'],
+  ['ivory', '象牙白'],
+  ['burgundy', 'wine red', '酒红色'],
+  ['dark blue', '深蓝色'],
+  ['light blue', '浅蓝色'],
+  ['dark green', '墨绿色'],
+  ['dark grey', 'dark gray', '深灰色'],
+  ['light grey', 'light gray', '浅灰色'],
 ];
 
 export const COMMON_COLOURS = COLOUR_SYNONYMS.flat();

@@ -6,7 +6,7 @@ const MAX_PARTIAL_WORD_COUNT = 4;
 const TITLE_PREFIX_PATTERN =
   /^(?:老|小|阿|mr|mrs|ms|miss|mister|missus|madam|dr|boss|uncle|auntie|sister|brother|lao) /;
 const TITLE_SUFFIX_PATTERN =
-  / (?:老 板 娘|老 板|先 生|小 姐|女 士|经 理|师 傅|厂 长|大 姐|大 哥|阿 姨|太 太|总|姐|哥|叔|姨|嫂|生|boss|laoban)$/;
+  / (?:老 板 娘|老 板|老 闆|先 生|小 姐|女 士|经 理|师 傅|厂 长|大 姐|大 哥|阿 姨|太 太|总|總|姐|哥|叔|姨|嫂|生|boss|laoban)$/;
 
 /** Words that many businesses share, and that therefore identify none. */
 const BUSINESS_WORD_PATTERN =

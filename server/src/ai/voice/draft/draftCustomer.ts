@@ -2,12 +2,22 @@ import {
   MAX_CANDIDATE_COUNT,
   type OrderDraft,
 } from '../../../schemas/voiceOrder.js';
-import {type Term, hasKind} from '../parser/terms.js';
+import {type CustomerTerm, type Term, hasKind} from '../parser/terms.js';
 
 type CustomerResolution = Pick<
   OrderDraft,
   'customerId' | 'customerCandidates'
 > & {isDoubtful: boolean};
+
+/** Whether an unknown word beside `term` may belong to the same name. */
+function mayContinueName(term: CustomerTerm, terms: Term[]): boolean {
+  const index = terms.indexOf(term);
+  return (
+    !term.hasTitle &&
+    (hasKind(terms[index - 1], 'unknown') ||
+      hasKind(terms[index + 1], 'unknown'))
+  );
+}
 
 /** Fills the customer only when exactly one matches. */
 export function resolveCustomer(terms: Term[]): CustomerResolution {
@@ -24,12 +34,9 @@ export function resolveCustomer(terms: Term[]): CustomerResolution {
       ]),
     ]),
   ];
+  const extendedTerms = bestTerms.filter(term => mayContinueName(term, terms));
   // "John Smith" shares a word with the customer "Mary Smith", but is another person.
-  const isPartOfUnknownName = bestTerms.some(
-    term =>
-      term.match.isPartial &&
-      hasKind(terms[terms.indexOf(term) - 1], 'unknown'),
-  );
+  const isPartOfUnknownName = extendedTerms.some(term => term.match.isPartial);
   const customer =
     matches.length === 1 && !isPartOfUnknownName ? matches[0] : undefined;
   const needsChoice = candidates.length > (customer ? 1 : 0);
@@ -38,6 +45,9 @@ export function resolveCustomer(terms: Term[]): CustomerResolution {
     customerCandidates: needsChoice
       ? candidates.slice(0, MAX_CANDIDATE_COUNT)
       : [],
-    isDoubtful: needsChoice || bestTerms.some(term => term.isDoubtful),
+    isDoubtful:
+      needsChoice ||
+      extendedTerms.length > 0 ||
+      bestTerms.some(term => term.isDoubtful),
   };
 }

@@ -21,6 +21,7 @@ export function listFlaggedFields<Field extends string>(
 export function buildDraftLine(
   spokenLine: SpokenLine,
   minorUnitsPerMajor: number,
+  isSpoken: boolean,
 ): DraftLine {
   const {
     product,
@@ -28,7 +29,7 @@ export function buildDraftLine(
     isDoubtful: isProductDoubtful,
   } = resolveProduct(spokenLine);
   const spokenUnit = findSpokenUnit(spokenLine, product);
-  const priceContext = {product, spokenUnit, minorUnitsPerMajor};
+  const priceContext = {product, spokenUnit, minorUnitsPerMajor, isSpoken};
   const line = splitQuantityFromPrice(
     convertRollsToPieces(spokenLine, product),
     priceContext,

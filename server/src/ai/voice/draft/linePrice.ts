@@ -9,6 +9,8 @@ export interface PriceContext {
   /** The unit that the line's quantity was said in. */
   spokenUnit: SpokenUnit | null;
   minorUnitsPerMajor: number;
+  /** Whether the words come from the speech decoder. */
+  isSpoken: boolean;
 }
 
 /** A price that differs from the list price by more than this factor is doubtful. */
@@ -20,7 +22,10 @@ function getPriceScale(
   {spokenUnit, minorUnitsPerMajor}: PriceContext,
 ): number | null {
   const scale = minorUnitsPerMajor * UNIT_PRICE_SCALE;
-  const priceUnit = price.unit ?? spokenUnit;
+  // "Five dozen at 2 each" prices a piece, not a dozen.
+  const isPerPiece = price.isShared && spokenUnit?.unit === 'pcs';
+  const priceUnit =
+    price.unit ?? (isPerPiece ? {...spokenUnit, factor: 1} : spokenUnit);
   if (!priceUnit || !spokenUnit) {
     return scale;
   }
@@ -86,6 +91,23 @@ export function splitQuantityFromPrice(
     : line;
 }
 
+/** Returns 70.5 for 17.5 and the reverse, which the speech decoder confuses, or null for any other number. */
+function findSoundalike(value: number): number | null {
+  const integer = Math.floor(value);
+  if (integer >= 13 && integer <= 19) {
+    return value - integer + (integer - 10) * 10;
+  }
+  return integer >= 30 && integer <= 90 && integer % 10 === 0
+    ? value - integer + 10 + integer / 10
+    : null;
+}
+
+function isNearListPrice(unitPrice: number, context: PriceContext): boolean {
+  return (
+    (getListPriceRatio(unitPrice, context) ?? Infinity) <= MAX_LIST_PRICE_RATIO
+  );
+}
+
 export function resolveUnitPrice(
   price: Amount | undefined,
   context: PriceContext,
@@ -94,11 +116,10 @@ export function resolveUnitPrice(
   if (!scale) {
     return {unitPrice: null, isDoubtful: price !== undefined};
   }
+  const {decimalValue} = price;
   const hasTwoReadings =
-    price.decimalValue !== undefined && context.minorUnitsPerMajor > 1;
-  const values = hasTwoReadings
-    ? [price.decimalValue ?? 0, price.value]
-    : [price.value];
+    decimalValue !== undefined && context.minorUnitsPerMajor > 1;
+  const values = hasTwoReadings ? [decimalValue, price.value] : [price.value];
   const value =
     values[
       findNearestPriceIndex(
@@ -107,9 +128,16 @@ export function resolveUnitPrice(
       )
     ] ?? price.value;
   const ratio = getListPriceRatio(value * scale, context);
-  const unitPrice = scaleToInteger(value, scale);
   const isImplausible =
     ratio === null ? hasTwoReadings : ratio > MAX_LIST_PRICE_RATIO;
+  const soundalike =
+    context.isSpoken && isImplausible ? findSoundalike(value) : null;
+  const unitPrice = scaleToInteger(
+    soundalike && isNearListPrice(soundalike * scale, context)
+      ? soundalike
+      : value,
+    scale,
+  );
   return {
     unitPrice,
     isDoubtful: price.isDoubtful || isImplausible || unitPrice === null,

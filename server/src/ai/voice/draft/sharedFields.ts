@@ -20,6 +20,10 @@ function inheritProduct(
   return source ? {...line, productTerms: source.productTerms} : line;
 }
 
+function isSoldByPiece({productTerms}: SpokenLine): boolean {
+  return productTerms[0]?.match.values[0]?.unit === 'pcs';
+}
+
 function inheritAmounts(
   line: SpokenLine,
   index: number,
@@ -30,12 +34,14 @@ function inheritAmounts(
     other => other.productTerms === line.productTerms,
   );
   const priceSource =
-    [...followingLines, ...lines].find(other => other.price?.isShared) ??
-    sameProductLines.find(other => other.price);
+    [...followingLines, ...lines].find(
+      other =>
+        other.price?.isShared && isSoldByPiece(other) === isSoldByPiece(line),
+    ) ?? sameProductLines.find(other => other.price);
   const quantitySource =
     line.quantities.length > 0 || line.rollCount
       ? line
-      : followingLines.find(
+      : [...followingLines, ...lines].find(
           other => (other.rollCount ?? other.quantities[0])?.isShared,
         );
   const unit =

@@ -6,6 +6,7 @@ import {
   hasKind,
   hasRole,
   isAmount,
+  markDoubtful,
 } from '../parser/terms.js';
 
 /** An order line in the speaker's own units. */
@@ -18,6 +19,9 @@ export interface SpokenLine {
   price?: Amount;
   hasUnknownWords: boolean;
 }
+
+/** Numbers that differ by more than this factor are rolls only when the roll count says so. */
+const MAX_ROLL_RATIO = 3;
 
 /** Separates the price from the quantities when no keyword marks it: it is the last number. */
 function inferPrice(
@@ -74,12 +78,28 @@ function discardStrayNumbers(quantities: Amount[], terms: Term[]): Amount[] {
     }));
   }
   const quantity = total ?? quantities[0];
-  return isContiguous || !quantity
+  const values = quantities.map(amount => amount.value);
+  const areAlike =
+    listedRolls.length > 0 ||
+    Math.max(...values) <= Math.min(...values) * MAX_ROLL_RATIO;
+  return (isContiguous && areAlike) || !quantity
     ? quantities
     : [{...quantity, isDoubtful: true}];
 }
 
-export function readSpokenLine(terms: Term[]): SpokenLine {
+/** An unknown word may give an unmarked number another meaning, as in "gate 25" or "30 bales". */
+function markUnexplainedNumber(term: Term, index: number, terms: Term[]): Term {
+  const followsUnknownWord =
+    hasKind(terms[index - 1], 'unknown') &&
+    terms.slice(0, index).some(isAmount);
+  return hasRole(term, null) &&
+    (followsUnknownWord || hasKind(terms[index + 1], 'unknown'))
+    ? markDoubtful(term)
+    : term;
+}
+
+export function readSpokenLine(lineTerms: Term[]): SpokenLine {
+  const terms = lineTerms.map(markUnexplainedNumber);
   const amounts = terms.filter(isAmount);
   const rollCount = amounts.find(amount => amount.role === 'rollCount');
   const prices = amounts.filter(amount => amount.role === 'price');

@@ -3,7 +3,11 @@ import {POUND} from './units.js';
 
 /** "A" and 一 mean "per" between a price and a unit, and 1 before any other unit. */
 function resolveArticle(term: Term, index: number, terms: Term[]): Term[] {
-  const isChineseOne = isAmount(term) && term.perUnitValue === 0;
+  const nextTerm = terms[index + 1];
+  const isChineseOne =
+    isAmount(term) &&
+    term.value === 1 &&
+    (term.isChinese || (nextTerm?.kind === 'unit' && nextTerm.isChinese));
   if (term.kind !== 'article' && !isChineseOne) {
     return [term];
   }
@@ -89,9 +93,22 @@ function isColourNumber(term: Term | undefined): boolean {
   return isAmount(term) && !term.codeMatches;
 }
 
+/** "No" starts a correction, except in a phrase such as "no discount" or 不含税. */
+function resolveDenial(term: Term, index: number, terms: Term[]): Term {
+  if (term.kind !== 'denial') {
+    return term;
+  }
+  return {
+    kind: hasKind(terms[index + 1], 'unknown', 'otherMarker', 'paidMarker')
+      ? 'separator'
+      : 'correction',
+  };
+}
+
 export function resolveAmbiguousWords(terms: Term[]): Term[] {
   return terms
     .map(resolveLabelledNumber)
+    .map(resolveDenial)
     .map(resolvePound)
     .flatMap(resolveArticle)
     .map(resolveHomonym);

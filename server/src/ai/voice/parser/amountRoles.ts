@@ -1,3 +1,4 @@
+import {hasEarlierPrice} from './payments.js';
 import {type Amount, type Term, hasKind, isAmount} from './terms.js';
 import type {SpokenUnit} from './units.js';
 
@@ -22,7 +23,9 @@ function assignRole(amount: Amount, index: number, terms: Term[]): Amount {
   const isNotCurrency = (term: Term): boolean => term.kind !== 'currency';
   const precedingTerms = terms.slice(0, index).filter(isNotCurrency).reverse();
   const followingTerms = terms.slice(index + 1).filter(isNotCurrency);
-  const [previousTerm] = precedingTerms;
+  const previousTerm = precedingTerms.find(
+    term => !hasKind(term, 'correction', 'customerMarker'),
+  );
   const [nextTerm, secondNextTerm] = followingTerms;
   const unit = getUnit(terms[index + 1]);
   const isShared =
@@ -40,7 +43,7 @@ function assignRole(amount: Amount, index: number, terms: Term[]): Amount {
   if (hasKind(nextTerm, 'roll')) {
     return {...amount, role: 'rollCount', isShared};
   }
-  if (unit) {
+  if (unit || hasKind(previousTerm, 'quantityMarker')) {
     return {...amount, role: 'quantity', unit, isShared};
   }
   if (hasKind(previousTerm, 'paidMarker')) {
@@ -50,13 +53,11 @@ function assignRole(amount: Amount, index: number, terms: Term[]): Amount {
   if (priceUnit || hasKind(previousTerm, 'priceMarker')) {
     return {...amount, role: 'price', unit: priceUnit, isShared};
   }
-  const hasEarlierPrice = terms
-    .slice(0, index)
-    .some(term => hasKind(term, 'priceMarker', 'currency', 'per'));
+
   if (
     hasKind(nextTerm, 'paidMarker') &&
-    hasEarlierPrice &&
-    !followingTerms.some(isAmount)
+    hasEarlierPrice(terms, index) &&
+    !isAmount(secondNextTerm)
   ) {
     return {...amount, role: 'paid'};
   }

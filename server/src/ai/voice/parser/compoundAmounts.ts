@@ -1,11 +1,11 @@
 import {type Amount, type Term, hasKind, isAmount} from './terms.js';
 
-function isPlainAmount(term: Term | undefined): term is Amount {
+export function isPlainAmount(term: Term | undefined): term is Amount {
   return isAmount(term) && term.role === null && !term.codeMatches;
 }
 
 /** Whether `amount` can be the second half of "eight fifty" or "twelve oh five". */
-function hasTwoDigits({value, digits}: Amount): boolean {
+export function hasTwoDigits({value, digits}: Amount): boolean {
   return /^\d\d$/.test(digits ?? String(value));
 }
 
@@ -24,16 +24,21 @@ function readMinorUnits(terms: Term[]): {value: number; termCount: number} {
       index += 2;
       continue;
     }
-    const digit = term.value === 0.5 ? 5 : term.value;
+    const digit = term.isFraction ? 5 : term.value;
+    const maxValue = placeValue === 0.1 ? 99 : 9;
     if (
-      Number.isInteger(digit) &&
-      digit < 100 &&
-      !hasKind(nextTerm, 'unit', 'roll', 'currency')
+      !Number.isInteger(digit) ||
+      digit > maxValue ||
+      hasKind(nextTerm, 'unit', 'roll', 'currency', 'otherMeasure')
     ) {
-      value += digit * (hasTwoDigits(term) ? 0.01 : placeValue);
-      index++;
+      break;
     }
-    break;
+    value += digit * (hasTwoDigits(term) ? 0.01 : placeValue);
+    index++;
+    if (hasTwoDigits(term) || placeValue < 0.1) {
+      break;
+    }
+    placeValue = 0.01;
   }
   return {value, termCount: index};
 }
@@ -55,8 +60,20 @@ export function mergeMoneyAmounts(terms: Term[]): Term[] {
         quantity,
         price + value,
       ]);
+      // A digit before an unknown word may belong to that word.
+      const isDoubtful =
+        termCount > 0 &&
+        (hasKind(terms[index + 2 + termCount], 'unknown') ||
+          terms
+            .slice(index + 2, index + 2 + termCount)
+            .some(other => isAmount(other) && other.isDoubtful));
       mergedTerms.push(
-        {...term, value: term.value + value, splits},
+        {
+          ...term,
+          value: term.value + value,
+          splits,
+          isDoubtful: term.isDoubtful || isDoubtful,
+        },
         {kind: 'currency'},
       );
       endIndex = index + 2 + termCount;
@@ -76,46 +93,60 @@ export function mergeMoneyAmounts(terms: Term[]): Term[] {
   return mergedTerms;
 }
 
-function readNumberPair(terms: Term[], index: number): Amount | null {
-  const [first, second, nextTerm] = terms.slice(index, index + 3);
+/** Returns the fraction that follows the unit in "two metres and a half", 两米半 and 三米五, or else 0. */
+function readTrailingFraction([
+  amount,
+  unit,
+  fraction,
+  nextTerm,
+]: Term[]): number {
   if (
-    !isPlainAmount(first) ||
-    !isPlainAmount(second) ||
-    !Number.isInteger(first.value) ||
-    first.value >= 100 ||
-    !hasTwoDigits(second) ||
-    second.splits
+    !isAmount(amount) ||
+    !Number.isInteger(amount.value) ||
+    unit?.kind !== 'unit' ||
+    !isAmount(fraction)
   ) {
-    return null;
+    return 0;
   }
-  const isMarked = hasKind(terms[index - 1], 'priceMarker', 'paidMarker');
-  // With no third number, "thirty twenty-two" is a quantity and a price.
-  const isPair = hasKind(nextTerm, 'unit', 'roll')
-    ? !isMarked && first.value < 10
-    : isMarked ||
-      first.value < 10 ||
-      terms.filter(term => isAmount(term) && !term.codeMatches).length > 2;
-  const value = first.value * 100 + second.value;
-  return isPair
-    ? {
-        ...first,
-        value,
-        decimalValue: value / 100,
-        isDoubtful: first.isDoubtful || second.isDoubtful,
-      }
-    : null;
+  if (fraction.isFraction) {
+    return hasKind(nextTerm, 'unit', 'roll') ? 0 : fraction.value;
+  }
+  const isDigit = Number.isInteger(fraction.value) && fraction.value < 10;
+  const endsNumber =
+    !nextTerm ||
+    hasKind(
+      nextTerm,
+      'separator',
+      'amount',
+      'priceMarker',
+      'colour',
+      'product',
+    );
+  return unit.isChinese && isDigit && endsNumber ? fraction.value / 10 : 0;
 }
 
-/** Merges "eight fifty" into one amount that reads as 850 or as 8.50. */
-export function mergeNumberPairs(terms: Term[]): Term[] {
-  const mergedTerms: Term[] = [];
-  let endIndex = 0;
-  for (const [index, term] of terms.entries()) {
-    if (index >= endIndex) {
-      const pair = readNumberPair(terms, index);
-      mergedTerms.push(pair ?? term);
-      endIndex = index + (pair ? 2 : 1);
+export function mergeTrailingFractions(terms: Term[]): Term[] {
+  const fractions = terms.map((_term, index) =>
+    readTrailingFraction(terms.slice(index, index + 4)),
+  );
+  return terms.flatMap((term, index): Term[] => {
+    const fraction = fractions[index];
+    if (fractions[index - 2]) {
+      return [];
     }
-  }
-  return mergedTerms;
+    if (!fraction || !isAmount(term)) {
+      return [term];
+    }
+    // With no number after it, 三十米五 may also be 30 metres at 5.
+    const isDoubtful =
+      term.isDoubtful || !terms.slice(index + 3).some(isAmount);
+    return [
+      {
+        ...term,
+        value: term.value + fraction,
+        perUnitValue: undefined,
+        isDoubtful,
+      },
+    ];
+  });
 }

@@ -1,4 +1,26 @@
-import {type Term, hasKind, isAmount} from './terms.js';
+import {type Term, hasKind, isAmount, markDoubtful} from './terms.js';
+
+/** Reads "30 yards, no, metres" as "30 metres". */
+export function applyUnitCorrections(terms: Term[]): Term[] {
+  const correctedTerms: Term[] = [];
+  for (const term of terms) {
+    const originalIndex = correctedTerms.findLastIndex(
+      other => !hasKind(other, 'separator', 'correction'),
+    );
+    const followsCorrection = correctedTerms
+      .slice(originalIndex)
+      .some(other => other.kind === 'correction');
+    if (
+      term.kind === 'unit' &&
+      hasKind(correctedTerms[originalIndex], 'unit') &&
+      followsCorrection
+    ) {
+      correctedTerms.splice(originalIndex);
+    }
+    correctedTerms.push(term);
+  }
+  return correctedTerms;
+}
 
 function fillsSameField(original: Term, replacement: Term): boolean {
   if (isAmount(original) && isAmount(replacement)) {
@@ -57,6 +79,24 @@ function resolveNegations(terms: Term[]): Term[] {
   });
 }
 
+/** Marks the term before an unknown replacement, and before an unpunctuated 不是, which is either "not" or "no, it is". */
+function markUnclearCorrections(terms: Term[]): Term[] {
+  return terms.map((term, index) => {
+    const followingTerms = terms
+      .slice(index + 1)
+      .filter(other => other.kind !== 'separator');
+    const replacement = followingTerms.find(
+      other => other.kind !== 'correction',
+    );
+    const isUnclear =
+      (hasKind(followingTerms[0], 'correction') &&
+        hasKind(replacement, 'unknown')) ||
+      (hasKind(terms[index + 1], 'negation') &&
+        terms[index + 2]?.kind === term.kind);
+    return isUnclear ? markDoubtful(term) : term;
+  });
+}
+
 /**
  * The term after "no" or 不对 replaces the last term for the same field. Further terms replace their counterparts too,
  * for as long as they repeat the order of the original words.
@@ -65,7 +105,7 @@ export function applyCorrections(terms: Term[]): Term[] {
   const correctedTerms: Term[] = [];
   let isCorrectionPending = false;
   let replacedIndex = -1;
-  for (const term of resolveNegations(terms)) {
+  for (const term of resolveNegations(markUnclearCorrections(terms))) {
     if (term.kind === 'correction') {
       isCorrectionPending = true;
       continue;

@@ -1,7 +1,7 @@
 import type {CatalogueIndex} from '../catalogue/catalogueIndex.js';
 import {buildCodeKey} from '../catalogue/nameKeys.js';
 import {isNumeral} from '../numbers/numberWords.js';
-import {SEPARATOR_TEXT, isAlphanumeric} from '../tokens.js';
+import {SEPARATOR_TEXT, type Token, isAlphanumeric} from '../tokens.js';
 import {readKeyword, startsWithMeasureWord} from './keywords.js';
 import {
   type Term,
@@ -54,9 +54,12 @@ export function readProductCode(
     const codeWords = words.slice(0, wordCount);
     const key = buildCodeKey(codeWords);
     const products = productsByCode.get(key);
+    const hasPunctuation =
+      codeWords.includes(SEPARATOR_TEXT) ||
+      !isAlphanumeric(codeWords.at(-1) ?? '');
     if (
       !products ||
-      codeWords.includes(SEPARATOR_TEXT) ||
+      hasPunctuation ||
       continuesAmount(words.slice(wordCount))
     ) {
       continue;
@@ -80,6 +83,31 @@ export function readProductCode(
   return null;
 }
 
+/** Dictation joins a product code and a colour number, as in 801232号色. */
+export function splitJoinedCodes(
+  tokens: Token[],
+  {productsByCode}: CatalogueIndex,
+): Token[] {
+  return tokens.flatMap((token, index) => {
+    const {text} = token;
+    const isJoined =
+      /^\d{5,}$/.test(text) &&
+      tokens[index + 1]?.text === '号' &&
+      !productsByCode.has(text);
+    const code =
+      isJoined &&
+      [1, 2, 3]
+        .map(length => text.slice(0, -length))
+        .find(prefix => productsByCode.has(prefix));
+    return code
+      ? [code, SEPARATOR_TEXT, text.slice(code.length)].map(part => ({
+          text: part,
+          isDoubtful: true,
+        }))
+      : [token];
+  });
+}
+
 function isSignificant(term: Term): boolean {
   return !hasKind(term, 'colour', 'separator', 'unknown', 'customer');
 }
@@ -97,6 +125,16 @@ function isProductCode(terms: Term[], index: number): boolean {
   );
   if (hasRole(nextTerm, 'quantity', 'rollCount')) {
     return true;
+  }
+  const isCorrectedAmount =
+    hasKind(previousTerm, 'correction') &&
+    isAmount(precedingTerms.findLast(other => other.kind !== 'correction'));
+  const followsLastLine =
+    hasRole(previousTerm, 'price', 'paid') &&
+    !nextTerm &&
+    precedingTerms.some(other => other.kind === 'product');
+  if (isCorrectedAmount || followsLastLine) {
+    return false;
   }
   if (neighbour) {
     return term.codeMatches.some(product =>

@@ -3,14 +3,28 @@ import {
   readChineseNumber,
 } from '../numbers/chineseNumbers.js';
 import {readEnglishNumber} from '../numbers/englishNumbers.js';
-import {DIGIT_WORDS, TENS} from '../numbers/numberWords.js';
-import {type Term, type TermReading, createAmount, hasKind} from './terms.js';
+import {
+  DIGIT_WORDS,
+  ENGLISH_NUMBER_WORDS,
+  TENS,
+} from '../numbers/numberWords.js';
+import {isChinese} from '../tokens.js';
+import {readKeyword, startsWithMeasureWord} from './keywords.js';
+import {
+  type Term,
+  type TermReading,
+  createAmount,
+  hasKind,
+  isAmount,
+} from './terms.js';
 
 /** Reads "eight oh five", "oh five" or "九零幺二". */
 export function readDigitSequence(words: string[]): TermReading | null {
   const endIndex = words.findIndex(
     (word, index) =>
       !DIGIT_WORDS.has(word) ||
+      // In 八块零五一米 the final 一 means "per".
+      (word === '一' && startsWithMeasureWord(words.slice(index + 1))) ||
       /^(?:[十百千]|hundred|thousand)$/.test(words[index + 1] ?? ''),
   );
   const digits = words
@@ -20,15 +34,28 @@ export function readDigitSequence(words: string[]): TermReading | null {
   if (!/^(?:0\d|\d{3})/.test(digits)) {
     return null;
   }
-  // In 八块零五一米 the final 一 means "per".
-  const ownDigits =
-    words[2] === '一' && /^0\d1$/.test(digits) ? digits.slice(0, 2) : digits;
-  const value = Number(ownDigits);
-  const decimalValue = /^\d0\d$/.test(ownDigits) ? value / 100 : undefined;
+  const value = Number(digits);
+  const decimalValue = /^\d0\d$/.test(digits) ? value / 100 : undefined;
   return {
-    term: {...createAmount(value), digits: ownDigits, decimalValue},
-    wordCount: ownDigits.length,
+    term: {...createAmount(value), digits, decimalValue},
+    wordCount: digits.length,
   };
+}
+
+/** Returns the length of the sum in "paid five hundred thirty metres", whose last words are a quantity. */
+function findSumWordCount(words: string[]): number | undefined {
+  const wordCount = readEnglishNumber(words)?.wordCount ?? 0;
+  const index = words
+    .slice(0, wordCount)
+    .findIndex(
+      (word, wordIndex) =>
+        wordIndex > 0 &&
+        ENGLISH_NUMBER_WORDS.has(word) &&
+        words[wordIndex - 1] !== 'point',
+    );
+  return index > 0 && hasKind(readKeyword(words.slice(wordCount))?.term, 'unit')
+    ? index
+    : undefined;
 }
 
 export function readEnglishAmount(
@@ -41,18 +68,35 @@ export function readEnglishAmount(
     hasKind(previousTerm, 'priceMarker', 'amount') &&
     TENS.includes(firstWord) &&
     words[2] === 'hundred';
-  const reading = readEnglishNumber(endsPrice ? [firstWord] : words);
-  const digits = /^0\d+$/.test(firstWord) ? firstWord : undefined;
+  const sumWordCount = hasKind(previousTerm, 'priceMarker', 'paidMarker')
+    ? findSumWordCount(words)
+    : undefined;
+  const reading = readEnglishNumber(
+    words.slice(0, endsPrice ? 1 : sumWordCount),
+  );
   return (
     reading && {
-      term: {...createAmount(reading.value), digits},
+      term: {
+        ...createAmount(reading.value),
+        digits: /^0\d+$/.test(firstWord) ? firstWord : undefined,
+        isFraction: firstWord === 'and',
+        isDoubtful:
+          sumWordCount !== undefined ||
+          (isAmount(previousTerm) && previousTerm.isDoubtful),
+      },
       wordCount: reading.wordCount,
     }
   );
 }
 
 export function readChineseAmount(words: string[]): TermReading | null {
-  const reading = readChineseNumber(words);
+  // The 一 of a word such as 一共 is not a digit.
+  const keywordIndex = words.findIndex(
+    (word, index) => word === '一' && readKeyword(words.slice(index)),
+  );
+  const reading = readChineseNumber(
+    keywordIndex < 0 ? words : words.slice(0, keywordIndex),
+  );
   if (!reading) {
     return null;
   }
@@ -62,6 +106,8 @@ export function readChineseAmount(words: string[]): TermReading | null {
   return {
     term: {
       ...createAmount(reading.value),
+      isChinese: numberWords.some(isChinese),
+      isFraction: words[0] === '半',
       splits: listNumberSplits(numberWords),
       perUnitValue: endsWithOne
         ? (readChineseNumber(numberWords.slice(0, -1))?.value ?? 0)

@@ -58,12 +58,14 @@ function findCustomer(
   words: string[],
   {catalogueIndex: {customers}, isSpoken}: ScanOptions,
 ): RankedName<CustomerTerm> | null {
-  const [match] = [words, removeTitle(words)]
+  const untitledWords = removeTitle(words);
+  const hasTitle = untitledWords.length < words.length;
+  const [match] = [words, untitledWords]
     .flatMap(name => customers.findName(name, isSpoken) ?? [])
     .sort((left, right) => left.rank - right.rank);
   return match
     ? {
-        term: {kind: 'customer', match, isDoubtful: match.rank > 0},
+        term: {kind: 'customer', match, hasTitle, isDoubtful: match.rank > 0},
         rank: match.rank,
       }
     : null;
@@ -98,13 +100,19 @@ export function isReservedWord(word: string): boolean {
 }
 
 /** Whether `words` may match a name partially or by sound, without taking a word from a neighbouring term. */
-function allowsLooseMatch(words: string[]): boolean {
+function allowsLooseMatch(words: string[], {term, rank}: RankedName): boolean {
   const outerWords = [words[0] ?? '', words.at(-1) ?? ''];
   if (words.includes(SEPARATOR_TEXT)) {
     return false;
   }
+  // The short name of a business may consist of reserved words, as 三和 does.
+  const isShortName =
+    term.kind === 'customer' &&
+    rank === 1 &&
+    !words.every(isNumberWord) &&
+    !startsWithMeasureWord(words.slice(-1));
   return words.every(isChinese)
-    ? words.length > 1 && !words.every(isReservedWord)
+    ? words.length > 1 && (isShortName || !words.every(isReservedWord))
     : !words.every(isReservedWord) &&
         !outerWords.some(word => readKeyword([word]));
 }
@@ -131,7 +139,7 @@ export function readName(
       continue;
     }
     const name = findName(nameWords, options);
-    if (name && (name.rank === 0 || allowsLooseMatch(nameWords))) {
+    if (name && (name.rank === 0 || allowsLooseMatch(nameWords, name))) {
       return {term: name.term, wordCount};
     }
   }

@@ -38,6 +38,36 @@ function findListIndexes(terms: Term[], startIndex: number): number[] {
   return indexes;
 }
 
+/** Rewrites "three rolls of 50 m", "3 × 50 m" and "three 50 m rolls" as "three rolls, each 50 m". */
+export function expandRollMultiples(terms: Term[]): Term[] {
+  const rollsOfEach: Term[] = [{kind: 'roll'}, {kind: 'each'}];
+  return terms.flatMap((term, index): Term[] => {
+    const previousTerm = terms[index - 1];
+    const precedesQuantity =
+      isAmount(terms[index + 1]) && hasKind(terms[index + 2], 'unit');
+    if (term.kind === 'rollsOf') {
+      return precedesQuantity ? rollsOfEach : [{kind: 'roll'}];
+    }
+    if (term.kind === 'times' && hasKind(previousTerm, 'roll')) {
+      return [{kind: 'each'}];
+    }
+    if (term.kind === 'times') {
+      const followsCount =
+        isAmount(previousTerm) &&
+        !previousTerm.codeMatches &&
+        !hasKind(terms[index - 2], 'priceMarker', 'currencySymbol');
+      return followsCount && precedesQuantity
+        ? rollsOfEach
+        : [{kind: 'separator'}];
+    }
+    return isAmount(term) &&
+      precedesQuantity &&
+      hasKind(terms[index + 3], 'roll', 'rollsOf')
+      ? [term, ...rollsOfEach]
+      : [term];
+  });
+}
+
 /** After "three rolls", marks the next three consecutive numbers as the quantities of those rolls. */
 export function markRollLists(terms: Term[]): Term[] {
   const rollIndexes = new Set(

@@ -1,13 +1,19 @@
 import type {Token} from '../tokens.js';
-import {readKeyword} from './keywords.js';
-import {readProductCode} from './productCodes.js';
+import {readKeyword, readMeasureHomophone} from './keywords.js';
+import {readProductCode, splitJoinedCodes} from './productCodes.js';
 import {
   readChineseAmount,
   readDigitSequence,
   readEnglishAmount,
 } from './readAmount.js';
 import {type ScanOptions, correctSpelling, readName} from './readName.js';
-import {type Term, type TermReading, hasKind, isAmount} from './terms.js';
+import {
+  type Term,
+  type TermReading,
+  hasKind,
+  isAmount,
+  markDoubtful,
+} from './terms.js';
 
 const LOOKAHEAD_WORD_COUNT = 20;
 
@@ -51,9 +57,13 @@ function readNextTerm(
   if (reading && hasKind(reading.term, 'product', 'customer')) {
     return reading;
   }
+  const homophone = isAmount(previousTerm)
+    ? readMeasureHomophone(words[0] ?? '')
+    : null;
   return (
     readDigitSequence(words) ??
-    reading ?? {term: {kind: 'unknown'}, wordCount: 1}
+    reading ??
+    homophone ?? {term: {kind: 'unknown'}, wordCount: 1}
   );
 }
 
@@ -80,7 +90,9 @@ function removeFillers(terms: Term[]): Term[] {
 }
 
 export function scanTerms(rawTokens: Token[], options: ScanOptions): Term[] {
-  const tokens = rawTokens.map(token => correctToken(token, options));
+  const tokens = splitJoinedCodes(rawTokens, options.catalogueIndex).map(
+    token => correctToken(token, options),
+  );
   const words = tokens.map(token => token.text);
   const terms: Term[] = [];
   for (let index = 0; index < tokens.length;) {
@@ -92,9 +104,7 @@ export function scanTerms(rawTokens: Token[], options: ScanOptions): Term[] {
     const isDoubtful = tokens
       .slice(index, index + wordCount)
       .some(token => token.isDoubtful);
-    terms.push(
-      isDoubtful && 'isDoubtful' in term ? {...term, isDoubtful} : term,
-    );
+    terms.push(isDoubtful ? markDoubtful(term) : term);
     index += wordCount;
   }
   return removeFillers(terms);

@@ -50,7 +50,7 @@ function startsNewLine(
     return true;
   }
   const startsWithQuantity =
-    line.findIndex(isQuantityTerm) < line.findIndex(isColourOrProduct);
+    line.findIndex(isQuantityTerm) < line.findLastIndex(isColourOrProduct);
   const hasPrice = line.some(other => hasRole(other, 'price'));
   return (
     isComplete &&

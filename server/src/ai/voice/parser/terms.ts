@@ -16,10 +16,15 @@ export interface Amount {
   isDoubtful: boolean;
   /** Whether the amount applies to every line or roll: "all at 22", "25 kg each". */
   isShared?: boolean;
+  /** Whether the number was written in Chinese characters. */
+  isChinese?: boolean;
+  /** Whether the number is "and a half" or 半, which add to the number before them. */
+  isFraction?: boolean;
   /** The digits of a number that was said digit by digit or written with a leading zero. */
   digits?: string;
   /** 8.5 for "eight fifty", whose `value` is 850. */
   decimalValue?: number;
+
   /** 20 for 二十一, because 二十一米 also means "20 per metre". */
   perUnitValue?: number;
   /** The readings as a quantity and a price with no punctuation between them. */
@@ -32,6 +37,8 @@ export interface CustomerTerm {
   kind: 'customer';
   match: NameMatch<Customer>;
   isDoubtful: boolean;
+  /** Whether the name was said with "Mr", 老板 or the like, which shows where it starts or ends. */
+  hasTitle: boolean;
   /** The colour or product that has the same name. */
   homonym?: ColourTerm | ProductTerm;
 }
@@ -54,7 +61,7 @@ export type Term =
   | CustomerTerm
   | ProductTerm
   | ColourTerm
-  | {kind: 'unit'; unit: SpokenUnit}
+  | {kind: 'unit'; unit: SpokenUnit; isChinese: boolean}
   | {kind: KeywordKind | 'unknown'};
 
 /** A term at the start of a list of words. */
@@ -94,4 +101,8 @@ export function hasRole(
   ...roles: Amount['role'][]
 ): boolean {
   return isAmount(term) && roles.includes(term.role);
+}
+
+export function markDoubtful(term: Term): Term {
+  return 'isDoubtful' in term ? {...term, isDoubtful: true} : term;
 }

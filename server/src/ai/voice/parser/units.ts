@@ -18,6 +18,8 @@ export const UNIT_WORDS: [SpokenUnit, string][] = [
     {unit: 'kg', factor: 1},
     'kg|kgs|kilo|kilos|kilogram|kilograms|kilogramme|kilogrammes|公斤|千克',
   ],
+  [{unit: 'm', factor: 1 / 3}, '尺'],
+  [{unit: 'yd', factor: 1 / 3}, 'ft|foot|feet'],
   [{unit: 'kg', factor: 0.5}, 'jin|catty|catties|斤|市斤'],
   [{unit: 'kg', factor: 1000}, 'ton|tons|tonne|tonnes|吨'],
   [POUND, 'lb|lbs|pound|pounds|磅'],

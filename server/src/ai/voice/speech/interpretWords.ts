@@ -1,27 +1,100 @@
-import type {VoiceOrderResponse} from '../../../schemas/voiceOrder.js';
+import type {
+  OrderDraft,
+  VoiceOrderResponse,
+} from '../../../schemas/voiceOrder.js';
 import type {CatalogueIndex} from '../catalogue/catalogueIndex.js';
 import {parseOrder} from '../parseOrder.js';
 import {UNRECOGNIZED_TEXT, tokenizeText} from '../tokens.js';
 import type {RecognizedWord} from './speechRecognizer.js';
+import type {WordClass} from './vocabularyEntries.js';
 
-export const T = {doubt: -0.65, name: -2, share: 0.4, sentence: -2};
+const DOUBTFUL_WORD_SCORE = -0.6;
+const CLEAR_SENTENCE_SCORE = -0.45;
+const MIN_SENTENCE_SCORE = -0.58;
+const MAX_UNRECOGNIZED_SHARE = 0.4;
+/** A name that scores this far below the mean of its sentence is taken for a name that the shop lacks. */
+const MAX_SCORE_DEFICITS: Partial<Record<WordClass, number>> = {
+  customer: 0.2,
+  product: 0.28,
+};
+const NUMBER_CLASSES: WordClass[] = [
+  'number',
+  'multiplier',
+  'remainder',
+  'fraction',
+  'cents',
+  'digit',
+];
 
 function sumDurations(words: RecognizedWord[]): number {
   return words.reduce((sum, word) => sum + word.durationSeconds, 0);
+}
+
+function getMeanScore(words: RecognizedWord[]): number {
+  return (
+    words.reduce((sum, word) => sum + word.score * word.durationSeconds, 0) /
+    sumDurations(words)
+  );
 }
 
 function isUnrecognized(word: RecognizedWord | undefined): boolean {
   return word?.text === UNRECOGNIZED_TEXT;
 }
 
-function isOffTopic(words: RecognizedWord[]): boolean {
-  const totalSeconds = sumDurations(words);
-  const meanScore =
-    words.reduce((sum, word) => sum + word.score * word.durationSeconds, 0) /
-    totalSeconds;
+function rejectUnlikelyNames(words: RecognizedWord[]): RecognizedWord[] {
+  const meanScore = getMeanScore(words);
+  return words.map(word =>
+    meanScore - word.score > (MAX_SCORE_DEFICITS[word.wordClass] ?? Infinity)
+      ? {...word, text: UNRECOGNIZED_TEXT}
+      : word,
+  );
+}
+
+/** Writes a comma for the pause between two numbers, as in "at twenty, two hundred metres". */
+function punctuateNumber(
+  word: RecognizedWord,
+  index: number,
+  words: RecognizedWord[],
+): RecognizedWord {
+  const nextWord = words[index + 1];
+  const precedesNumber =
+    nextWord?.wordClass === 'number' && nextWord.followsPause;
+  return precedesNumber && NUMBER_CLASSES.includes(word.wordClass)
+    ? {...word, text: `${word.text},`}
+    : word;
+}
+
+/** A "-teen" number is always doubtful, because it differs so little from the "-ty" one. */
+function isDoubtful({score, hasSoundalike, text}: RecognizedWord): boolean {
+  return score < DOUBTFUL_WORD_SCORE || hasSoundalike || text.endsWith('teen');
+}
+
+/** The grammar turns any speech into words of an order, so the worse they fit, the more complete the order must be. */
+function isPlausibleOrder(
+  words: RecognizedWord[],
+  {lines}: OrderDraft,
+): boolean {
+  const meanScore = getMeanScore(words);
+  const unrecognizedShare =
+    sumDurations(words.filter(isUnrecognized)) / sumDurations(words);
+  if (
+    meanScore < MIN_SENTENCE_SCORE ||
+    unrecognizedShare > MAX_UNRECOGNIZED_SHARE
+  ) {
+    return false;
+  }
+  const hasProduct = lines.some(
+    line => line.productId !== null || line.productCandidates.length > 0,
+  );
+  const hasQuantity = words.some(word => word.wordClass === 'unit');
+  const hasPrice = lines.some(line => line.unitPrice !== null);
+  const hasColour = lines.some(line => line.colour !== null);
+  if (meanScore < CLEAR_SENTENCE_SCORE) {
+    return hasProduct && hasQuantity && (hasPrice || hasColour);
+  }
   return (
-    sumDurations(words.filter(isUnrecognized)) / totalSeconds > T.share ||
-    meanScore < T.sentence
+    (hasProduct && hasQuantity) ||
+    ((hasProduct || hasQuantity) && hasPrice && hasColour)
   );
 }
 
@@ -30,22 +103,19 @@ export function interpretWords(
   decodedWords: RecognizedWord[],
   catalogueIndex: CatalogueIndex,
 ): VoiceOrderResponse {
-  const screenedWords = decodedWords.map(word =>
-    word.wordClass === 'customer' && word.score < T.name
-      ? {...word, text: UNRECOGNIZED_TEXT}
-      : word,
-  );
-  const words = screenedWords.filter(
-    (word, index) =>
-      !(isUnrecognized(word) && isUnrecognized(screenedWords[index - 1])),
-  );
+  const screenedWords = rejectUnlikelyNames(decodedWords);
+  const words = screenedWords
+    .filter(
+      (word, index) =>
+        !(isUnrecognized(word) && isUnrecognized(screenedWords[index - 1])),
+    )
+    .map(punctuateNumber);
   const tokens = words.flatMap(word =>
-    tokenizeText(word.text, word.score < T.doubt),
+    tokenizeText(word.text, isDoubtful(word)),
   );
+  const draft = parseOrder(tokens, catalogueIndex, true);
   return {
     transcript: words.map(word => word.text).join(' '),
-    draft: isOffTopic(screenedWords)
-      ? null
-      : parseOrder(tokens, catalogueIndex, true),
+    draft: draft && isPlausibleOrder(screenedWords, draft) ? draft : null,
   };
 }

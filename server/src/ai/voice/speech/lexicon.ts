@@ -1,8 +1,9 @@
 import {createRequire} from 'node:module';
 import type {Decoder} from 'soundswallower';
 import {convertToPinyin} from '../catalogue/nameKeys.js';
+import {TENS} from '../numbers/numberWords.js';
 import {isChinese} from '../tokens.js';
-import {convertIpaToPhones} from './phones.js';
+import {convertIpaToPhones, parsePhoneTable} from './phones.js';
 import {convertPinyinToPhones} from './pinyinPhones.js';
 
 // The ES module build of phonemize imports JSON without an import attribute, which Node rejects.
@@ -12,19 +13,13 @@ const {toIPA}: {toIPA(text: string): string} = createRequire(import.meta.url)(
 
 const MAX_PRONUNCIATION_COUNT = 4;
 
-/** Fabric terms that the dictionary lacks and whose spelling misleads the letter-to-sound rules. */
-const TRADE_PRONUNCIATIONS = new Map([
-  ['jacquard', 'JH AE K AA R D'],
-  ['pique', 'P IY K EY'],
-  ['ponte', 'P AA N T IY'],
-  ['boucle', 'B UW K L EY'],
-  ['voile', 'V W AA L'],
-  ['ecru', 'EH K R UW'],
-  ['seersucker', 'S IH R S AH K ER'],
-  ['lyocell', 'L AY OW S EH L'],
-  ['tulle', 'T UW L'],
-  ['chambray', 'SH AE M B R EY'],
-]);
+/** Fabric terms whose spelling misleads the letter-to-sound rules, and common variants that the dictionary lacks. */
+const EXTRA_PRONUNCIATIONS = parsePhoneTable(
+  `jacquard=JH AE K AA R D, pique=P IY K EY, ponte=P AA N T IY, boucle=B UW K L EY, voile=V W AA L, ecru=EH K R UW,
+   seersucker=S IH R S AH K ER, lyocell=L AY OW S EH L, tulle=T UW L, chambray=SH AE M B R EY,
+   charmeuse=SH AA R M UW Z, kilo=K IY L OW, kilos=K IH L OW Z, forty=F AO R D IY, eighty=EY D IY,
+   ninety=N AY N D IY, meters=M EH T ER Z, at=AH T, point=P AO IH N T`,
+);
 
 /** Derives pronunciations, as space-separated phones, for the words of a catalogue. */
 export class Lexicon {
@@ -75,7 +70,11 @@ export class Lexicon {
         : [convertIpaToPhones(toIPA(word))]),
       ...(isAbbreviation ? this.listPronunciations([...word]) : []),
       isMonosyllable || !isInDictionary ? convertPinyinToPhones(word) : null,
-      TRADE_PRONUNCIATIONS.get(word) ?? null,
+      EXTRA_PRONUNCIATIONS.get(word) ?? null,
+      // Some accents end "fifty" with a lax vowel, which would otherwise be heard as "fifty eight".
+      TENS.includes(word)
+        ? this.decoder.lookup_word(word).replace(/IY$/, 'IH')
+        : null,
     ];
   }
 }

@@ -1,3 +1,5 @@
+import {distance} from 'fastest-levenshtein';
+
 /** Parses comma-separated `spelling=PHONES` pairs. */
 export function parsePhoneTable(table: string): Map<string, string> {
   return new Map(
@@ -19,4 +21,21 @@ export function convertIpaToPhones(ipa: string): string {
   return (ipa.match(IPA_PATTERN) ?? [])
     .map(symbol => PHONES_BY_IPA.get(symbol))
     .join(' ');
+}
+
+function encodeAsCharacters(phones: string): string {
+  return String.fromCharCode(
+    ...phones.split(' ').map(phone => PHONES.indexOf(phone)),
+  );
+}
+
+/** Returns the edit distance of two pronunciations, in phones. */
+export function getPhoneDistance(
+  leftPhones: string,
+  rightPhones: string,
+): number {
+  return distance(
+    encodeAsCharacters(leftPhones),
+    encodeAsCharacters(rightPhones),
+  );
 }

@@ -1,97 +1,69 @@
-import {fileURLToPath} from 'node:url';
-import createSoundSwallower, {
-  type Decoder,
-  type DictEntry,
-} from 'soundswallower';
+import type {Decoder} from 'soundswallower';
 import type {MonoAudio} from '../audio/decodeAudio.js';
 import type {Catalogue} from '../catalogue/catalogue.js';
+import {createDecoder, decodeSegments} from './decoder.js';
 import {buildGrammar} from './grammar.js';
 import {Lexicon} from './lexicon.js';
-import {
-  type VocabularyEntry,
-  type WordClass,
-  buildVocabulary,
-} from './vocabulary.js';
+import {getPhoneDistance} from './phones.js';
+import {type Vocabulary, buildVocabulary} from './vocabulary.js';
+import type {VocabularyEntry} from './vocabularyEntries.js';
 
-export interface RecognizedWord {
-  text: string;
-  /** Undefined for a word that is fixed in the grammar. */
-  wordClass?: WordClass;
+export interface RecognizedWord extends VocabularyEntry {
   durationSeconds: number;
   /** Acoustic log-probability per second. 0 is a perfect fit. */
   score: number;
+  /** Whether the word is a customer's name, and another customer's name sounds nearly the same. */
+  hasSoundalike: boolean;
 }
 
-const MODEL_DIRECTORY = fileURLToPath(
-  new URL('model/en-us', import.meta.resolve('soundswallower')),
-);
-export const DECODER_CONFIG = {
-  hmm: MODEL_DIRECTORY,
-  // Scores every acoustic state, so that word scores do not depend on the grammar.
-  compallsen: true,
-  bestpath: false,
-  loglevel: 'FATAL',
-  beam: 1e-70,
-  pbeam: 1e-70,
-  wbeam: 1e-50,
-  wip: 0.3,
-};
-
-const soundSwallower = await createSoundSwallower();
+/** The decoder rounds a probability to three decimals, so a very poor fit is reported as 0. */
+const MIN_PROBABILITY = 0.0005;
 
 /** Decodes English speech against one catalogue. Its methods block, so it belongs in a worker thread. */
 export class SpeechRecognizer {
   private constructor(
     private readonly decoder: Decoder,
-    private readonly entriesByWord: Map<string, VocabularyEntry>,
+    private readonly vocabulary: Vocabulary,
   ) {}
 
   static async createForCatalogue(
     catalogue: Catalogue,
   ): Promise<SpeechRecognizer> {
-    const decoder = new soundSwallower.Decoder(DECODER_CONFIG);
-    await decoder.initialize();
+    const decoder = await createDecoder();
     const vocabulary = buildVocabulary(catalogue, new Lexicon(decoder));
-    for (const {word, phones} of vocabulary) {
-      decoder.add_words([word, phones] satisfies DictEntry);
+    for (const [word, {phones}] of vocabulary) {
+      decoder.add_words([word, phones]);
     }
     decoder.set_grammar(buildGrammar(vocabulary));
-    return new SpeechRecognizer(
-      decoder,
-      new Map(vocabulary.map(entry => [entry.word, entry])),
+    return new SpeechRecognizer(decoder, vocabulary);
+  }
+
+  async recognizeWords(audio: MonoAudio): Promise<RecognizedWord[]> {
+    const segments = await decodeSegments(this.decoder, audio);
+    return segments.flatMap(({t: word, d: durationSeconds, p: probability}) => {
+      const entry = this.vocabulary.get(word);
+      const score =
+        Math.log(Math.max(probability, MIN_PROBABILITY)) / durationSeconds;
+      return entry
+        ? {
+            ...entry,
+            durationSeconds,
+            score,
+            hasSoundalike: this.hasSoundalike(entry),
+          }
+        : [];
+    });
+  }
+
+  private hasSoundalike({wordClass, text, phones}: VocabularyEntry): boolean {
+    return (
+      wordClass === 'customer' &&
+      [...this.vocabulary.values()].some(
+        other =>
+          other.wordClass === wordClass &&
+          other.text !== text &&
+          getPhoneDistance(other.phones, phones) <= 1,
+      )
     );
-  }
-
-  async recognizeWords({
-    samples,
-    sampleRate,
-  }: MonoAudio): Promise<RecognizedWord[]> {
-    const {decoder} = this;
-    decoder.set_config('samprate', sampleRate);
-    await decoder.reinitialize_audio();
-    decoder.start();
-    decoder.process_audio(samples, false, true);
-    decoder.stop();
-    const segments = decoder.get_text()
-      ? (decoder.get_alignment().w ?? [])
-      : [];
-    return segments
-      .filter(segment => /^[a-z]/.test(segment.t))
-      .map(segment => {
-        const word = segment.t.replace(/\(\d+\)$/, '');
-        const entry = this.entriesByWord.get(word);
-        return {
-          text:
-            entry?.text ??
-            word.replace('meter', 'metre').replace('color', 'colour'),
-          wordClass: entry?.wordClass,
-          durationSeconds: segment.d,
-          score: Math.log(segment.p) / segment.d,
-        };
-      });
-  }
-
-  releaseMemory(): void {
-    this.decoder.delete();
   }
 }

@@ -1,129 +1,140 @@
 import type {Catalogue} from '../catalogue/catalogue.js';
-import {listColourNames} from '../catalogue/catalogueIndex.js';
-import {buildSoundKey} from '../catalogue/nameKeys.js';
+import {listShopColours} from '../catalogue/catalogueIndex.js';
+import {COMMON_COLOURS} from '../catalogue/colours.js';
 import {
-  MAX_NAME_WORD_COUNT,
   listPartialCustomerNames,
   listPartialProductNames,
+  removeTitle,
 } from '../catalogue/partialNames.js';
 import {isReservedWord} from '../parser/readName.js';
-import {UNRECOGNIZED_TEXT, isChinese, splitName} from '../tokens.js';
+import {isChinese, splitName} from '../tokens.js';
 import type {Lexicon} from './lexicon.js';
-import {PHONES} from './phones.js';
+import {
+  type VocabularyEntry,
+  listNameEntries,
+  listPhoneEntries,
+  listPhraseEntries,
+} from './vocabularyEntries.js';
 
-export const WORD_CLASSES = [
-  'customer',
-  'product',
-  'colour',
-  'codeLetters',
-  'phone',
-] as const;
-export type WordClass = (typeof WORD_CLASSES)[number];
+/** The entries by their word in the decoder's dictionary. */
+export type Vocabulary = Map<string, VocabularyEntry>;
 
-/** One pronunciation of a whole name. As a single decoder word, a name adds no state to the grammar. */
-export interface VocabularyEntry {
-  word: string;
-  wordClass: WordClass;
-  phones: string;
-  /** What the transcript shows. */
-  text: string;
-}
+/** A longer list of names gets fewer entries per name, because compile time is quadratic in the entry count. */
+const MAX_SMALL_LIST_LENGTH = 300;
 
-function formatName(words: string[], wordClass: WordClass): string {
-  const text = words.join(words.every(isChinese) ? '' : ' ');
-  return wordClass === 'customer'
-    ? text.replace(/\b[a-z]/g, letter => letter.toUpperCase())
-    : text;
-}
-
-function createEntry(
-  wordClass: WordClass,
-  phones: string,
-  text: string,
-): VocabularyEntry {
-  return {
-    word: `${wordClass}_${phones.replaceAll(' ', '_')}`,
-    wordClass,
-    phones,
-    text,
-  };
-}
-
-function listEntries(
-  wordClass: WordClass,
-  names: string[][],
-  lexicon: Lexicon,
-): VocabularyEntry[] {
-  const uniqueNames = new Map(
-    names.map(words => [words.join(' '), words.slice(0, MAX_NAME_WORD_COUNT)]),
-  );
-  const namesByPhones = new Map<string, string[][]>();
-  for (const words of uniqueNames.values()) {
-    for (const phones of lexicon.listPronunciations(words)) {
-      const homophones = namesByPhones.get(phones) ?? [];
-      // The parser finds the homophones that share a sound key. The transcript names the other customers.
-      if (
-        homophones.every(
-          other =>
-            wordClass === 'customer' &&
-            buildSoundKey(other) !== buildSoundKey(words),
-        )
-      ) {
-        namesByPhones.set(phones, [...homophones, words]);
-      }
-    }
-  }
-  return [...namesByPhones].map(([phones, homophones]) =>
-    createEntry(
-      wordClass,
-      phones,
-      homophones.map(words => formatName(words, wordClass)).join(' or '),
-    ),
-  );
-}
-
-function listSpokenNames(
-  records: {name: string}[],
+function listSpokenPartialNames(
+  names: string[],
   listPartialNames: (name: string) => string[][],
 ): string[][] {
-  const partialNames = records
-    .flatMap(({name}) => listPartialNames(name))
+  const isSmallList = names.length <= MAX_SMALL_LIST_LENGTH;
+  return names
+    .flatMap(listPartialNames)
     .filter(
-      words =>
-        !words.some(isReservedWord) &&
-        (words.length === 1 || !words.some(isChinese)),
-    );
-  return [...records.map(({name}) => splitName(name)), ...partialNames];
+      words => words.length === 1 || (isSmallList && !words.some(isChinese)),
+    )
+    .filter(words => !words.some(isReservedWord));
 }
 
-export function buildVocabulary(
+function listSpokenColours(colours: string[]): string[][] {
+  return colours.filter(colour => !isChinese(colour)).map(splitName);
+}
+
+/** A large catalogue lists the words of its product names, which the parser joins again. */
+function listProductEntries(
+  {products}: Catalogue,
+  lexicon: Lexicon,
+): VocabularyEntry[] {
+  const names = [...new Set(products.map(product => product.name))];
+  if (names.length > MAX_SMALL_LIST_LENGTH) {
+    const words = [...new Set(names.flatMap(splitName))].filter(
+      word => !isChinese(word) && !isReservedWord(word),
+    );
+    return listNameEntries(
+      'productWord',
+      'common',
+      words.map(word => [word]),
+      lexicon,
+    );
+  }
+  return [
+    ...listNameEntries('product', 'common', names.map(splitName), lexicon),
+    ...listNameEntries(
+      'product',
+      'uncommon',
+      listSpokenPartialNames(names, listPartialProductNames),
+      lexicon,
+    ),
+  ];
+}
+
+function listCatalogueEntries(
   catalogue: Catalogue,
   lexicon: Lexicon,
 ): VocabularyEntry[] {
-  const {customers, products} = catalogue;
-  const colours = listColourNames(catalogue).filter(
-    colour => !isChinese(colour),
-  );
-  const codeLetters = products.flatMap(
+  const customerNames = catalogue.customers.map(customer => customer.name);
+
+  const customerWords = customerNames
+    .map(splitName)
+    .flatMap(words => [words, removeTitle(words)]);
+  const codeLetters = catalogue.products.flatMap(
     ({code}) => /^[a-z]{1,3}(?=\W?\d)/.exec(code.toLowerCase()) ?? [],
   );
   return [
-    ...listEntries(
+    listNameEntries('customer', 'common', customerWords, lexicon),
+    listNameEntries(
       'customer',
-      listSpokenNames(customers, listPartialCustomerNames),
+      'occasional',
+      listSpokenPartialNames(customerNames, listPartialCustomerNames),
       lexicon,
     ),
-    ...listEntries(
-      'product',
-      listSpokenNames(products, listPartialProductNames),
+    listProductEntries(catalogue, lexicon),
+    listNameEntries(
+      'colour',
+      'common',
+      listSpokenColours(listShopColours(catalogue)),
       lexicon,
     ),
-    ...listEntries('colour', colours.map(splitName), lexicon),
-    ...listEntries(
+    listNameEntries(
+      'colour',
+      'uncommon',
+      listSpokenColours(COMMON_COLOURS),
+      lexicon,
+    ),
+    listNameEntries(
       'codeLetters',
+      'common',
       codeLetters.map(letters => [...letters]),
       lexicon,
     ),
-    ...PHONES.map(phone => createEntry('phone', phone, UNRECOGNIZED_TEXT)),
-  ];
+  ].flat();
+}
+
+export function buildBaseWord({
+  wordClass,
+  frequency,
+}: Pick<VocabularyEntry, 'wordClass' | 'frequency'>): string {
+  return `${wordClass}_${frequency}`;
+}
+
+/**
+ * The entries of one class and frequency become alternative pronunciations of one word: `unit_common`, `unit_common(7)`
+ * and so on. Separate words would each add a grammar state, and decoding time is proportional to the state count.
+ */
+export function buildVocabulary(
+  catalogue: Catalogue,
+  lexicon: Lexicon,
+): Vocabulary {
+  const vocabulary: Vocabulary = new Map();
+  for (const entry of [
+    ...listPhraseEntries(lexicon),
+    ...listPhoneEntries(),
+    ...listCatalogueEntries(catalogue, lexicon),
+  ]) {
+    const baseWord = buildBaseWord(entry);
+    vocabulary.set(
+      vocabulary.has(baseWord) ? `${baseWord}(${vocabulary.size})` : baseWord,
+      entry,
+    );
+  }
+  return vocabulary;
 }

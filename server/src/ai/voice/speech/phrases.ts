@@ -1,0 +1,123 @@
+import {ONES, TEENS, TENS} from '../numbers/numberWords.js';
+
+export const FREQUENCIES = [
+  'common',
+  'occasional',
+  'uncommon',
+  'rare',
+] as const;
+
+/** How often an order contains a phrase. */
+export type Frequency = (typeof FREQUENCIES)[number];
+export type PhrasesByFrequency = Partial<Record<Frequency, string[]>>;
+
+function combinePhrases(prefixes: string[], suffixes: string[]): string[] {
+  return prefixes.flatMap(prefix =>
+    suffixes.map(suffix => `${prefix} ${suffix}`),
+  );
+}
+
+const DIGITS = [...ONES, 'zero'];
+const UNITS = ['meters', 'yards', 'kilos', 'kilograms', 'pieces', 'rolls'];
+const SINGULAR_UNITS = ['meter', 'yard', 'kilo', 'kilogram', 'piece', 'roll'];
+const CORRECTIONS = [
+  'make it',
+  'make that',
+  'change it to',
+  'change that to',
+  'i mean',
+  'actually',
+  'sorry',
+];
+
+// At equal frequency, the "m" of "thirty metres" would turn it into "thirteen metres".
+const BELOW_HUNDRED = {
+  common: [...ONES, ...TEENS.slice(0, 3), ...TENS],
+  occasional: [...TEENS.slice(3), ...combinePhrases(TENS, ONES)],
+};
+
+/** The phrases that every shop shares, by grammar rule. They have the dictionary's American spelling. */
+export const FIXED_PHRASES = {
+  number: {...BELOW_HUNDRED, uncommon: ['a hundred', 'a thousand']},
+  remainder: BELOW_HUNDRED,
+  cents: {
+    common: TENS,
+    uncommon: ['ten', 'ninety nine', ...combinePhrases(TENS, ['five'])],
+    rare: [...TEENS.slice(1), ...combinePhrases([...TENS, 'oh'], ONES)],
+  },
+  multiplier: {
+    common: [
+      'hundred',
+      'thousand',
+      ...ONES.map(digit => `thousand ${digit} hundred`),
+    ].flatMap(phrase => [phrase, `${phrase} and`]),
+  },
+  fraction: {
+    common: combinePhrases(['point'], DIGITS),
+    uncommon: ['and a half', 'point oh', 'point two five', 'point seven five'],
+  },
+  unit: {
+    common: [...UNITS, ...combinePhrases(UNITS, ['of'])],
+    uncommon: [
+      'bolts',
+      'bolts of',
+      'roll of',
+      ...combinePhrases(UNITS, ['each']),
+    ],
+    rare: [...SINGULAR_UNITS, 'dozen', 'pounds'],
+  },
+  priceMarker: {
+    common: ['at', 'price'],
+    uncommon: ['price is'],
+    rare: ['all at', 'both at'],
+  },
+  priceUnit: {
+    common: combinePhrases(['a', 'per'], SINGULAR_UNITS.slice(0, -1)),
+    uncommon: ['each'],
+  },
+  currency: {
+    common: ['dollars'],
+    uncommon: ['yuan', 'euros', 'rupees', 'cents'],
+  },
+  paidMarker: {common: ['paid', 'deposit', 'deposit of']},
+  opening: {
+    common: ['customer', 'for'],
+    uncommon: [
+      'for customer',
+      'client',
+      'mister',
+      'missus',
+      'miss',
+      'for mister',
+      'sell to',
+      'order for',
+      'new order for',
+    ],
+    rare: ['boss', 'sell', 'send', 'give'],
+  },
+  command: {common: ['sell', 'send']},
+  customerMarker: {
+    common: ['for', 'for customer'],
+    uncommon: [
+      'customer',
+      'for mister',
+      'for missus',
+      'for miss',
+      'to customer',
+      'to',
+    ],
+  },
+  verb: {
+    common: ['wants', 'needs'],
+    uncommon: ['takes', 'bought', 'ordered', 'would like'],
+  },
+  correction: {
+    common: [...CORRECTIONS, ...combinePhrases(['no'], CORRECTIONS)],
+    uncommon: ['no', 'no wait'],
+  },
+  codeMarker: {common: ['code', 'item', 'article']},
+  colourMarker: {common: ['color', 'color number', 'shade']},
+  digit: {common: DIGITS, uncommon: ['oh']},
+  conjunction: {common: ['and'], uncommon: ['plus', 'also']},
+  closing: {common: ['please', 'thanks', 'thank you', 'cash']},
+} satisfies Record<string, PhrasesByFrequency>;
