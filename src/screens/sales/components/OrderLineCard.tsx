@@ -85,7 +85,7 @@ function LineAmount({
   );
 }
 
-export const OrderLineCard = memoizeLine(function OrderLineCard({
+function OrderLineEditor({
   line,
   stock,
   allocation,
@@ -149,4 +149,6 @@ export const OrderLineCard = memoizeLine(function OrderLineCard({
       <LineBillingOptions line={line} errors={errors} onChange={editLine} />
     </StockLineCard>
   );
-});
+}
+
+export const OrderLineCard = memoizeLine(OrderLineEditor);
