@@ -1,13 +1,22 @@
 import {invitePhone, signUpPhone} from '../../dev/headlessPhone';
 import {createNodeSqliteDriver} from '../../dev/nodeSqlite';
+import {createRandom} from '../../dev/random';
 import {retryRejectedChange} from '../../src/services/audit/rejectedChanges.service';
 import {TEST_SERVER_URL, createAccount} from '../support/phones';
 import {createDatabaseDirectory, readOutbox, syncPhones} from '../sync/support';
+import {dumpShop} from '../sync/shopDump';
 import {seedCatalogue} from './actions/catalogue';
 import {runRandomActions} from './runRandomActions';
 import {UnreliableNetwork} from './unreliableNetwork';
 
 const STEP_COUNT = 150;
+const STAFF_ROLES = [
+  ['sales', 'plant'],
+  ['owner', 'sales'],
+  ['owner', 'plant'],
+];
+/** Spreads the seeds, because small ones start with similar numbers. */
+const SEED_MULTIPLIER = 7919;
 const HOUR_MS = 3_600_000;
 const SHOP = {name: 'Test Fabrics', currency: 'CNY', timeZone: 'Asia/Shanghai'};
 
@@ -48,14 +57,17 @@ async function createPhones(random, network, staffRoles, skewsMs) {
 }
 
 /**
- * Runs a random history on the owner's phone and one phone for each of `staffRoles`, and then syncs them on a sound
- * network. Also returns the rejected entries that were retried, which have left their outboxes.
+ * Runs a random history on the owner's phone and two staff phones, and then syncs them without network
+ * faults. Also returns the rejected entries that were retried, which have left their outboxes.
  */
-export async function runHistory(random, staffRoles) {
+export async function runHistory(seed) {
+  const random = createRandom(seed * SEED_MULTIPLIER);
+  const staffRoles = STAFF_ROLES[seed % STAFF_ROLES.length];
   const network = new UnreliableNetwork(random);
   const skewsMs = [0, 0, 0];
   const phones = await createPhones(random, network, staffRoles, skewsMs);
   const retriedEntries = [];
+  const restoreInitialDump = await dumpShop(phones[0]);
 
   const enterRecords = phone =>
     runRandomActions(phone, random, random.nextInteger(1, 4));
@@ -95,5 +107,5 @@ export async function runHistory(random, staffRoles) {
   await syncPhones(...phones);
   await network.deliverDelayedRequests();
   await syncPhones(...phones);
-  return {phones, retriedEntries};
+  return {phones, retriedEntries, restoreInitialDump};
 }

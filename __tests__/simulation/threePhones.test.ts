@@ -1,4 +1,3 @@
-import {createRandom} from '../../dev/random';
 import {getResubmissionId} from '../../src/database/outbox';
 import {auditEntryTable} from '../../src/database/schema/local';
 import {expectToMatchServer, readAllRecords, readOutbox} from '../sync/support';
@@ -6,13 +5,6 @@ import {runHistory} from './runHistory';
 import {expectCachesToEqualRebuild} from './runRandomActions';
 
 const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 3);
-const STAFF_ROLES = [
-  ['sales', 'plant'],
-  ['owner', 'sales'],
-  ['owner', 'plant'],
-];
-/** Spreads the seeds, because small ones start with similar numbers. */
-const SEED_MULTIPLIER = 7919;
 
 const CONFLICT_CODES = ['conflict'];
 
@@ -77,10 +69,7 @@ function expectOnlyDesignedRejections(entries, retriedEntries) {
 it.each(Array.from({length: RUN_COUNT}, (_, index) => index + 1))(
   'three phones on an unreliable network keep the same books, seed %i',
   async seed => {
-    const {phones, retriedEntries} = await runHistory(
-      createRandom(seed * SEED_MULTIPLIER),
-      STAFF_ROLES[seed % STAFF_ROLES.length],
-    );
+    const {phones, retriedEntries} = await runHistory(seed);
     const [owner] = phones;
     const entries = (
       await Promise.all(phones.map(phone => readOutbox(phone)))

@@ -42,11 +42,10 @@ beforeEach(async () => {
 });
 
 describe('backup', () => {
-  const backUp = (syncRecords = phone.syncChanges) =>
+  const backUp = (syncNow = phone.syncChanges) =>
     runBackup({
       ...phone.getSyncContext(),
-      syncRecords,
-      uploadMedia: async () => {},
+      syncNow,
     });
 
   it('sends the outbox, and records the time of the verification', async () => {

@@ -1,4 +1,5 @@
 import {getPartyBalance} from '../../src/services/parties/party.service';
+import {loadMediaDataUri, storeMedia} from '../../src/sync/media';
 import {createOwnerPhone} from '../support/phones';
 import {
   addCustomer,
@@ -57,6 +58,24 @@ describe('after the server is restored from an older dump', () => {
     await syncPhones(phone, owner);
 
     expect(await getStockTotal(owner, productId)).toBe(80);
+  });
+
+  it('a phone uploads its media again', async () => {
+    const context = phone.getSyncContext();
+    const key = await storeMedia(
+      context,
+      'statement',
+      context.files.createFile('%PDF-1.7', 'application/pdf'),
+    );
+    await addCustomer(phone);
+    await phone.syncChanges();
+    await restoreDump();
+
+    await phone.syncChanges();
+
+    expect(await loadMediaDataUri(owner.getSyncContext(), key)).toBe(
+      'data:application/pdf;base64,JVBERi0xLjc=',
+    );
   });
 
   it('a phone numbers its documents with a new device code', async () => {

@@ -14,7 +14,7 @@ import {countUnsentEntries, pullState} from './syncState';
 
 type BackupSummary = ApiResponse<'getBackupSummary'>;
 
-export const BACKUP_STEPS = ['records', 'media', 'verification'] as const;
+export const BACKUP_STEPS = ['upload', 'verification'] as const;
 export type BackupStep = (typeof BACKUP_STEPS)[number];
 
 export interface VerifiedBackup {
@@ -27,8 +27,8 @@ export interface BackupOptions extends Pick<
   SyncContext,
   'workspace' | 'client'
 > {
-  syncRecords(): Promise<void>;
-  uploadMedia(): Promise<void>;
+  /** Sends the outbox and the media queue, and pulls. */
+  syncNow(): Promise<void>;
   onStep?(step: BackupStep): void;
 }
 
@@ -92,21 +92,18 @@ async function verifyBackup(
 export async function runBackup({
   workspace,
   client,
-  syncRecords,
-  uploadMedia,
+  syncNow,
   onStep,
 }: BackupOptions): Promise<void> {
-  onStep?.('records');
-  await syncRecords();
-  onStep?.('media');
-  await uploadMedia();
+  onStep?.('upload');
+  await syncNow();
   onStep?.('verification');
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     const summary = await client.requestJson('get', '/backup/summary');
     if (await workspace.runCommand(verifyBackup, summary)) {
       return;
     }
-    await syncRecords();
+    await syncNow();
   }
   throw new AppError('unavailable');
 }

@@ -6,7 +6,7 @@ import type {Transaction} from '../database/transaction';
 import type {Role} from '../domain/enums';
 import {hasPermission} from '../domain/permissions';
 import {clearRecords} from './fullPull';
-import {getMediaDirectory} from './media';
+import {getMediaDirectory, uploadPendingMedia} from './media';
 import type {PushOutcome} from './push';
 import {settlePush} from './settlePush';
 import type {SyncContext} from './syncContext';
@@ -79,6 +79,7 @@ export async function recreateDatabase(
   role: Role,
 ): Promise<void> {
   const {database, session} = context.workspace;
+  await uploadPendingMedia(context);
   const isCleared = await database.write(async transaction => {
     if (
       !(await settlePush(transaction, outcome)) ||

@@ -30,7 +30,10 @@ export const audit = {
   open: 'Open {{title}}',
   omitted_one: 'And {{count}} more record',
   omitted_other: 'And {{count}} more records',
-  forbidden: 'Its author’s role did not allow it.',
+  reasons: {
+    forbidden: 'This person’s role did not allow it when it was sent.',
+    memberInactive: 'It was sent while this account was deactivated.',
+  },
   accept: 'Accept',
   acceptAll: 'Accept all {{total}} from {{name}}',
   acceptHint:

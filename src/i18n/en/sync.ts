@@ -36,8 +36,7 @@ export const sync = {
     review: 'Review',
     backUpNow: 'Back up now',
     steps: {
-      records: 'Sending entries',
-      media: 'Sending pictures',
+      upload: 'Sending',
       verification: 'Checking with the server',
     },
     verified: 'Backed up and verified',

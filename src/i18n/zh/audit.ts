@@ -32,7 +32,10 @@ export const audit: Translation<typeof english> = {
   device: '{{code}} 号机',
   open: '查看 {{title}}',
   omitted_other: '另有 {{count}} 条记录',
-  forbidden: '操作人的角色没有这项权限。',
+  reasons: {
+    forbidden: '上传时，操作人的角色没有这项权限。',
+    memberInactive: '上传时，这个账号已被停用。',
+  },
   accept: '确认入账',
   acceptAll: '{{name}} 的 {{total}} 笔全部入账',
   acceptHint: '确认后记入账本，它用到的前序改动会一并入账。',

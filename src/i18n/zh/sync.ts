@@ -34,8 +34,7 @@ export const sync: Translation<typeof english> = {
     review: '查看',
     backUpNow: '立即备份',
     steps: {
-      records: '正在上传单据',
-      media: '正在上传图片',
+      upload: '正在上传单据和图片',
       verification: '正在与服务器核对',
     },
     verified: '已备份，核对无误',

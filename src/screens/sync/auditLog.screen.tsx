@@ -11,6 +11,7 @@ import {
   Screen,
   type Tone,
 } from '../../components';
+import {useFormatter} from '../../context/shopContext';
 import {auditApi} from '../../features/sync/auditApi';
 import {
   AUDIT_KINDS,
@@ -76,6 +77,7 @@ function AuditFilters({
 
 export function AuditLogScreen(): ReactElement {
   const {t} = useTranslation();
+  const {formatMoney} = useFormatter();
   const {getActionText, getAuthorText} = useMutationText();
   const [filter, setFilter] = useState<AuditFilter>({
     userId: null,
@@ -104,6 +106,9 @@ export function AuditLogScreen(): ReactElement {
           <CardRow
             title={getActionText(entry)}
             subtitle={`${entry.subjectTitle}\n${getAuthorText(entry)}`.trim()}
+            value={
+              entry.amount === null ? undefined : formatMoney(entry.amount)
+            }
             statusTone={TONE_BY_STATUS[entry.status]}
             trailing={
               entry.status !== 'accepted' && (

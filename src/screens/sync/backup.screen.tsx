@@ -15,13 +15,13 @@ import {
 import {useFeedback} from '../../context/feedbackContext';
 import {useRuntime} from '../../context/runtimeContext';
 import {useFormatter} from '../../context/shopContext';
-import {backUpNow} from '../../features/sync/backUpNow';
 import {syncApi} from '../../features/sync/syncApi';
 import {useAction} from '../../hooks/useAction';
 import {
   BACKUP_STEPS,
   type BackupStep,
   type VerifiedBackup,
+  runBackup,
 } from '../../sync/backup';
 import {formatDecimal} from '../../utils/decimal';
 
@@ -32,7 +32,12 @@ function BackupCard({backup}: {backup: VerifiedBackup | null}): ReactElement {
   const {showToast} = useFeedback();
   const [step, setStep] = useState<BackupStep>('records');
   const backUp = useAction(async () => {
-    await backUpNow(runtime, setStep);
+    await runBackup({
+      workspace: runtime.getWorkspace(),
+      client: runtime.client,
+      syncNow: () => runtime.getSyncEngine().syncNow(),
+      onStep: setStep,
+    });
     showToast(t('sync.backup.verified'));
   });
   return (

@@ -2,6 +2,7 @@ import type {Change, ServerError} from '../../../models';
 import {getResubmissionId} from '../../database/outbox';
 import {findRecord} from '../../database/records';
 import type {AuditEntry, OutboxEntry} from '../../database/schema/local';
+import type {Money} from '../../domain/numbers';
 import type {QueryContext} from '../context';
 import {isMutationKnown} from './mutationEntries';
 import {type RecordKey, RecordLookup} from './recordLookup';
@@ -22,6 +23,8 @@ export interface MutationSummary extends MutationAuthor {
   id: string;
   source: 'log' | 'outbox';
   subjectTitle: string;
+  /** The size of a payment or another ledger entry. */
+  amount: Money | null;
   status: MutationStatus;
   error: ServerError | null;
 }
@@ -51,13 +54,19 @@ export function getSubject({entity, entityId}: AuditEntry): RecordKey | null {
   return entity && entityId ? {entity, id: entityId} : null;
 }
 
-async function getSubjectTitle(
+async function describeSubject(
   context: QueryContext,
   subject: RecordKey | null,
   changes: Change[],
-): Promise<string> {
+): Promise<Pick<MutationSummary, 'subjectTitle' | 'amount'>> {
   const lookup = new RecordLookup(context, changes);
-  return subject ? lookup.getTitle(await lookup.findFields(subject)) : '';
+  const fields = (subject && (await lookup.findFields(subject))) ?? {};
+  const amount =
+    subject?.entity === 'ledgerEntry' && (fields.cashAmount || fields.amount);
+  return {
+    subjectTitle: await lookup.getTitle(fields),
+    amount: typeof amount === 'number' ? Math.abs(amount) : null,
+  };
 }
 
 export async function summarizeOutboxEntry(
@@ -72,7 +81,7 @@ export async function summarizeOutboxEntry(
     })),
     id,
     source: 'outbox',
-    subjectTitle: await getSubjectTitle(context, changes[0], changes),
+    ...(await describeSubject(context, changes[0], changes)),
     status: STATUS_BY_STATE[state],
     error,
   };
@@ -90,11 +99,11 @@ export async function summarizeAuditEntry(
     ...(await describeAuthor(context, entry)),
     id,
     source: 'log',
-    subjectTitle: await getSubjectTitle(
+    ...(await describeSubject(
       context,
       getSubject(entry),
       rejectedChanges ?? [],
-    ),
+    )),
     status: error ? rejectedStatus : 'accepted',
     error,
   };

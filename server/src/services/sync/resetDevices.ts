@@ -8,7 +8,7 @@ const SKIPPED_DEVICE_CODE_COUNT = 200;
  * not know the device codes that were issued after it. Returns the number of devices that were signed out.
  */
 export function resetDevices(database: Knex): Promise<number> {
-  return database.transaction<number>(async transaction => {
+  return database.transaction(async (transaction): Promise<number> => {
     await transaction('tenant').increment(
       'deviceCount',
       SKIPPED_DEVICE_CODE_COUNT,

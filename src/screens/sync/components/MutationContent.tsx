@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Banner, Button, DetailRow} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
-import {useErrorText} from '../../../hooks/useErrorText';
 import type {MutationDetails} from '../../../services/audit/mutationDetails.service';
 import {joinParts} from '../../../utils/text';
 import {formatFieldValue} from '../formatFieldValue';
@@ -23,8 +22,7 @@ export function MutationContent({
 }: MutationContentProps): ReactElement {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const getErrorText = useErrorText();
-  const {getActionText, getAuthorText} = useMutationText();
+  const {getActionText, getAuthorText, getRejectionText} = useMutationText();
   const {error, winner, standingPayment, records, omittedCount, link} = details;
   const openRecord = useOpenRecord(link);
   const winnerText =
@@ -34,16 +32,7 @@ export function MutationContent({
     });
   return (
     <>
-      {error && (
-        <Banner
-          tone="danger"
-          text={
-            details.source === 'log' && error.code === 'forbidden'
-              ? t('audit.forbidden')
-              : getErrorText({details: {}, ...error})
-          }
-        />
-      )}
+      {error && <Banner tone="danger" text={getRejectionText(error)} />}
       {winnerText && <Banner text={winnerText} />}
       {details.status === 'deferred' && (
         <Banner tone="warning" text={t('sync.rejected.deferred')} />
