@@ -27,7 +27,7 @@ async function openSetting(phone, link) {
 }
 
 /** Reads the code that the screen shows, and continues on a new installation. */
-async function takeCodeToNewPhone(pattern = /^\d{6}$/) {
+async function takeCodeToNewPhone(pattern = /^\d{6,}$/) {
   const code = (await screen.findByText(pattern)).props.children;
   await quitApp();
   await launchApp();
