@@ -1,12 +1,9 @@
 import {groupBy, sumBy} from '../utils/collections';
 import type {PaymentMethod} from './enums';
 import type {Money} from './numbers';
-import {
-  type OrderContent,
-  type SalesLineInput,
-  countLineRolls,
-} from './salesOrder';
+import {type OrderContent, type SalesLineInput} from './salesOrder';
 import {sumQuantities} from './stockAllocation';
+import {type StockProduct, getStockQuantity} from './stockLine';
 
 export type DoubtfulLineField =
   'productId' | 'colour' | 'quantity' | 'unit' | 'unitPrice';
@@ -33,7 +30,7 @@ export interface OrderPrefill extends Partial<Omit<OrderContent, 'lines'>> {
   doubtfulFields?: DoubtfulOrderField[];
 }
 
-/** Orders the goods of `lines` again: their batches and rolls are dropped, and lines that differ only in those are joined. */
+/** Orders the goods of the posted `lines` again: their batches and rolls are dropped, and lines that differ only in those are joined. */
 export function buildRepeatedLines(lines: SalesLineInput[]): LinePrefill[] {
   const getTerms = (line: SalesLineInput): LinePrefill => ({
     productId: line.productId,
@@ -48,6 +45,27 @@ export function buildRepeatedLines(lines: SalesLineInput[]): LinePrefill[] {
   return [...groups.values()].map(group => ({
     ...getTerms(group[0]),
     quantity: sumQuantities(group),
-    rollCount: group[0].rollDeduction ? sumBy(group, countLineRolls) : null,
+    rollCount: group[0].rollDeduction
+      ? sumBy(group, line => line.rollCount ?? 0)
+      : null,
   }));
+}
+
+/** Returns the input that bills the same as the posted `line`. */
+export function buildCopiedLine(
+  line: SalesLineInput,
+  product: StockProduct,
+): SalesLineInput {
+  const convertedQuantity = getStockQuantity(
+    {...line, stockQuantity: null},
+    product,
+  );
+  return {
+    ...line,
+    // A converted stock quantity must follow a corrected quantity, so only a measured one is copied.
+    stockQuantity:
+      line.stockQuantity === convertedQuantity ? null : line.stockQuantity,
+    // A roll list would override a typed roll count that differs from it.
+    rolls: line.rolls.length === line.rollCount ? line.rolls : [],
+  };
 }

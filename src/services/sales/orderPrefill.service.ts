@@ -1,8 +1,11 @@
 import {getRecord, listRecordsById} from '../../database/records';
 import type {Product} from '../../database/schema/catalogue';
 import type {Money} from '../../domain/numbers';
-import {type OrderPrefill, buildRepeatedLines} from '../../domain/orderPrefill';
-import {getStockQuantity} from '../../domain/stockLine';
+import {
+  type OrderPrefill,
+  buildCopiedLine,
+  buildRepeatedLines,
+} from '../../domain/orderPrefill';
 import type {QueryContext} from '../context';
 import {listBillEntries} from './billEntries';
 import {findDraftDetails} from './draftList.service';
@@ -67,13 +70,8 @@ export async function getCopyPrefill(
     ...content,
     customerId: order.customerId,
     paymentMethod: receipt?.paymentMethod ?? undefined,
-    lines: content.lines.map(line => {
-      // A converted stock quantity must follow a corrected quantity, so only a measured one is copied.
-      const convertedLine = {...line, stockQuantity: null};
-      return getStockQuantity(convertedLine, productsById[line.productId]) ===
-        line.stockQuantity
-        ? convertedLine
-        : line;
-    }),
+    lines: content.lines.map(line =>
+      buildCopiedLine(line, productsById[line.productId]),
+    ),
   };
 }
