@@ -13,8 +13,7 @@ async function getNetBalance(context, partyType) {
 /** The figures that the owner's screens show. */
 export async function getBalanceSheet(context) {
   return {
-    cash: (await getCashSummary(context, {period: 'all', paymentMethod: null}))
-      .endBalance,
+    cash: (await getCashSummary(context, 'all')).endBalance,
     receivables: await getNetBalance(context, 'customer'),
     stock: (await getStockValue(context)).total,
     payables: await getNetBalance(context, 'supplier'),

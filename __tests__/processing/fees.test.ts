@@ -117,6 +117,17 @@ it('charges a lump sum once when returned goods arrive again', async () => {
   expect(await getDyerBalance(shop)).toBe(1900);
 });
 
+it('charges the whole lump sum on closing when returned goods were replaced', async () => {
+  const orderId = await sendOrder(shop, LUMP_SUM);
+  await receiveLot(shop, orderId, 500);
+  await returnGoods(shop, 'processing', orderId, 500);
+  await receiveLot(shop, orderId, 500);
+
+  await shop.phone.runCommand(closeProcessingOrder, orderId);
+
+  expect(await getDyerBalance(shop)).toBe(1900);
+});
+
 it('charges a rate that was corrected after sending', async () => {
   const id = await sendOrder(shop, {feeRate: toUnitPrice(25)});
   await shop.phone.runCommand(

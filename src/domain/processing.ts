@@ -59,9 +59,10 @@ export interface ProcessingTotals {
   inputQuantity: Quantity;
   /** Incoming goods, less processing returns. */
   receivedQuantity: Quantity;
-  chargedFee: Money;
-  /** The part of `chargedFee` that processing returns credited. */
-  creditedFee: Money;
+  /** Charged, less what processing returns credited. */
+  netFee: Money;
+  /** The credit for returned goods that no later lot has replaced. */
+  standingCredit: Money;
 }
 
 export function isOperationAllowed(
@@ -129,7 +130,7 @@ export function calculateLotFee(
   const payableFee = isOutputComplete(receivedQuantity, terms.expectedQuantity)
     ? totalFee
     : multiplyAndDivide(totalFee, receivedQuantity, terms.expectedQuantity);
-  return Math.max(0, payableFee - (totals.chargedFee - totals.creditedFee));
+  return Math.max(0, payableFee - totals.netFee);
 }
 
 /** The signed amount that settles the fee of a completed order. It neither repeats nor cancels a return's credit. */
@@ -140,10 +141,10 @@ export function calculateClosingFee(
   if (terms.feeBasis === 'perOutputUnit') {
     return 0;
   }
-  const unchargedFee = calculateTotalFee(terms, totals) - totals.chargedFee;
-  return unchargedFee >= 0
+  const unchargedFee = calculateTotalFee(terms, totals) - totals.netFee;
+  return unchargedFee < 0
     ? unchargedFee
-    : Math.min(0, unchargedFee + totals.creditedFee);
+    : Math.max(0, unchargedFee - totals.standingCredit);
 }
 
 interface MeasuredGoods {

@@ -54,16 +54,18 @@ export async function listStoredMoves(
 
 export async function writeMoveValues(
   {connection}: Transaction,
-  valuesByMoveId: Record<string, Money>,
+  moveValues: [moveId: string, value: Money][],
 ): Promise<void> {
-  // "where true" keeps SQLite from parsing the upsert as a join constraint.
+  if (moveValues.length === 0) {
+    return;
+  }
   await connection.execute(
     `insert into move_value (move_id, batch_id, product_id, document_type, document_id, line_id, business_date, quantity, value)
-    select move.id, batch_id, product_id, document_type, document_id, line_id, business_date, quantity, changed.value
-    from json_each(?) changed cross join stock_move move on move.id = changed.key
-    where true
+    select move.id, batch_id, product_id, document_type, document_id, line_id, business_date, quantity, changed.value ->> 1
+    from json_each(?) changed cross join stock_move move
+    where move.id = changed.value ->> 0
     on conflict do update set value = excluded.value`,
-    [JSON.stringify(valuesByMoveId)],
+    [JSON.stringify(moveValues)],
   );
 }
 

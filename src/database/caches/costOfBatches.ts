@@ -1,4 +1,3 @@
-import {and, notExists, eq} from 'drizzle-orm';
 import type {Money} from '../../domain/numbers';
 import {insertRows} from '../bulkInsert';
 import {isAnyOf} from '../expressions';
@@ -7,28 +6,46 @@ import {
   batchCostTable,
   stockLossTable,
 } from '../schema/costCaches';
-import {batchTable} from '../schema/stock';
 import type {Transaction} from '../transaction';
 import {PROCESSING_COST_CACHE, markStale} from './costGraph';
 import {deleteOrphanedValues, writeMoveValues} from './costMoves';
 import {
+  type BatchSources,
   listBatchSources,
   listInputOrderIds,
   valueBatchSources,
 } from './costSources';
+
+/** Deletes the costs of the `batchIds` that no longer exist, and the losses of them all. */
+async function deleteOutdatedRows(
+  {db}: Transaction,
+  batchIds: string[],
+  batches: BatchSources[],
+): Promise<void> {
+  const existingIds = new Set(batches.map(batch => batch.batchId));
+  const deletedIds = batchIds.filter(batchId => !existingIds.has(batchId));
+  if (deletedIds.length > 0) {
+    await db
+      .delete(batchCostTable)
+      .where(isAnyOf(batchCostTable.batchId, deletedIds));
+  }
+  await db
+    .delete(stockLossTable)
+    .where(isAnyOf(stockLossTable.sourceId, batchIds));
+}
 
 /** Writes the rows whose value changed, and marks the processing orders whose input that affects. */
 export async function revalueBatches(
   transaction: Transaction,
   batchIds: string[],
 ): Promise<void> {
-  const {db} = transaction;
   const staleOrderIds = await deleteOrphanedValues(transaction, batchIds);
-  const changedValues: Record<string, Money> = {};
+  const batches = await listBatchSources(transaction, batchIds);
+  const changedValues: [string, Money][] = [];
   const changedCosts: (typeof batchCostTable.$inferSelect)[] = [];
   const losses: StockLoss[] = [];
 
-  for (const sources of await listBatchSources(transaction, batchIds)) {
+  for (const sources of batches) {
     const {batchId, productId, receivedDate, moves, entries, storedCost} =
       sources;
     const {moveValues, basis, unitCost, value, lostValue} =
@@ -37,7 +54,7 @@ export async function revalueBatches(
       move => move.storedValue !== moveValues.get(move.id),
     );
     for (const {id} of changedMoves) {
-      changedValues[id] = moveValues.get(id) ?? 0;
+      changedValues.push([id, moveValues.get(id) ?? 0]);
     }
     const isBasisChanged = storedCost?.basis !== basis;
     staleOrderIds.push(
@@ -63,24 +80,9 @@ export async function revalueBatches(
     }
   }
 
+  await deleteOutdatedRows(transaction, batchIds, batches);
   await writeMoveValues(transaction, changedValues);
-  await db
-    .delete(batchCostTable)
-    .where(
-      and(
-        isAnyOf(batchCostTable.batchId, batchIds),
-        notExists(
-          db
-            .select({id: batchTable.id})
-            .from(batchTable)
-            .where(eq(batchTable.id, batchCostTable.batchId)),
-        ),
-      ),
-    );
   await insertRows(transaction, batchCostTable, changedCosts, 'replace');
-  await db
-    .delete(stockLossTable)
-    .where(isAnyOf(stockLossTable.sourceId, batchIds));
   await insertRows(transaction, stockLossTable, losses);
   await markStale(transaction, PROCESSING_COST_CACHE, staleOrderIds);
 }

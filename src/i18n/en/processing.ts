@@ -158,6 +158,8 @@ export const processing = {
       'The cloth was sent on {{sentDate}}. Choose that day or a later one.',
     inputUnitsDiffer:
       'The inputs are kept in different units. Charge per output unit or a lump sum.',
+    outputProductFixed:
+      'This product was already received on this order, so it cannot change.',
     noUnusedInput: 'Enter what came back.',
     unusedInputExceedsSent:
       'Only {{available, quantity}} of this {{product}} is out, so {{requested, quantity}} cannot come back.',

@@ -146,6 +146,7 @@ export const processing: Translation<typeof english> = {
     processingCancelled: '这张加工单已取消。',
     dateBeforeSending: '发料日期是 {{sentDate}}，请选当天或之后的日期。',
     inputUnitsDiffer: '各项原料的单位不同，请按成品数量或按包干价计费。',
+    outputProductFixed: '这张加工单已有该成品的来货记录，不能更换成品。',
     noUnusedInput: '请填写退回的余料。',
     unusedInputExceedsSent:
       '{{product}} 净发料 {{available, quantity}}，不能退回 {{requested, quantity}}。',

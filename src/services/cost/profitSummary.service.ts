@@ -1,5 +1,12 @@
-import {type SQL, and, eq, inArray, or, sql} from 'drizzle-orm';
-import type {SQLWrapper} from 'drizzle-orm';
+import {
+  type SQL,
+  type SQLWrapper,
+  and,
+  eq,
+  inArray,
+  or,
+  sql,
+} from 'drizzle-orm';
 import {isInDateRange, sumOrZero} from '../../database/expressions';
 import {moveValueTable, stockLossTable} from '../../database/schema/costCaches';
 import {ledgerEntryTable} from '../../database/schema/ledger';

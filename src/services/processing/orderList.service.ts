@@ -11,6 +11,7 @@ import type {Quantity} from '../../domain/numbers';
 import {OPEN_STATES, type ProcessingState} from '../../domain/processing';
 import {normalizeText} from '../../utils/text';
 import type {Page, QueryContext} from '../context';
+import {matchesPartyOrNumber} from '../documentSearch';
 
 export const PROCESSING_FILTERS = [
   'all',
@@ -38,9 +39,12 @@ export function listProcessingOrders(
     offset,
   }: {search: string; filter: ProcessingFilter} & Page,
 ): Promise<ProcessingSummary[]> {
-  const processorCondition = matchesSearch(
-    'supplier',
-    processingOrderTable.processorId,
+  const documentCondition = matchesPartyOrNumber(
+    ['supplier'],
+    {
+      partyId: processingOrderTable.processorId,
+      documentNumber: processingOrderTable.documentNumber,
+    },
     search,
   );
   return db
@@ -73,18 +77,19 @@ export function listProcessingOrders(
         filter === 'all'
           ? undefined
           : inArray(
-              processingProgressTable.state,
+              // The unary plus keeps SQLite on the date index instead of sorting every completed order.
+              sql`+${processingProgressTable.state}`,
               filter === 'open' ? OPEN_STATES : [filter],
             ),
-        processorCondition &&
+        documentCondition &&
           or(
-            processorCondition,
+            documentCondition,
             matchesSearch(
               'product',
               processingOrderTable.outputProductId,
               search,
             ),
-            sql`instr(lower(${processingOrderTable.documentNumber} || ' ' || ${processingOrderTable.process}), ${normalizeText(search)}) > 0`,
+            sql`instr(lower(${processingOrderTable.process}), ${normalizeText(search)}) > 0`,
           ),
       ),
     )

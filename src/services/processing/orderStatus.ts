@@ -1,16 +1,17 @@
 import {eq, sql} from 'drizzle-orm';
+import {getOutputLines} from '../../database/caches/processing.cache';
 import {isAnyOf} from '../../database/expressions';
 import {getRecord} from '../../database/records';
 import {type Product, productTable} from '../../database/schema/catalogue';
 import {type LedgerEntry, ledgerEntryTable} from '../../database/schema/ledger';
 import type {ProcessingOrder} from '../../database/schema/processing';
-import {getOutputLines} from '../../database/caches/processing.cache';
 import {
   type Batch,
   batchTable,
   rollTable,
   stockMoveTable,
 } from '../../database/schema/stock';
+import type {BusinessDate} from '../../domain/dates';
 import {AppError} from '../../domain/errors';
 import type {Quantity} from '../../domain/numbers';
 import {
@@ -22,7 +23,7 @@ import {
 } from '../../domain/processing';
 import {sumQuantities} from '../../domain/stockAllocation';
 import type {RollStock} from '../../domain/stockLine';
-import {groupBy, sumBy} from '../../utils/collections';
+import {groupBy} from '../../utils/collections';
 import {type QueryContext, requirePermission} from '../context';
 
 /** What an order sent from one batch, less the unused input that came back. */
@@ -73,6 +74,23 @@ async function listSentInputs(
   );
 }
 
+/** `entries` are in the order that they were posted. */
+function sumFees(
+  entries: LedgerEntry[],
+): Pick<ProcessingTotals, 'netFee' | 'standingCredit'> {
+  let netFee = 0;
+  let standingCredit = 0;
+  for (const {kind, documentType, amount} of entries) {
+    if (kind === 'processingFee' || kind === 'return') {
+      netFee += amount;
+    }
+    if (kind === 'return' || documentType === 'incomingGoods') {
+      standingCredit = Math.max(0, standingCredit - amount);
+    }
+  }
+  return {netFee, standingCredit};
+}
+
 export async function getOrderStatus(
   context: QueryContext,
   orderId: string,
@@ -90,24 +108,18 @@ export async function getOrderStatus(
         orderId,
         ...outputLines.map(line => line.documentId),
       ]),
-    );
+    )
+    .orderBy(ledgerEntryTable.createdAt);
   const receivedQuantity = sumQuantities(outputLines);
   return {
     order,
     state: deriveProcessingState(order, receivedQuantity),
     outputProduct: await getRecord(context, 'product', order.outputProductId),
     inputs,
-    entries: entries.sort(
-      (first, second) => first.createdAt - second.createdAt,
-    ),
+    entries,
     inputQuantity: sumQuantities(inputs),
     receivedQuantity,
-    chargedFee: sumBy(entries, entry =>
-      entry.kind === 'processingFee' ? entry.amount : 0,
-    ),
-    creditedFee: sumBy(entries, entry =>
-      entry.kind === 'return' ? -entry.amount : 0,
-    ),
+    ...sumFees(entries),
   };
 }
 
@@ -139,7 +151,7 @@ export async function requireOperation(
 
 export function requireDateAfterSending(
   order: ProcessingOrder,
-  businessDate: string,
+  businessDate: BusinessDate,
 ): void {
   if (businessDate < order.businessDate) {
     throw new AppError('dateBeforeSending', {

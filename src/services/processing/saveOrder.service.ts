@@ -1,8 +1,12 @@
+import {eq} from 'drizzle-orm';
 import type {Change} from '../../../models';
 import {buildCreation, buildLockedUpdate} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
 import {findRecord, listRecordsById} from '../../database/records';
-import type {ProcessingInput} from '../../database/schema/processing';
+import {
+  type ProcessingInput,
+  incomingGoodsTable,
+} from '../../database/schema/processing';
 import type {BusinessDate} from '../../domain/dates';
 import {AppError} from '../../domain/errors';
 import type {ProcessingTerms} from '../../domain/processing';
@@ -210,6 +214,13 @@ export async function changeProcessingTerms(
   input: ProcessingTermsInput,
 ): Promise<void> {
   const {order} = await requireOperation(context, input.id, 'changeTerms');
+  const returnedLotCount = await context.db.$count(
+    incomingGoodsTable,
+    eq(incomingGoodsTable.processingOrderId, order.id),
+  );
+  if (returnedLotCount > 0 && input.outputProductId !== order.outputProductId) {
+    throw new AppError('outputProductFixed', {field: 'outputProductId'});
+  }
   await commitMutation(context, 'changeProcessingTerms', [
     buildLockedUpdate(
       'processingOrder',

@@ -21,8 +21,7 @@ function FeeRow({
   order,
   outputProduct,
   inputProducts,
-  chargedFee,
-  creditedFee,
+  netFee,
 }: ProcessingDetails): ReactElement {
   const {t} = useTranslation();
   const {formatMoney, formatUnitPrice} = useFormatter();
@@ -37,7 +36,7 @@ function FeeRow({
       leading={<IconTile name="color-fill-outline" />}
       title={t('processing.feeSoFar')}
       subtitle={t(`processing.feeTerms.${order.feeBasis}`, {price})}
-      value={formatMoney(chargedFee - creditedFee)}
+      value={formatMoney(netFee)}
     />
   );
 }

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
+  AppText,
   CardRow,
   ColourSwatch,
   Icon,
@@ -47,6 +48,7 @@ const INDENT_CLASSES = ['w-0', 'w-5', 'w-9', 'w-12'];
 function DocumentRow(document: TracedDocument): ReactElement {
   const {t} = useTranslation();
   const {formatQuantity, formatDate} = useFormatter();
+  const getPressHandler = useOpenDocument();
   const {
     documentType,
     documentNumber,
@@ -62,13 +64,10 @@ function DocumentRow(document: TracedDocument): ReactElement {
       isCompact
       leading={<IconTile {...ICON_BY_DOCUMENT_TYPE[documentType]} size={32} />}
       title={partyName ?? description}
-      subtitle={joinParts(
-        partyName && description,
-        formatDate(businessDate),
-        documentNumber,
-      )}
+      subtitle={joinParts(partyName && description, documentNumber)}
       value={formatQuantity(quantity, unit)}
-      onPress={useOpenDocument()(document)}
+      trailing={<AppText variant="caption">{formatDate(businessDate)}</AppText>}
+      onPress={getPressHandler(document)}
     />
   );
 }
