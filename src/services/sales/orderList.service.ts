@@ -1,9 +1,5 @@
-import {type SQL, and, desc, eq, gte, isNull, lt, or, sql} from 'drizzle-orm';
-import {
-  coalesceToZero,
-  isInDateRange,
-  matchesSearch,
-} from '../../database/expressions';
+import {type SQL, and, desc, eq, gte, isNull, lt, sql} from 'drizzle-orm';
+import {coalesceToZero, isInDateRange} from '../../database/expressions';
 import {openBillTable} from '../../database/schema/caches';
 import {customerTable} from '../../database/schema/parties';
 import {
@@ -14,8 +10,8 @@ import {
 import type {Money} from '../../domain/numbers';
 import {type Period, resolvePeriod} from '../../domain/periods';
 import type {OrderState} from '../../domain/salesOrder';
-import {normalizeText} from '../../utils/text';
 import type {Page, QueryContext} from '../context';
+import {matchesPartyOrNumber} from '../documentSearch';
 
 export interface OrderSummary {
   order: SalesOrder;
@@ -56,21 +52,6 @@ const CONDITION_BY_STATE: Record<PostedOrderState, SQL | undefined> = {
   voided: eq(salesOrderTable.state, 'voided'),
 };
 
-function matchesCustomerOrNumber(search: string): SQL | undefined {
-  const customerCondition = matchesSearch(
-    'customer',
-    salesOrderTable.customerId,
-    search,
-  );
-  return (
-    customerCondition &&
-    or(
-      customerCondition,
-      sql`instr(${salesOrderTable.documentNumber}, ${normalizeText(search).toUpperCase()}) > 0`,
-    )
-  );
-}
-
 /** Lists the orders that match the filter, newest first. */
 export function listOrders(
   {db, today}: QueryContext,
@@ -96,7 +77,14 @@ export function listOrders(
     .leftJoin(openBillTable, eq(openBillTable.billId, salesOrderTable.id))
     .where(
       and(
-        matchesCustomerOrNumber(search),
+        matchesPartyOrNumber(
+          ['customer'],
+          {
+            partyId: salesOrderTable.customerId,
+            documentNumber: salesOrderTable.documentNumber,
+          },
+          search,
+        ),
         state && CONDITION_BY_STATE[state],
         period === 'all'
           ? undefined
