@@ -138,3 +138,17 @@ it('offers a salesperson no payables, opening balance, write-off without a cap o
     ),
   ).toEqual([]);
 });
+
+it("saves the salesperson's write-off limit", async () => {
+  await openAppAs(ledger.workspace);
+  await pressLabel('More');
+  await pressText('Settings');
+
+  await pressLabel(/write-off limit/);
+  await fillField('Amount', '50');
+  await pressText('Save');
+
+  expect(
+    await screen.findByLabelText(/write-off limit: ¥50.00/),
+  ).toBeOnTheScreen();
+});

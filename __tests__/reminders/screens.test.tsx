@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {reminderTable} from '../../src/database/schema/reminders';
 import {createLedger} from '../finance/support';
 import {installApp, openAppAs, pressLabel, pressText} from '../support/app';
 import {typeOrder} from '../support/orderForm';
@@ -82,4 +83,22 @@ it('asks for the permission after a sale on credit', async () => {
   await pressText('Save');
 
   await waitFor(() => expect(notifications.permissionRequestCount).toBe(1));
+});
+
+it('schedules the e-mail of a customer who has opted in', async () => {
+  const {workspace, addBill} = await createLedger(await createOwnerPhone(), {
+    dueDays: 7,
+    email: 'lin@example.com',
+    remindByEmail: true,
+  });
+  await addBill(1000);
+
+  await openAppAs(workspace);
+
+  await waitFor(async () => {
+    await workspace.syncChanges();
+    expect(
+      await workspace.database.read(({db}) => db.select().from(reminderTable)),
+    ).toMatchObject([{amount: 100_000, state: 'scheduled'}]);
+  });
 });

@@ -13,7 +13,7 @@ const CASH_ENTRIES = [
     dayCount: 38,
     kind: 'expense',
     category: 'rent',
-    amount: 4500,
+    amount: 2800,
     paymentMethod: 'bank',
   },
   {
@@ -27,7 +27,7 @@ const CASH_ENTRIES = [
     dayCount: 7,
     kind: 'expense',
     category: 'rent',
-    amount: 4500,
+    amount: 2800,
     paymentMethod: 'bank',
   },
   {

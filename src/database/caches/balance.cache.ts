@@ -11,7 +11,8 @@ import type {CacheDefinition} from './definition';
 type PartyBalance = typeof partyBalanceTable.$inferSelect;
 type OpenBill = typeof openBillTable.$inferSelect;
 
-const BILL_PAGE_SIZE = 100;
+/** The newest bills usually explain the whole debt, and then the rest are not read. */
+const BILL_COUNT_BY_PASS = [100, 1_000_000_000];
 const NEWEST_FIRST = [
   desc(ledgerEntryTable.businessDate),
   desc(ledgerEntryTable.id),
@@ -73,6 +74,41 @@ async function buildResidualBill(
   };
 }
 
+/** Of the party's newest `billCount` bills, lists those that their own credits have not settled, newest first. */
+function listUnsettledBills(
+  {db}: Reader,
+  partyId: string,
+  billCount: number,
+): Promise<Omit<OpenBill, 'partyId' | 'partyType'>[]> {
+  const bills = db
+    .select({
+      billId: sql<string>`${ledgerEntryTable.billId}`.as('bill_id'),
+      entryId: ledgerEntryTable.id,
+      businessDate: ledgerEntryTable.businessDate,
+      dueDate: sql<string>`${ledgerEntryTable.dueDate}`.as('due_date'),
+      openAmount:
+        sql<Money>`(select sum(named.amount) from ledger_entry named where named.bill_id = ledger_entry.bill_id and +named.party_id = ledger_entry.party_id)`.as(
+          'open_amount',
+        ),
+    })
+    .from(ledgerEntryTable)
+    .where(
+      and(
+        eq(ledgerEntryTable.partyId, partyId),
+        isNotNull(ledgerEntryTable.dueDate),
+        isNotNull(ledgerEntryTable.billId),
+      ),
+    )
+    .orderBy(...NEWEST_FIRST)
+    .limit(billCount)
+    .as('bills');
+  return db
+    .select()
+    .from(bills)
+    .where(gt(bills.openAmount, 0))
+    .orderBy(desc(bills.businessDate), desc(bills.entryId));
+}
+
 /**
  * A credit that names a bill applies to it first, and the rest applies oldest first. What stays open is therefore the
  * newest bills, each net of its own credits, up to `totalOpenAmount`. Walking from the newest skips the settled history.
@@ -82,48 +118,28 @@ async function listOpenBills(
   party: PartyBalance,
   totalOpenAmount: Money,
 ): Promise<OpenBill[]> {
+  const {partyId, partyType} = party;
   const openBills = new Map<string, OpenBill>();
   let remainingAmount = totalOpenAmount;
-  for (let offset = 0; remainingAmount > 0; offset += BILL_PAGE_SIZE) {
-    const bills = await reader.db
-      .select({
-        billId: sql<string>`${ledgerEntryTable.billId}`,
-        entryId: ledgerEntryTable.id,
-        businessDate: ledgerEntryTable.businessDate,
-        dueDate: sql<string>`${ledgerEntryTable.dueDate}`,
-        netAmount: sql<Money>`(select sum(named.amount) from ledger_entry named where named.bill_id = ledger_entry.bill_id and +named.party_id = ledger_entry.party_id)`,
-      })
-      .from(ledgerEntryTable)
-      .where(
-        and(
-          eq(ledgerEntryTable.partyId, party.partyId),
-          isNotNull(ledgerEntryTable.dueDate),
-          isNotNull(ledgerEntryTable.billId),
-        ),
-      )
-      .orderBy(...NEWEST_FIRST)
-      .limit(BILL_PAGE_SIZE)
-      .offset(offset);
-    if (bills.length === 0) {
-      return [
-        ...openBills.values(),
-        await buildResidualBill(reader, party, remainingAmount),
-      ];
-    }
-    for (const {netAmount, ...bill} of bills) {
-      const openAmount = Math.min(netAmount, remainingAmount);
+  for (const billCount of BILL_COUNT_BY_PASS) {
+    const bills =
+      remainingAmount > 0
+        ? await listUnsettledBills(reader, partyId, billCount)
+        : [];
+    for (const bill of bills) {
+      const openAmount = Math.min(bill.openAmount, remainingAmount);
       if (openAmount > 0 && !openBills.has(bill.billId)) {
-        openBills.set(bill.billId, {
-          ...bill,
-          partyId: party.partyId,
-          partyType: party.partyType,
-          openAmount,
-        });
+        openBills.set(bill.billId, {...bill, partyId, partyType, openAmount});
         remainingAmount -= openAmount;
       }
     }
   }
-  return [...openBills.values()];
+  return remainingAmount > 0
+    ? [
+        ...openBills.values(),
+        await buildResidualBill(reader, party, remainingAmount),
+      ]
+    : [...openBills.values()];
 }
 
 export const balanceCache: CacheDefinition = {

@@ -107,29 +107,31 @@ function EntryBody(details: EntryDetails): ReactElement {
   const {entry} = details;
   const refusal = findReversalRefusal(entry);
   return (
-    <ScrollBody
-      footer={
-        canReverse &&
-        !refusal && (
-          <Button
-            variant="secondaryDanger"
-            label={t('finance.entry.reverse')}
-            onPress={reversal.open}
+    <>
+      <ScrollBody
+        footer={
+          canReverse &&
+          !refusal && (
+            <Button
+              variant="secondaryDanger"
+              label={t('finance.entry.reverse')}
+              onPress={reversal.open}
+            />
+          )
+        }>
+        <EntryCard entry={entry} />
+        {refusal && (canReverse || entry.isReversed) && (
+          <Banner
+            tone={entry.isReversed ? 'warning' : 'accent'}
+            text={t(`errors.${refusal}`)}
           />
-        )
-      }>
-      <EntryCard entry={entry} />
-      {refusal && (canReverse || entry.isReversed) && (
-        <Banner
-          tone={entry.isReversed ? 'warning' : 'accent'}
-          text={t(`errors.${refusal}`)}
-        />
-      )}
-      <EntryLinks {...details} />
+        )}
+        <EntryLinks {...details} />
+      </ScrollBody>
       {reversal.isOpen && (
         <ReversalSheet entry={entry} onClose={reversal.close} />
       )}
-    </ScrollBody>
+    </>
   );
 }
 

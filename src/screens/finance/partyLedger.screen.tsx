@@ -30,10 +30,10 @@ function PartyEntryRow({entry}: {entry: PartyEntry}): ReactElement {
   return (
     <EntryRow
       entry={entry}
-      title={getEntryTitle(entry)}
+      title={entry.documentNumber ?? getEntryTitle(entry)}
       subtitle={joinParts(
         formatDate(entry.businessDate),
-        entry.documentNumber,
+        entry.documentNumber && getEntryTitle(entry),
         getMethodLabel(entry),
       )}
       value={formatAmount(entry.amount)}

@@ -1,4 +1,14 @@
-import {type SQL, type SQLWrapper, and, eq, lte, ne, sql} from 'drizzle-orm';
+import {
+  type SQL,
+  type SQLWrapper,
+  and,
+  desc,
+  eq,
+  inArray,
+  lte,
+  ne,
+  sql,
+} from 'drizzle-orm';
 import {isAnyOf, isInDateRange, sumOrZero} from '../../database/expressions';
 import {dailyCashTable, ledgerEntryTable} from '../../database/schema/ledger';
 import type {BusinessDate} from '../../domain/dates';
@@ -111,6 +121,21 @@ export async function listCashEntries(
 ): Promise<CashBookEntry[]> {
   requirePermission(context, 'sell');
   const {db, today} = context;
+  // Each of these days has an entry, so the page needs no more days than entries.
+  const cashDates = db
+    .selectDistinct({businessDate: dailyCashTable.businessDate})
+    .from(dailyCashTable)
+    .where(
+      and(
+        isInDateRange(
+          dailyCashTable.businessDate,
+          resolvePeriod(period, today),
+        ),
+        matchesMethod(dailyCashTable.paymentMethod, paymentMethod),
+      ),
+    )
+    .orderBy(desc(dailyCashTable.businessDate))
+    .limit(offset + limit);
   // The entry before the page tells whether the page starts a day.
   const overlapCount = Math.min(offset, 1);
   const entries = await db
@@ -118,10 +143,7 @@ export async function listCashEntries(
     .from(ledgerEntryTable)
     .where(
       and(
-        isInDateRange(
-          ledgerEntryTable.businessDate,
-          resolvePeriod(period, today),
-        ),
+        inArray(ledgerEntryTable.businessDate, cashDates),
         ne(ledgerEntryTable.cashAmount, 0),
         matchesMethod(ledgerEntryTable.paymentMethod, paymentMethod),
       ),

@@ -37,7 +37,7 @@ export function AgeingCard({
             {filledBuckets.map(({bucket, amount}) => (
               <View
                 key={bucket}
-                className="h-2.5 w-2.5 rounded-full"
+                className="h-2 w-1 rounded-full"
                 style={{
                   flexGrow: amount / total,
                   backgroundColor:
@@ -46,7 +46,7 @@ export function AgeingCard({
               />
             ))}
           </View>
-          <View className="flex-row flex-wrap gap-x-5 gap-y-2">
+          <View className="flex-row flex-wrap justify-between gap-2">
             {filledBuckets.map(({bucket, amount}) => (
               <View key={bucket} accessible>
                 <AppText variant="small" tone={BUCKET_TONES[bucket]}>

@@ -63,7 +63,7 @@ export function ReminderCard({
           navigate('PartyLedger', {partyType: 'customer', partyId: customerId})
         }
       />
-      <View className="flex-row flex-wrap justify-around px-2">
+      <View className="flex-row flex-wrap justify-between px-4">
         {phone !== '' && (
           <Button
             variant="link"
