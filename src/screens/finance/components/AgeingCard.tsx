@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {AppText, Card, TONE_COLORS} from '../../../components';
+import {Pressable} from 'react-native';
+import {AppText, Card} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
-import {useTheme} from '../../../context/themeContext';
 import type {PartyType} from '../../../domain/enums';
 import type {Ageing} from '../../../services/finance/ageing.service';
-import {BUCKET_TONES} from '../useLedgerText';
+import {AgeingBar} from './AgeingBar';
 import {TotalHeading} from './TotalHeading';
 
+/** The total of the receivables or the payables. The receivables' bar opens the overdue ones. */
 export function AgeingCard({
   partyType,
   total,
@@ -18,9 +18,8 @@ export function AgeingCard({
 }: Ageing & {partyType: PartyType}): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {palette} = useTheme();
-  const {formatAmount, formatMoney} = useFormatter();
-  const filledBuckets = buckets.filter(({amount}) => amount > 0);
+  const {formatMoney} = useFormatter();
+  const bar = total > 0 && <AgeingBar total={total} buckets={buckets} />;
   return (
     <Card>
       <TotalHeading
@@ -31,32 +30,15 @@ export function AgeingCard({
           onPress: () => navigate('MonthlyStatements', {partyType}),
         }}
       />
-      {total > 0 && (
-        <>
-          <View aria-hidden className="flex-row gap-0.5">
-            {filledBuckets.map(({bucket, amount}) => (
-              <View
-                key={bucket}
-                className="h-2 w-1 rounded-full"
-                style={{
-                  flexGrow: amount / total,
-                  backgroundColor:
-                    palette[TONE_COLORS[BUCKET_TONES[bucket]].solid],
-                }}
-              />
-            ))}
-          </View>
-          <View className="flex-row flex-wrap justify-between gap-2">
-            {filledBuckets.map(({bucket, amount}) => (
-              <View key={bucket} accessible>
-                <AppText variant="small" tone={BUCKET_TONES[bucket]}>
-                  {t(`finance.buckets.${bucket}`)}
-                </AppText>
-                <AppText variant="strong">{formatAmount(amount)}</AppText>
-              </View>
-            ))}
-          </View>
-        </>
+      {bar && partyType === 'customer' ? (
+        <Pressable
+          role="button"
+          onPress={() => navigate('OverdueReceivables')}
+          className="active:opacity-70">
+          {bar}
+        </Pressable>
+      ) : (
+        bar
       )}
       {credit > 0 && (
         <AppText variant="caption">
