@@ -133,7 +133,6 @@ export async function returnGoods({phone}, kind, sourceId, quantity) {
         sourceLineId: lines[0].id,
         unit: 'm',
         quantity: toQuantity(quantity),
-        stockQuantity: null,
         rolls: [],
       },
     ],
