@@ -1,6 +1,7 @@
 import {buildUpdate} from '../../src/database/changes';
 import {commitMutation} from '../../src/database/commitMutation';
 import {listAlerts} from '../../src/services/alerts.service';
+import {updateCustomer} from '../../src/services/parties/customer.service';
 import {
   approveSalesDraft,
   discardSalesDraft,
@@ -9,6 +10,7 @@ import {
 import {countPendingApprovals} from '../../src/services/sales/draftList.service';
 import {postSalesOrder} from '../../src/services/sales/postOrder.service';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
+import {addCustomer, addOrder} from '../support/records';
 import {createSalesShop} from './salesShop';
 
 let owner;
@@ -105,6 +107,16 @@ describe('the server', () => {
     await expect(sales.syncChanges()).rejects.toThrow(
       'requires an approved salesDraft',
     );
+  });
+
+  it('accepts a sale made before the D rating reached the phone', async () => {
+    const customerId = await addCustomer(owner, {name: 'Wang'});
+    await syncBoth(owner, sales);
+    await owner.runCommand(updateCustomer, {id: customerId, creditRating: 'D'});
+    await addOrder(sales, {customerId, productId: input.lines[0].productId});
+    await syncBoth(owner, sales);
+    await owner.syncChanges();
+    expect(await shop.getStock()).toBe(50);
   });
 
   it("rejects a salesperson's approval", async () => {

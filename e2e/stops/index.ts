@@ -5,6 +5,7 @@ import {financeStops} from './finance';
 import {processingStops} from './processing';
 import {productsStops} from './products';
 import {purchasesStops} from './purchases';
+import {recognitionStops} from './recognition';
 import {returnsStops} from './returns';
 import {salesStops} from './sales';
 import {settingsStops} from './settings';
@@ -23,6 +24,7 @@ export const TOUR_STOPS = [
   ...processingStops,
   ...productsStops,
   ...purchasesStops,
+  ...recognitionStops,
   ...returnsStops,
   ...salesStops,
   ...settingsStops,

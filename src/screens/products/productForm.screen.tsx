@@ -10,6 +10,7 @@ import type {Product} from '../../database/schema/catalogue';
 import {productsApi} from '../../features/products/productsApi';
 import {useCommand} from '../../hooks/useCommand';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {LabelRecognition} from './components/LabelRecognition';
 import {OpeningStockFields} from './components/OpeningStockFields';
 import {
   MainProductFields,
@@ -40,6 +41,7 @@ function ProductForm({product}: {product?: Product}): ReactElement {
   });
   return (
     <FormBody form={form}>
+      <LabelRecognition form={form} />
       <MainProductFields form={form} />
       {!product && <OpeningStockFields form={form} />}
       <SpecificationFields form={form} />

@@ -76,8 +76,18 @@ export function applyPrefill(
     const unit =
       line.unit ??
       (product ? chooseLineUnit(product, chosenMode, lengthUnit) : lengthUnit);
+    const isColourGuessed =
+      line.colour === null && (product?.colours.length ?? 0) > 1;
     return createLineValues(
-      line,
+      isColourGuessed
+        ? {
+            ...line,
+            doubtfulFields: removeDuplicates([
+              ...(line.doubtfulFields ?? []),
+              'colour',
+            ]),
+          }
+        : line,
       unit,
       line.colour ?? product?.colours[0] ?? '',
       scales,

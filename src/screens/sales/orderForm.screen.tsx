@@ -1,7 +1,15 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
-import {Screen, ScrollBody, Skeleton} from '../../components';
+import {
+  Banner,
+  IconButton,
+  Screen,
+  ScrollBody,
+  Skeleton,
+} from '../../components';
+import {useDisclosure} from '../../hooks/useDisclosure';
+import {VoiceOrderSheet} from '../recognition/components/VoiceOrderSheet';
 import {OrderAmounts} from './components/OrderAmounts';
 import {OrderCustomerField} from './components/OrderCustomerField';
 import {OrderExtraFields} from './components/OrderExtraFields';
@@ -23,9 +31,23 @@ function OrderEditor({
 }): ReactElement {
   const {t} = useTranslation();
   const form = useOrderForm(initialValues);
+  const voiceSheet = useDisclosure();
+  const [transcript, setTranscript] = useState('');
   return (
-    <Screen title={t('sales.new')}>
+    <Screen
+      title={t('sales.new')}
+      headerAction={
+        <IconButton
+          icon="mic"
+          tone="onFill"
+          label={t('recognition.voice.title')}
+          onPress={voiceSheet.open}
+        />
+      }>
       <ScrollBody footer={<OrderTotalBar form={form} />}>
+        {transcript !== '' && (
+          <Banner text={t('recognition.voice.heard', {transcript})} />
+        )}
         <OrderCustomerField form={form} />
         <OrderNotices form={form} />
         <OrderLines form={form} />
@@ -33,6 +55,15 @@ function OrderEditor({
         <OrderExtraFields form={form} />
         <OrderFormActions form={form} onStartOver={onStartOver} />
       </ScrollBody>
+      {voiceSheet.isOpen && (
+        <VoiceOrderSheet
+          onFill={async (prefill, sentence) => {
+            await form.appendPrefill(prefill);
+            setTranscript(sentence);
+          }}
+          onClose={voiceSheet.close}
+        />
+      )}
     </Screen>
   );
 }

@@ -119,7 +119,10 @@ function checkDraftApprovals(staged: StagedMutation, {role}: Session): void {
   }
 }
 
-/** Staff sell to a customer rated D only through an approved draft with the same id, customer and total. */
+/**
+ * Staff post a draft that needs approval only with the approved customer and total. The rating itself is checked at
+ * entry time, so a sale stands if its phone had not yet received the rating.
+ */
 async function checkOrderApprovals(
   staged: StagedMutation,
   {role}: Session,
@@ -128,22 +131,20 @@ async function checkOrderApprovals(
     return;
   }
   for (const {id, customerId, total} of staged.listCreated('salesOrder')) {
-    const customer =
-      customerId === null
-        ? undefined
-        : await staged.findRecord('customer', customerId);
-    if (customer?.creditRating !== 'D') {
+    const draft = await staged.findRecord('salesDraft', id);
+    if (!draft?.needsApproval || customerId === null) {
       continue;
     }
-    const draft = await staged.findRecord('salesDraft', id);
+    const customer = await staged.findRecord('customer', customerId);
     if (
-      !draft?.approvedBy ||
-      draft.customerId !== customerId ||
-      draft.total !== total
+      customer?.creditRating === 'D' &&
+      (!draft.approvedBy ||
+        draft.customerId !== customerId ||
+        draft.total !== total)
     ) {
       throw new ApiError(
         'forbidden',
-        `salesOrder ${id} is for a customer rated D, and requires an approved salesDraft with total ${total}`,
+        `salesOrder ${id} requires an approved salesDraft with total ${total}`,
         {entity: 'salesOrder'},
       );
     }

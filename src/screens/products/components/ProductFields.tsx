@@ -87,7 +87,7 @@ export function MainProductFields({
 export function SpecificationFields({
   form: {
     control,
-    formState: {errors},
+    formState: {dirtyFields},
   },
 }: ProductFieldsProps): ReactElement {
   const {t} = useTranslation();
@@ -125,7 +125,7 @@ export function SpecificationFields({
       <Collapsible
         title={t('products.moreDetails')}
         isForcedOpen={Boolean(
-          errors.yarnCount ?? errors.density ?? errors.barcode,
+          dirtyFields.yarnCount || dirtyFields.density || dirtyFields.barcode,
         )}>
         <FieldRow>
           <TextField

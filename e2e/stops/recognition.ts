@@ -1,0 +1,23 @@
+import type {TourStop} from '../support/tour';
+
+export const recognitionStops: TourStop[] = [
+  {
+    name: 'recognition-voice',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      messages.common.tabs.Sales,
+      messages.sales.new,
+      messages.recognition.voice.title,
+    ],
+  },
+  {
+    name: 'recognition-label',
+    roles: ['owner'],
+    getSteps: messages => [
+      messages.common.tabs.More,
+      messages.settings.links.Products,
+      messages.products.new,
+      messages.recognition.label.action,
+    ],
+  },
+];
