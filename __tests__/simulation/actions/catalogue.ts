@@ -1,4 +1,4 @@
-import {buildRollList, toMoney, toQuantity} from '../../../dev/inputs';
+import {buildRollList, toQuantity} from '../../../dev/inputs';
 import {
   createCustomer,
   updateCustomer,

@@ -180,12 +180,20 @@ export const audit = {
       returnToStock: 'Back to stock',
       correction: 'Correction',
     },
-    accent: {
-      indigo: 'Indigo',
-      teal: 'Teal',
-      blue: 'Blue',
-      plum: 'Plum',
-      rust: 'Rust',
-    },
+  },
+  /** The actions that only the server logs. */
+  actions: {
+    createInvite: 'Invited someone',
+    cancelInvite: 'Cancelled an invitation',
+    joinShop: 'Joined the shop',
+    changeRole: 'Changed a role',
+    deactivateMember: 'Deactivated a member',
+    reactivateMember: 'Reactivated a member',
+    revokeDevice: 'Signed a phone out',
+    issueResetCode: 'Issued a password reset code',
+    issueRecoveryCode: 'Made a recovery code',
+    changePassword: 'Changed their password',
+    resetPassword: 'Reset their password',
+    deleteAccount: 'Deleted their account',
   },
 };

@@ -30,7 +30,7 @@ function BackupCard({backup}: {backup: VerifiedBackup | null}): ReactElement {
   const runtime = useRuntime();
   const {formatInstant} = useFormatter();
   const {showToast} = useFeedback();
-  const [step, setStep] = useState<BackupStep>('records');
+  const [step, setStep] = useState<BackupStep>('upload');
   const backUp = useAction(async () => {
     await runBackup({
       workspace: runtime.getWorkspace(),

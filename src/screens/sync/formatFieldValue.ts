@@ -19,6 +19,7 @@ export function getChoiceLabels(
     processing,
     returns,
     sales,
+    staff,
   }: Messages,
   entity: EntityName,
   field: AuditField,
@@ -38,7 +39,7 @@ export function getChoiceLabels(
     paymentMethod: common.paymentMethods,
     category: entity === 'ledgerEntry' ? finance.categories : {},
     dueBasis: customers.dueBases,
-    accent: choices.accent,
+    accent: staff.shop.accents,
   };
   return new Map(Object.entries(labels[field] ?? {}));
 }

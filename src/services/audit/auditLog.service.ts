@@ -9,11 +9,7 @@ import {memberTable} from '../../database/schema/shop';
 import {addDays, getEndOfDay} from '../../domain/dates';
 import {type Period, resolvePeriod} from '../../domain/periods';
 import {type Page, type QueryContext, requirePermission} from '../context';
-import {
-  type MutationSummary,
-  summarizeAuditEntry,
-  summarizeOutboxEntry,
-} from './mutationSummary';
+import {type MutationSummary, summarizeMutations} from './mutationSummary';
 
 /** The kind of a mutation follows from its subject. */
 const ENTITIES_BY_KIND = {
@@ -102,14 +98,7 @@ export async function listAuditEntries(
     .limit(limit - outboxEntries.length)
     .offset(Math.max(0, offset - outboxCount));
 
-  const summaries: MutationSummary[] = [];
-  for (const entry of outboxEntries) {
-    summaries.push(await summarizeOutboxEntry(context, entry));
-  }
-  for (const entry of auditEntries) {
-    summaries.push(await summarizeAuditEntry(context, entry));
-  }
-  return summaries;
+  return summarizeMutations(context, outboxEntries, auditEntries);
 }
 
 export function listAuditAuthors({

@@ -26,8 +26,7 @@ import {
   type MutationSummary,
   describeAuthor,
   getSubject,
-  summarizeAuditEntry,
-  summarizeOutboxEntry,
+  summarizeMutations,
 } from './mutationSummary';
 import {type RecordLink, findRecordLink} from './recordLink';
 import {type RecordKey, RecordLookup} from './recordLookup';
@@ -52,6 +51,7 @@ async function compareWithStored(
   lookup: RecordLookup,
   changes: Change[],
 ): Promise<Difference[]> {
+  await lookup.preloadTitles(changes);
   const differences: Difference[] = [];
   for (const change of changes) {
     const before = (await lookup.findStored(change)) ?? null;
@@ -118,7 +118,7 @@ async function buildDetails(
     ...summary,
     ...(await describeRecords(lookup, differences)),
     link: subject && (await findRecordLink(lookup, subject, differences)),
-    winner: winner ? await describeAuthor(context, winner) : null,
+    winner: winner ? await describeAuthor(lookup, winner) : null,
     standingPayment: isUnposted
       ? await sumStandingPayments(context, differences[0].id)
       : 0,
@@ -149,7 +149,7 @@ async function getOutboxDetails(
           isCreation: creationIndexes.includes(index),
         }))
       : await compareWithStored(lookup, changes);
-  const summary = await summarizeOutboxEntry(context, entry);
+  const [summary] = await summarizeMutations(context, [entry]);
   return {
     ...(await buildDetails(context, lookup, summary, differences, changes[0])),
     remedy:
@@ -169,7 +169,7 @@ async function getLogDetails(
     context,
     [...siblings, entry].flatMap(sibling => sibling.rejectedChanges ?? []),
   );
-  const summary = await summarizeAuditEntry(context, entry);
+  const [summary] = await summarizeMutations(context, [], [entry]);
   const differences = rejectedChanges
     ? await compareWithStored(lookup, rejectedChanges)
     : await listLoggedDifferences(lookup, entry);

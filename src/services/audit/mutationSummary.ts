@@ -1,6 +1,5 @@
-import type {Change, ServerError} from '../../../models';
+import type {ServerError} from '../../../models';
 import {getResubmissionId} from '../../database/outbox';
-import {findRecord} from '../../database/records';
 import type {AuditEntry, OutboxEntry} from '../../database/schema/local';
 import type {Money} from '../../domain/numbers';
 import type {QueryContext} from '../context';
@@ -38,7 +37,7 @@ const STATUS_BY_STATE: Record<OutboxEntry['state'], MutationStatus> = {
 };
 
 export async function describeAuthor(
-  context: QueryContext,
+  lookup: RecordLookup,
   {
     action,
     userId,
@@ -46,8 +45,14 @@ export async function describeAuthor(
     occurredAt,
   }: Pick<AuditEntry, 'action' | 'userId' | 'deviceCode' | 'occurredAt'>,
 ): Promise<MutationAuthor> {
-  const member = userId ? await findRecord(context, 'member', userId) : null;
-  return {action, userName: member?.name ?? null, deviceCode, occurredAt};
+  const member =
+    userId && (await lookup.findStored({entity: 'member', id: userId}));
+  return {
+    action,
+    userName: member ? String(member.name) : null,
+    deviceCode,
+    occurredAt,
+  };
 }
 
 export function getSubject({entity, entityId}: AuditEntry): RecordKey | null {
@@ -55,11 +60,9 @@ export function getSubject({entity, entityId}: AuditEntry): RecordKey | null {
 }
 
 async function describeSubject(
-  context: QueryContext,
+  lookup: RecordLookup,
   subject: RecordKey | null,
-  changes: Change[],
 ): Promise<Pick<MutationSummary, 'subjectTitle' | 'amount'>> {
-  const lookup = new RecordLookup(context, changes);
   const fields = (subject && (await lookup.findFields(subject))) ?? {};
   const amount =
     subject?.entity === 'ledgerEntry' && (fields.cashAmount || fields.amount);
@@ -69,42 +72,58 @@ async function describeSubject(
   };
 }
 
-export async function summarizeOutboxEntry(
+async function getLoggedStatus(
   context: QueryContext,
-  {id, action, timestamp, state, changes, error}: OutboxEntry,
-): Promise<MutationSummary> {
-  return {
-    ...(await describeAuthor(context, {
-      ...context.session,
-      action,
-      occurredAt: timestamp,
-    })),
-    id,
-    source: 'outbox',
-    ...(await describeSubject(context, changes[0], changes)),
-    status: STATUS_BY_STATE[state],
-    error,
-  };
+  {id, error}: AuditEntry,
+): Promise<MutationStatus> {
+  if (!error) {
+    return 'accepted';
+  }
+  return (await isMutationKnown(context, getResubmissionId(id)))
+    ? 'resubmitted'
+    : 'rejected';
 }
 
-export async function summarizeAuditEntry(
+/** Returns the summaries of `outboxEntries`, and then those of `auditEntries`. */
+export async function summarizeMutations(
   context: QueryContext,
-  entry: AuditEntry,
-): Promise<MutationSummary> {
-  const {id, error, rejectedChanges} = entry;
-  const isResubmitted =
-    error && (await isMutationKnown(context, getResubmissionId(id)));
-  const rejectedStatus = isResubmitted ? 'resubmitted' : 'rejected';
-  return {
-    ...(await describeAuthor(context, entry)),
-    id,
-    source: 'log',
-    ...(await describeSubject(
-      context,
-      getSubject(entry),
-      rejectedChanges ?? [],
-    )),
-    status: error ? rejectedStatus : 'accepted',
-    error,
-  };
+  outboxEntries: OutboxEntry[],
+  auditEntries: AuditEntry[] = [],
+): Promise<MutationSummary[]> {
+  const outboxSubjects = outboxEntries.map(({changes}) => changes[0]);
+  const lookup = new RecordLookup(context, [
+    ...outboxSubjects,
+    ...auditEntries.flatMap(entry => entry.rejectedChanges?.[0] ?? []),
+  ]);
+  await lookup.preloadTitles([
+    ...outboxSubjects,
+    ...auditEntries.flatMap(entry => getSubject(entry) ?? []),
+  ]);
+
+  const summaries: MutationSummary[] = [];
+  for (const {id, action, timestamp, state, changes, error} of outboxEntries) {
+    summaries.push({
+      ...(await describeAuthor(lookup, {
+        ...context.session,
+        action,
+        occurredAt: timestamp,
+      })),
+      ...(await describeSubject(lookup, changes[0])),
+      id,
+      source: 'outbox',
+      status: STATUS_BY_STATE[state],
+      error,
+    });
+  }
+  for (const entry of auditEntries) {
+    summaries.push({
+      ...(await describeAuthor(lookup, entry)),
+      ...(await describeSubject(lookup, getSubject(entry))),
+      id: entry.id,
+      source: 'log',
+      status: await getLoggedStatus(context, entry),
+      error: entry.error,
+    });
+  }
+  return summaries;
 }

@@ -1,8 +1,9 @@
 import type {Change} from '../../../models';
 import {ENTITY_NAMES, type EntityName} from '../../database/entities';
-import {findRecord} from '../../database/records';
+import {listRecordsById} from '../../database/records';
 import type {Reader} from '../../database/transaction';
 import {UNITS, type Unit} from '../../domain/enums';
+import {groupBy} from '../../utils/collections';
 import {getProductTitle, joinParts} from '../../utils/text';
 
 export type Fields = Change['fields'];
@@ -44,21 +45,35 @@ function getText(value: unknown): string {
   return typeof value === 'string' ? value : '';
 }
 
+function listReferencedKeys(fields: Fields, field: string): RecordKey[] {
+  const id = getText(fields[field]);
+  return id ? REFERENCED_ENTITIES[field].map(entity => ({entity, id})) : [];
+}
+
 /** Names records. A record that the phone does not hold is looked for in `unappliedChanges`. */
 export class RecordLookup {
   private readonly reader: Reader;
   private readonly unappliedChanges: Change[];
+  private readonly cache = new Map<string, Fields | undefined>();
 
   constructor(reader: Reader, unappliedChanges: Change[]) {
     this.reader = reader;
     this.unappliedChanges = unappliedChanges;
   }
 
-  /** A newer server can name an entity that this version does not have. */
-  async findStored({entity, id}: RecordKey): Promise<Fields | undefined> {
-    return ENTITY_NAMES.includes(entity)
-      ? findRecord(this.reader, entity, id)
-      : undefined;
+  /** Loads `keys` and the records that name them, with one query per entity instead of several per record. */
+  async preloadTitles(keys: RecordKey[]): Promise<void> {
+    const records = await this.loadRecords(keys);
+    await this.loadRecords(
+      records.flatMap(record =>
+        NAMING_FIELDS.flatMap(field => listReferencedKeys(record, field)),
+      ),
+    );
+  }
+
+  async findStored(key: RecordKey): Promise<Fields | undefined> {
+    await this.loadRecords([key]);
+    return this.cache.get(key.entity + key.id);
   }
 
   async findFields(key: RecordKey): Promise<Fields | undefined> {
@@ -74,9 +89,8 @@ export class RecordLookup {
     fields: Fields,
     field: string,
   ): Promise<Fields | undefined> {
-    const id = getText(fields[field]);
-    for (const entity of id ? REFERENCED_ENTITIES[field] : []) {
-      const record = await this.findFields({entity, id});
+    for (const key of listReferencedKeys(fields, field)) {
+      const record = await this.findFields(key);
       if (record) {
         return record;
       }
@@ -115,5 +129,26 @@ export class RecordLookup {
       (await this.findReferenced(batch ?? fields, 'productId')) ??
       (await this.findReferenced(fields, 'outputProductId'));
     return UNITS.find(unit => unit === (fields.unit ?? product?.unit)) ?? null;
+  }
+
+  /** Returns the records that were not cached yet. A newer server can name an entity that this version does not have. */
+  private async loadRecords(keys: RecordKey[]): Promise<Fields[]> {
+    const uncachedKeys = keys.filter(
+      ({entity, id}) =>
+        ENTITY_NAMES.includes(entity) && !this.cache.has(entity + id),
+    );
+    const records: Fields[] = [];
+    for (const [entity, entityKeys] of groupBy(
+      uncachedKeys,
+      key => key.entity,
+    )) {
+      const ids = entityKeys.map(key => key.id);
+      ids.forEach(id => this.cache.set(entity + id, undefined));
+      for (const record of await listRecordsById(this.reader, entity, ids)) {
+        this.cache.set(entity + record.id, record);
+        records.push(record);
+      }
+    }
+    return records;
   }
 }

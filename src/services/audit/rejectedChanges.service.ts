@@ -10,7 +10,7 @@ import {
 import {AppError} from '../../domain/errors';
 import type {CommandContext, Page, QueryContext} from '../context';
 import {findOutboxEntry} from './mutationEntries';
-import {type MutationSummary, summarizeOutboxEntry} from './mutationSummary';
+import {type MutationSummary, summarizeMutations} from './mutationSummary';
 import {type RecordKey, RecordLookup} from './recordLookup';
 
 /**
@@ -115,11 +115,7 @@ export async function listRejectedChanges(
     .orderBy(outboxTable.sequence)
     .limit(limit)
     .offset(offset);
-  const summaries: MutationSummary[] = [];
-  for (const entry of entries) {
-    summaries.push(await summarizeOutboxEntry(context, entry));
-  }
-  return summaries;
+  return summarizeMutations(context, entries);
 }
 
 export async function retryRejectedChange(
