@@ -7,7 +7,9 @@ export async function up(knex: Knex): Promise<void> {
     table.enum('mode', ['blind', 'open']).notNullable();
     table.text('category');
     table.jsonb('product_ids');
-    table.enum('state', ['counting', 'review', 'posted']).notNullable();
+    table
+      .enum('state', ['counting', 'review', 'posted', 'cancelled'])
+      .notNullable();
     table.date('business_date').notNullable();
     addReference(table, 'created_by', 'member').notNullable();
     table.bigInteger('created_at').notNullable();
@@ -17,8 +19,12 @@ export async function up(knex: Knex): Promise<void> {
     addReference(table, 'batch_id', 'batch').notNullable();
     addReference(table, 'roll_id', 'roll');
     table.bigInteger('system_quantity').notNullable();
+    table.bigInteger('postdated_quantity').notNullable();
     table.bigInteger('counted_quantity');
     table.bigInteger('counted_at').notNullable();
+    addReference(table, 'counted_by', 'member').notNullable();
+    table.date('business_date').notNullable();
+    table.boolean('is_superseded').notNullable();
   });
   await createMergedTable(knex, 'adjustment', table => {
     table.text('document_number').notNullable();

@@ -5,7 +5,7 @@ interface Stocked {
   quantity: Quantity;
 }
 
-export function findSmallestCovering<Item extends Stocked>(
+export function findSmallestCovering<Item extends {quantity: Quantity}>(
   items: Item[],
   quantity: Quantity,
 ): Item | undefined {

@@ -134,5 +134,15 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `sales_line_by_product` ON `sales_line` (`product_id`,`order_id`);",
     "DROP INDEX `sales_order_by_business_date`;",
     "CREATE INDEX `sales_order_by_business_date` ON `sales_order` (`business_date`,`id`,`state`,`document_number`,`customer_id`);"
+  ],
+  [
+    "DROP INDEX `stocktake_line_by_stocktake`;",
+    "ALTER TABLE `stocktake_line` ADD `postdated_quantity` integer DEFAULT 0 NOT NULL;",
+    "ALTER TABLE `stocktake_line` ADD `counted_by` text NOT NULL;",
+    "ALTER TABLE `stocktake_line` ADD `business_date` text NOT NULL;",
+    "ALTER TABLE `stocktake_line` ADD `is_superseded` integer DEFAULT false NOT NULL;",
+    "CREATE INDEX `stocktake_line_by_batch` ON `stocktake_line` (`batch_id`,`counted_at`);",
+    "CREATE INDEX `stocktake_line_by_stocktake` ON `stocktake_line` (`stocktake_id`,`batch_id`);",
+    "CREATE INDEX `adjustment_by_stocktake` ON `adjustment` (`stocktake_id`);"
   ]
 ];

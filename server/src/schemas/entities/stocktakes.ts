@@ -21,11 +21,12 @@ const stocktake = defineEntity({
     category: v.nullish(textSchema, null),
     /** Limits the scope to these products. */
     productIds: v.nullish(v.array(idSchema), null),
-    state: v.picklist(['counting', 'review', 'posted']),
+    state: v.picklist(['counting', 'review', 'posted', 'cancelled']),
     businessDate: dateSchema,
     createdBy: idSchema,
     createdAt: instantSchema,
   },
+  updatableFields: ['state'],
   references: {createdBy: 'member'},
 });
 
@@ -37,11 +38,31 @@ const stocktakeLine = defineEntity({
     batchId: idSchema,
     rollId: v.nullish(idSchema, null),
     systemQuantity: quantitySchema,
+    /** The part of `systemQuantity` that a phone with a fast clock dated after `countedAt`. */
+    postdatedQuantity: v.optional(quantitySchema, 0),
     /** Null is not counted. */
     countedQuantity: v.nullish(unsignedQuantitySchema, null),
     countedAt: instantSchema,
+    countedBy: idSchema,
+    businessDate: dateSchema,
+    /** A later count of the same goods was posted first, so this one corrects nothing. */
+    isSuperseded: v.optional(v.boolean(), false),
   },
-  references: {stocktakeId: 'stocktake', batchId: 'batch', rollId: 'roll'},
+  updatableFields: [
+    'systemQuantity',
+    'postdatedQuantity',
+    'countedQuantity',
+    'countedAt',
+    'countedBy',
+    'businessDate',
+    'isSuperseded',
+  ],
+  references: {
+    stocktakeId: 'stocktake',
+    batchId: 'batch',
+    rollId: 'roll',
+    countedBy: 'member',
+  },
 });
 
 /** Its lines are its stock moves. */

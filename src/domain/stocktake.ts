@@ -1,0 +1,60 @@
+import {findSmallestCovering} from './batchSuggestion';
+import type {Quantity} from './numbers';
+import type {LineRoll} from './rolls';
+import {sumQuantities} from './stockAllocation';
+
+export const STOCKTAKE_MODES = ['blind', 'open'] as const;
+export const STOCKTAKE_STATES = [
+  'counting',
+  'review',
+  'posted',
+  'cancelled',
+] as const;
+
+/** A null field does not limit the scope. */
+export interface StocktakeScope {
+  category: string | null;
+  productIds: string[] | null;
+}
+
+export function isInScope(
+  {category, productIds}: StocktakeScope,
+  product: {id: string; category: string},
+): boolean {
+  return (
+    (category === null || category === product.category) &&
+    (productIds === null || productIds.includes(product.id))
+  );
+}
+
+/**
+ * Splits the `correction` of a batch total into signed moves, after which no roll is negative and the rolls do not exceed
+ * the batch. A shortage comes from untracked cloth first, and a surplus becomes untracked cloth.
+ */
+export function splitBatchCorrection(
+  batch: {quantity: Quantity; rolls: LineRoll[]},
+  correction: Quantity,
+): LineRoll[] {
+  const rolls = batch.rolls.map(({rollId, quantity}) => ({
+    rollId,
+    previousQuantity: quantity,
+    quantity: Math.max(0, quantity),
+  }));
+  let excess = sumQuantities(rolls) - Math.max(0, batch.quantity + correction);
+  for (const nextRoll of rolls) {
+    if (excess > 0) {
+      const roll = findSmallestCovering(rolls, excess) ?? nextRoll;
+      const cutQuantity = Math.min(roll.quantity, excess);
+      roll.quantity -= cutQuantity;
+      excess -= cutQuantity;
+    }
+  }
+  const rollMoves = rolls.map(({rollId, quantity, previousQuantity}) => ({
+    rollId,
+    quantity: quantity - previousQuantity,
+  }));
+  return [
+    ...rollMoves,
+    {rollId: null, quantity: correction - sumQuantities(rollMoves)},
+  ].filter(move => move.quantity !== 0);
+}
