@@ -12,9 +12,10 @@ export interface WorkerDefinition {
 
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 
-/** Runs CPU-bound tasks off the event loop, in one bounded pool per definition. A pool starts on first use. */
+/** Runs CPU-bound tasks off the event loop, in one bounded pool per definition. A pool starts on first use and stops when idle. */
 export class WorkerPools {
   private readonly pools = new Map<WorkerDefinition, Piscina>();
+  private readonly idleTimers = new Map<WorkerDefinition, NodeJS.Timeout>();
 
   constructor(private readonly onWorkerError: (error: Error) => void) {}
 
@@ -23,6 +24,7 @@ export class WorkerPools {
     input: Input,
   ): Promise<Output> {
     const pool = this.getPool(definition);
+    this.restartIdleTimer(definition);
     if (pool.queueSize >= definition.maxQueueLength) {
       throw new ApiError(
         'rateLimited',
@@ -40,7 +42,25 @@ export class WorkerPools {
   }
 
   async close(): Promise<void> {
-    await Promise.all([...this.pools.values()].map(pool => pool.destroy()));
+    await Promise.all(
+      [...this.pools.keys()].map(definition => this.closePool(definition)),
+    );
+  }
+
+  private async closePool(definition: WorkerDefinition): Promise<void> {
+    const pool = this.pools.get(definition);
+    this.pools.delete(definition);
+    clearTimeout(this.idleTimers.get(definition));
+    await pool?.destroy();
+  }
+
+  private restartIdleTimer(definition: WorkerDefinition): void {
+    clearTimeout(this.idleTimers.get(definition));
+    const timer = setTimeout(
+      () => this.closePool(definition).catch(this.onWorkerError),
+      IDLE_TIMEOUT_MS,
+    );
+    this.idleTimers.set(definition, timer);
   }
 
   private getPool(definition: WorkerDefinition): Piscina {

@@ -34,6 +34,16 @@ it('reuses a thread', async () => {
   expect(await getThreadId()).toBe(await getThreadId());
 });
 
+it('stops a thread after ten idle minutes', async () => {
+  vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
+  const firstThreadId = await getThreadId();
+
+  vi.advanceTimersByTime(10 * 60_000);
+  vi.useRealTimers();
+
+  expect(await getThreadId()).toBeGreaterThan(firstThreadId);
+});
+
 it('reports a stalled task as a timeout', async () => {
   await expect(startStalledTask()).rejects.toMatchObject({code: 'timeout'});
 });

@@ -1,9 +1,8 @@
 import type {DraftLine, OrderDraft} from '../../schemas/voiceOrder.js';
 import type {CatalogueIndex} from './catalogue/catalogueIndex.js';
 import {resolveCustomer} from './draft/draftCustomer.js';
-import {buildDraftLine, listFlaggedFields} from './draft/draftLine.js';
+import {buildDraftLines, listFlaggedFields} from './draft/draftLine.js';
 import {scaleToInteger} from './draft/scaling.js';
-import {applySharedFields} from './draft/sharedFields.js';
 import {readSpokenLine} from './draft/spokenLine.js';
 import {resolveAmbiguousWords} from './parser/ambiguousWords.js';
 import {assignAmountRoles} from './parser/amountRoles.js';
@@ -64,11 +63,10 @@ export function parseOrder(
   const lineTerms = terms.filter(
     term => term.kind !== 'customer' && !hasRole(term, 'paid'),
   );
-  const lines = applySharedFields(
-    splitLines(lineTerms).map(readSpokenLine),
-  ).map(line =>
-    buildDraftLine(line, catalogueIndex.minorUnitsPerMajor, isSpoken),
-  );
+  const lines = buildDraftLines(splitLines(lineTerms).map(readSpokenLine), {
+    minorUnitsPerMajor: catalogueIndex.minorUnitsPerMajor,
+    isSpoken,
+  });
   const hasCustomer = terms.some(term => term.kind === 'customer');
   const isReturn = scannedTerms.some(term => term.kind === 'returnMarker');
   if (isReturn || !lines.some(line => isOrderLine(line, hasCustomer))) {

@@ -14,6 +14,10 @@ export const SEPARATOR_TEXT = ',';
 const TOKEN_PATTERN =
   /\[\?\]|\d+(?:\.\d+)?|\p{sc=Han}|(?:(?!\p{sc=Han})\p{L})+|[,@#%/=+*×\p{Sc}]/gu;
 
+/** A homophone of 幺 inside a code, as in 八零要二. */
+const DICTATED_ONE_PATTERN =
+  /(?<=[零二三四五六七八九])[要妖腰](?=[零二三四五六七八九](?![十百千万点米码条匹卷斤公个件吨块元毛号]))/g;
+
 function convertFinancialNumerals(numerals: string): string {
   return [...numerals]
     .map(
@@ -29,6 +33,8 @@ function normalizeText(text: string): string {
     .replaceAll('，', ';')
     .replace(/[¼½¾]/g, ' $&')
     .replace(/[壹贰叁肆伍陆柒捌玖拾佰仟]{2,}/g, convertFinancialNumerals)
+    .replaceAll('〇', '零')
+    .replace(DICTATED_ONE_PATTERN, '幺')
     .normalize('NFKD')
     .toLowerCase()
     .replaceAll('&', ' and ')

@@ -10,7 +10,8 @@ type VoiceContext = Pick<ServerContext, 'database' | 'workers'>;
 
 const speechWorker: WorkerDefinition = {
   moduleUrl: new URL('./speech.worker.js', import.meta.url),
-  timeoutMs: 25_000,
+  // Covers compiling the grammar of a large catalogue on a busy server.
+  timeoutMs: 45_000,
   maxThreads: 2,
   maxQueueLength: 16,
 };

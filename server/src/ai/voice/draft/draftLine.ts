@@ -3,13 +3,18 @@ import {
   MAX_CANDIDATE_COUNT,
 } from '../../../schemas/voiceOrder.js';
 import {getConversionFactor} from '../parser/units.js';
-import {resolveUnitPrice, splitQuantityFromPrice} from './linePrice.js';
+import {
+  type PriceContext,
+  resolveUnitPrice,
+  splitQuantityFromPrice,
+} from './linePrice.js';
 import {resolveColour, resolveProduct} from './lineProduct.js';
 import {
   convertRollsToPieces,
   findSpokenUnit,
   resolveQuantity,
 } from './lineQuantity.js';
+import {inheritAmounts, inheritProduct} from './sharedFields.js';
 import type {SpokenLine} from './spokenLine.js';
 
 export function listFlaggedFields<Field extends string>(
@@ -18,22 +23,28 @@ export function listFlaggedFields<Field extends string>(
   return (Object.keys(flags) as Field[]).filter(field => flags[field]);
 }
 
-export function buildDraftLine(
+type PriceOptions = Pick<PriceContext, 'minorUnitsPerMajor' | 'isSpoken'>;
+
+function buildPriceContext(
+  line: SpokenLine,
+  options: PriceOptions,
+): PriceContext {
+  const {product} = resolveProduct(line);
+  return {...options, product, spokenUnit: findSpokenUnit(line, product)};
+}
+
+function buildDraftLine(
   spokenLine: SpokenLine,
-  minorUnitsPerMajor: number,
-  isSpoken: boolean,
+  options: PriceOptions,
 ): DraftLine {
   const {
     product,
     candidates,
     isDoubtful: isProductDoubtful,
   } = resolveProduct(spokenLine);
-  const spokenUnit = findSpokenUnit(spokenLine, product);
-  const priceContext = {product, spokenUnit, minorUnitsPerMajor, isSpoken};
-  const line = splitQuantityFromPrice(
-    convertRollsToPieces(spokenLine, product),
-    priceContext,
-  );
+  const priceContext = buildPriceContext(spokenLine, options);
+  const {spokenUnit} = priceContext;
+  const line = convertRollsToPieces(spokenLine, product);
   const {colour, isDoubtful: isColourDoubtful} = resolveColour(line, product);
   const {isDoubtful: isQuantityDoubtful, ...quantityFields} = resolveQuantity(
     line,
@@ -63,4 +74,15 @@ export function buildDraftLine(
       unitPrice: isPriceDoubtful,
     }),
   };
+}
+
+export function buildDraftLines(
+  spokenLines: SpokenLine[],
+  options: PriceOptions,
+): DraftLine[] {
+  return spokenLines
+    .map(inheritProduct)
+    .map(line => splitQuantityFromPrice(line, buildPriceContext(line, options)))
+    .map(inheritAmounts)
+    .map(line => buildDraftLine(line, options));
 }

@@ -6,7 +6,7 @@ function listNeighbours(lines: SpokenLine[], index: number): SpokenLine[] {
 }
 
 /** A line that names only a colour takes its neighbour's product. An unknown word may be another product, so it blocks this. */
-function inheritProduct(
+export function inheritProduct(
   line: SpokenLine,
   index: number,
   lines: SpokenLine[],
@@ -24,7 +24,8 @@ function isSoldByPiece({productTerms}: SpokenLine): boolean {
   return productTerms[0]?.match.values[0]?.unit === 'pcs';
 }
 
-function inheritAmounts(
+/** Copies a unit, price or quantity that was said once for several lines. */
+export function inheritAmounts(
   line: SpokenLine,
   index: number,
   lines: SpokenLine[],
@@ -57,9 +58,4 @@ function inheritAmounts(
       unit: amount.unit ?? unit,
     })),
   };
-}
-
-/** Copies a product, unit, price or quantity that was said once for several lines. */
-export function applySharedFields(lines: SpokenLine[]): SpokenLine[] {
-  return lines.map(inheritProduct).map(inheritAmounts);
 }

@@ -103,10 +103,9 @@ export function readSpokenLine(lineTerms: Term[]): SpokenLine {
   const amounts = terms.filter(isAmount);
   const rollCount = amounts.find(amount => amount.role === 'rollCount');
   const prices = amounts.filter(amount => amount.role === 'price');
-  const otherAmounts = amounts
-    .filter(amount => hasRole(amount, null, 'quantity', 'rollQuantity'))
-    // In 三十米，一米二十二块 the second quantity only names the unit of the price.
-    .filter((amount, index) => index === 0 || amount.perUnitValue !== 0);
+  const otherAmounts = amounts.filter(amount =>
+    hasRole(amount, null, 'quantity', 'rollQuantity'),
+  );
   const {quantities, price} = prices[0]
     ? {
         quantities: otherAmounts,

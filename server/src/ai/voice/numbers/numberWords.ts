@@ -15,7 +15,6 @@ export const ENGLISH_NUMBER_WORDS = new Map<string, number>([
 ]);
 
 export const CHINESE_DIGITS = new Map<string, number>([
-  ['〇', 0],
   ['幺', 1],
   ['两', 2],
   ['兩', 2],

@@ -1,6 +1,14 @@
 import {type Term, createAmount, hasKind, isAmount} from './terms.js';
 import {POUND} from './units.js';
 
+function followsQuantity(precedingTerms: Term[]): boolean {
+  const amountIndex = precedingTerms.findLastIndex(isAmount);
+  return (
+    amountIndex >= 0 &&
+    hasKind(precedingTerms[amountIndex + 1], 'unit', 'roll', 'separator')
+  );
+}
+
 /** "A" and 一 mean "per" between a price and a unit, and 1 before any other unit. */
 function resolveArticle(term: Term, index: number, terms: Term[]): Term[] {
   const nextTerm = terms[index + 1];
@@ -12,10 +20,19 @@ function resolveArticle(term: Term, index: number, terms: Term[]): Term[] {
     return [term];
   }
   const precedesUnit = hasKind(terms[index + 1], 'unit');
-  if (
-    precedesUnit &&
-    hasKind(terms[index - 1], 'amount', 'currency', 'tenth', 'hundredth')
-  ) {
+  const followsPrice = hasKind(
+    terms[index - 1],
+    'amount',
+    'currency',
+    'tenth',
+    'hundredth',
+  );
+  // In 五十斤，一斤十六块 the line already has a quantity.
+  const precedesPrice =
+    isAmount(terms[index + 2]) &&
+    !hasKind(terms[index + 3], 'unit') &&
+    followsQuantity(terms.slice(0, index));
+  if (precedesUnit && (followsPrice || precedesPrice)) {
     return [{kind: 'per'}];
   }
   if (hasKind(terms[index - 1], 'unit') && hasKind(terms[index + 1], 'roll')) {

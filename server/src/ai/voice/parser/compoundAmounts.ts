@@ -25,7 +25,7 @@ function readMinorUnits(terms: Term[]): {value: number; termCount: number} {
       continue;
     }
     const digit = term.isFraction ? 5 : term.value;
-    const maxValue = placeValue === 0.1 ? 99 : 9;
+    const maxValue = placeValue === 0.1 && !term.isChinese ? 99 : 9;
     if (
       !Number.isInteger(digit) ||
       digit > maxValue ||

@@ -1,35 +1,49 @@
 import {hasTwoDigits, isPlainAmount} from './compoundAmounts.js';
 import {type Amount, type Term, hasKind, isAmount} from './terms.js';
 
+function isQuantityWithUnit(term: Term, index: number, terms: Term[]): boolean {
+  return isAmount(term) && hasKind(terms[index + 1], 'unit');
+}
+
 /** Tells "twelve fifty" as one number from a quantity and a price, and from two rolls. */
 function isNumberPair(terms: Term[], index: number, first: Amount): boolean {
-  const nextTerm = terms[index + 2];
+  const startsWithDigit = first.value < 10;
   const isMarked = hasKind(terms[index - 1], 'priceMarker', 'paidMarker');
-  if (hasKind(nextTerm, 'unit', 'roll')) {
-    return !isMarked && first.value < 10;
+  if (hasKind(terms[index + 2], 'unit', 'roll')) {
+    return !isMarked && startsWithDigit;
   }
-  if (isMarked) {
+  const previousIndex = terms.slice(0, index).findLastIndex(isAmount);
+  const isCorrection = hasKind(
+    terms.slice(0, index).findLast(term => term.kind !== 'separator'),
+    'correction',
+  );
+  const correctsSum =
+    isCorrection &&
+    (startsWithDigit ||
+      hasKind(terms[previousIndex - 1], 'priceMarker', 'paidMarker'));
+  if (isMarked || correctsSum) {
     return true;
   }
-  const followingTerm = terms
-    .slice(index + 2)
-    .find(term => term.kind !== 'separator');
-  if (hasKind(followingTerm, 'priceMarker', 'amount')) {
-    return first.value < 10;
-  }
-  if (hasKind(nextTerm, 'per', 'currency')) {
+  if (hasKind(terms[index + 2], 'per', 'currency')) {
     return (
-      terms.filter(isPlainAmount).length > 2 ||
-      terms.some(
-        (term, termIndex) =>
-          isAmount(term) && hasKind(terms[termIndex + 1], 'unit'),
-      )
+      terms.filter(isPlainAmount).length > 2 || terms.some(isQuantityWithUnit)
     );
   }
-  const previousAmountIndex = terms.slice(0, index).findLastIndex(isAmount);
+  const followingTerms = terms
+    .slice(index + 2)
+    .filter(term => term.kind !== 'separator');
+  const precedesNextLine =
+    hasKind(followingTerms[1], 'unit') &&
+    hasKind(followingTerms[2], 'colour', 'product');
+  if (
+    hasKind(followingTerms[0], 'priceMarker', 'amount') &&
+    !precedesNextLine
+  ) {
+    return startsWithDigit;
+  }
   return (
-    hasKind(terms[previousAmountIndex + 1], 'unit') ||
-    (isPlainAmount(terms[index - 1]) && first.value < 10) ||
+    hasKind(terms[previousIndex + 1], 'unit') ||
+    (isPlainAmount(terms[index - 1]) && startsWithDigit) ||
     (isPlainAmount(terms[index - 2]) && hasKind(terms[index - 1], 'separator'))
   );
 }

@@ -3,7 +3,7 @@ import createSoundSwallower, {type Decoder, type Segment} from 'soundswallower';
 import type {MonoAudio} from '../audio/decodeAudio.js';
 import {estimatePitch} from '../audio/estimatePitch.js';
 
-export const DECODER_CONFIG = {
+const DECODER_CONFIG = {
   hmm: fileURLToPath(
     new URL('model/en-us', import.meta.resolve('soundswallower')),
   ),

@@ -29,15 +29,16 @@ export function buildGrammar(vocabulary: Vocabulary): string {
   const {occasional, uncommon, unknownName, rare} = WEIGHTS;
   return `#JSGF V1.0;
 grammar order;
-public <order> = (/1/ [<opening>] <name> [<verb>] | ${uncommon} <NULL> | ${rare} <command>) <phrase>+
-  (/1/ <NULL> | ${uncommon} <number> | ${rare} <customer> | ${rare} <closing>);
+public <order> = (/1/ <nameFirst> | ${uncommon} <nameLater>) <phrase>* (/1/ <NULL> | ${uncommon} <number> | ${rare} <closing>);
+<nameFirst> = [<opening>] <name> [<verb>];
+<nameLater> = (/1/ <NULL> | ${uncommon} <command>) <phrase>+
+  (/1/ (/1/ <customerMarker> | ${rare} <NULL>) <name> | ${occasional} <NULL>);
 <phrase> = (/1/ <NULL> | ${occasional} <conjunction> | ${uncommon} <correction>) <field>;
 <field> = /1/ <item> | /1/ <amount> | /1/ <price>
-  | /1/ <customerMarker> <name>
   | ${occasional} <paidMarker> <integer> (/1/ <NULL> | ${uncommon} <currency>)
   | ${uncommon} <colourMarker> <number>
   | ${uncommon} (/1/ <codeMarker> | ${uncommon} <codeLetters> | ${uncommon} <digit>) <digit> <digit>+;
-<name> = /1/ <customer> | ${unknownName} <firstPhone> <unknown>;
+<name> = /1/ <customer> (/1/ <NULL> | ${uncommon} <correction> <name>) | ${unknownName} <firstPhone> <unknown>;
 <item> = /1/ (/1/ <colour> | ${uncommon} <NULL>) (<product> | <productWord>+)
   | ${uncommon} [in] <colour> (/1/ <NULL> | ${unknownName} <unknown>);
 <amount> = <integer> (/1/ <unit> | /1/ <decimals> [<unit> | <priceSuffix>] | /1/ <correction>

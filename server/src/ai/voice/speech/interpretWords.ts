@@ -64,9 +64,13 @@ function punctuateNumber(
     : word;
 }
 
-/** A "-teen" number is always doubtful, because it differs so little from the "-ty" one. */
+/** "Fifteen" and "fifty eight" are always doubtful, because they differ so little from "fifty". */
 function isDoubtful({score, hasSoundalike, text}: RecognizedWord): boolean {
-  return score < DOUBTFUL_WORD_SCORE || hasSoundalike || text.endsWith('teen');
+  return (
+    score < DOUBTFUL_WORD_SCORE ||
+    hasSoundalike ||
+    /(?:teen|ty eight),?$/.test(text)
+  );
 }
 
 /** The grammar turns any speech into words of an order, so the worse they fit, the more complete the order must be. */

@@ -68,7 +68,7 @@ export const FIXED_PHRASES = {
   },
   priceMarker: {
     common: ['at', 'price'],
-    uncommon: ['price is'],
+    uncommon: ['price is', 'for'],
     rare: ['all at', 'both at'],
   },
   priceUnit: {
