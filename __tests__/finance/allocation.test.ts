@@ -10,6 +10,7 @@ import {
 } from '../../src/services/finance/ageing.service';
 import {listOpenBills} from '../../src/services/finance/openBills.service';
 import {setOpeningBalance} from '../../src/services/finance/openingBalance.service';
+import {listPartyAccounts} from '../../src/services/finance/partyAccounts.service';
 import {writeOffBalance} from '../../src/services/finance/writeOff.service';
 import {createOfflineLedger, listEntries} from './support';
 
@@ -229,6 +230,29 @@ describe('due dates', () => {
       await ledger.runPartyCommand(setOpeningBalance, 100, {businessDate});
 
       expect(await getBucketAmounts()).toEqual({[bucket]: 100});
+    },
+  );
+
+  it.each([
+    [false, 170_000],
+    [true, 100_000],
+  ])(
+    'with isOverdueOnly %s lists an open amount of %i',
+    async (isOverdueOnly, openAmount) => {
+      await ledger.addBill(1000, {businessDate: '2027-01-13'});
+      await ledger.addBill(700);
+
+      const accounts = await ledger.workspace.runQuery(listPartyAccounts, {
+        partyType: 'customer',
+        search: '',
+        isOverdueOnly,
+        limit: 10,
+        offset: 0,
+      });
+
+      expect(accounts).toMatchObject([
+        {openAmount, overdueAmount: 100_000, earliestDueDate: '2027-02-12'},
+      ]);
     },
   );
 

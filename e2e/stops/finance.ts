@@ -22,6 +22,14 @@ export const financeStops: TourStop[] = [
     ],
   },
   {
+    name: 'finance-overdue',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      messages.common.tabs.Finance,
+      messages.finance.buckets.upTo90,
+    ],
+  },
+  {
     name: 'finance-cash-book',
     roles: ['owner', 'sales'],
     getSteps: openCashBook,

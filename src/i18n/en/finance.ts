@@ -104,7 +104,6 @@ export const finance = {
     hint: 'Applies to new orders. Existing bills keep their due dates.',
   },
   payment: {
-    title: 'Record payment',
     fullAmount: 'Full amount',
     open: '{{amount}} to pay',
     moreBills_one: '{{count}} more bill',

@@ -101,7 +101,6 @@ export const finance: Translation<typeof english> = {
     hint: '只对新单生效，已有账单的到期日不变。',
   },
   payment: {
-    title: '登记收付款',
     fullAmount: '全额',
     open: '待结 {{amount}}',
     moreBills_other: '另 {{count}} 张账单',

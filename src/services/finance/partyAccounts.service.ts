@@ -27,6 +27,7 @@ export interface AccountSummary {
   name: string;
   balance: Money;
   openAmount: Money;
+  overdueAmount: Money;
   earliestDueDate: BusinessDate | null;
 }
 
@@ -47,17 +48,21 @@ export function listPartyAccounts(
   requirePermission(context, LEDGER_PERMISSIONS[partyType]);
   const {db, today} = context;
   const partyTable = entityTables[partyType];
+  const isOverdue = lt(openBillTable.dueDate, today);
   const debts = db
     .select({
       partyId: openBillTable.partyId,
       amount: sumOrZero(openBillTable.openAmount).as('debt_amount'),
+      overdueAmount: sumOrZero(
+        sql`iif(${isOverdue}, ${openBillTable.openAmount}, 0)`,
+      ).as('overdue_amount'),
       earliestDueDate: min(openBillTable.dueDate).as('earliest_due_date'),
     })
     .from(openBillTable)
     .where(
       and(
         eq(openBillTable.partyType, partyType),
-        isOverdueOnly ? lt(openBillTable.dueDate, today) : undefined,
+        isOverdueOnly ? isOverdue : undefined,
       ),
     )
     .groupBy(openBillTable.partyId)
@@ -69,6 +74,7 @@ export function listPartyAccounts(
       name: partyTable.name,
       balance: coalesceToZero(partyBalanceTable.balance),
       openAmount: coalesceToZero(debts.amount),
+      overdueAmount: coalesceToZero(debts.overdueAmount),
       earliestDueDate: debts.earliestDueDate,
     })
     .from(partyTable)

@@ -1,7 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CardRow, PagedList, SearchBar, SwipeableRow} from '../../../components';
+import {
+  AppText,
+  CardRow,
+  PagedList,
+  SearchBar,
+  SwipeableRow,
+} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import type {PartyType} from '../../../domain/enums';
 import {financeApi} from '../../../features/finance/financeApi';
@@ -30,9 +36,10 @@ function AccountRow({
 }: AccountRowProps): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {formatMoney} = useFormatter();
+  const {formatAmount, formatMoney} = useFormatter();
   const {describeDueDate} = useLedgerText();
-  const {partyId, name, balance, openAmount, earliestDueDate} = account;
+  const {partyId, name, balance, openAmount, overdueAmount, earliestDueDate} =
+    account;
   const due = earliestDueDate ? describeDueDate(earliestDueDate) : undefined;
   return (
     <SwipeableRow
@@ -57,6 +64,16 @@ function AccountRow({
         statusTone={due?.tone ?? 'neutral'}
         value={formatMoney(due ? openAmount : balance)}
         valueTone={due ? 'default' : 'muted'}
+        trailing={
+          overdueAmount > 0 &&
+          overdueAmount < openAmount && (
+            <AppText variant="small" tone={due?.tone}>
+              {t('finance.ledger.overdue', {
+                amount: formatAmount(overdueAmount),
+              })}
+            </AppText>
+          )
+        }
         onPress={() => navigate('PartyLedger', {partyType, partyId})}
       />
     </SwipeableRow>
