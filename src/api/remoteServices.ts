@@ -37,18 +37,27 @@ export interface RemoteServices {
 
 /** For the requests that have a local fallback. */
 const SHORT_TIMEOUT_MS = 8000;
+/** Covers the upload and the server's own timeout. */
+const RECOGNITION_TIMEOUT_MS = 60_000;
 
 export function createRemoteServices(client: ApiClient): RemoteServices {
   return {
     syncServer: createSyncServer(client),
     orderRecognizer: {
       recognizeAudio: file =>
-        client.requestJson('post', '/ai/voice-order', {file}),
+        client.requestJson('post', '/ai/voice-order', {
+          file,
+          timeoutMs: RECOGNITION_TIMEOUT_MS,
+        }),
       parseTranscript: transcript =>
         client.requestJson('post', '/ai/voice-order', {body: {transcript}}),
     },
     labelReader: {
-      readLabel: file => client.requestJson('post', '/ai/fabric-photo', {file}),
+      readLabel: file =>
+        client.requestJson('post', '/ai/fabric-photo', {
+          file,
+          timeoutMs: RECOGNITION_TIMEOUT_MS,
+        }),
     },
     restockAdvisor: {
       suggestRestock: body =>
