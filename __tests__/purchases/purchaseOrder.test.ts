@@ -73,6 +73,21 @@ describe('states', () => {
     expect(order.expectedDate).toBe(addDays(order.businessDate, 7));
   });
 
+  it('counts the lead time of an old draft from the day that it is placed', async () => {
+    const id = await addPurchase(shop, {}, 'draft');
+    await phone.runCommand(updatePurchaseOrder, {
+      id,
+      supplierId: shop.supplierId,
+      lines: [buildPricedLine(shop.productId)],
+      businessDate: '2026-03-03',
+    });
+    await phone.runCommand(placePurchaseOrder, id);
+
+    expect(
+      (await phone.runQuery(getPurchaseDetails, id)).order.expectedDate,
+    ).toBe(await phone.runQuery(async ({today}) => addDays(today, 7)));
+  });
+
   it('counts an order that was closed short as received', async () => {
     const id = await addPurchase(shop, {quantity: 1000});
     await receiveLines(shop, id, {quantity: 985});

@@ -1,4 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {toQuantity, toUnitPrice} from '../../dev/inputs';
+import {createPurchaseValues} from '../../src/screens/purchases/purchaseValues';
+import {getScales} from '../../src/utils/scales';
 import {fillField, openAppAs, pressLabel, pressText} from '../support/app';
 import {createOwnerPhone} from '../support/phones';
 import {addOrder} from '../support/records';
@@ -111,4 +114,33 @@ it('names the quantities when a receipt cannot be voided', async () => {
   expect(
     await screen.findByText(/only 65 m of its 80 m of Twill/),
   ).toBeOnTheScreen();
+});
+
+it('prefills suggested lines, and leaves a missing price to the suggestion', () => {
+  const line = {
+    productId: shop.productId,
+    colour: 'Navy',
+    quantity: toQuantity(180),
+  };
+  const lines = [
+    {...line, unitPrice: toUnitPrice(9.5)},
+    {...line, unitPrice: null},
+  ];
+
+  const values = createPurchaseValues(
+    {lines},
+    [{id: shop.productId, unit: 'kg'}],
+    {today: '2027-03-03', scales: getScales('CNY')},
+  );
+
+  expect(values.lines).toMatchObject([
+    {
+      colour: 'Navy',
+      unit: 'kg',
+      quantity: '180',
+      unitPrice: '9.50',
+      isPriceTyped: true,
+    },
+    {unitPrice: '', isPriceTyped: false},
+  ]);
 });

@@ -5,7 +5,7 @@ import {outboxTable} from '../../src/database/schema/local';
 import {createSecondPhone} from '../support/phones';
 
 /** Syncs `phone`, and removes and returns its rejected mutation, if any. */
-async function takeRejection(phone) {
+export async function takeRejection(phone) {
   await phone.syncAllowingRejections();
   const [rejection] = await phone.database.write(({db}) =>
     db.delete(outboxTable).where(eq(outboxTable.state, 'rejected')).returning(),

@@ -1,4 +1,4 @@
-import {toMoney} from '../../dev/inputs';
+import {buildOrderInput, toMoney} from '../../dev/inputs';
 import {refundAdvance} from '../../src/services/finance/advance.service';
 import {
   changeRefundMethod,
@@ -6,7 +6,9 @@ import {
 } from '../../src/services/returns/payout.service';
 import {getReturnDetails} from '../../src/services/returns/returnDetails.service';
 import {listReturns} from '../../src/services/returns/returnList.service';
-import {getBalance, setUpShop} from '../purchases/support';
+import {saveSalesDraft} from '../../src/services/sales/draft.service';
+import {voidSalesOrder} from '../../src/services/sales/voidOrder.service';
+import {buildPricedLine, getBalance, setUpShop} from '../purchases/support';
 import {
   addPayout,
   addReturn,
@@ -178,6 +180,46 @@ it("limits a payout to the return when the customer's credit is larger", async (
     (await getRefund(shop, await addReturn(shop, await addSale(shop))))
       .payoutLimit,
   ).toBe(400);
+});
+
+it('does not count a waiting deposit as credit', async () => {
+  const lines = [buildPricedLine(shop.productId)];
+  await shop.phone.runCommand(
+    saveSalesDraft,
+    buildOrderInput({
+      customerId: shop.customerId,
+      lines,
+      paidAmount: toMoney(300),
+    }),
+  );
+  const returnId = await addReturn(shop, await addSale(shop, {paid: 600}));
+
+  expect([
+    await getBalance(shop.phone, shop.customerId),
+    (await getRefund(shop, returnId)).state,
+  ]).toEqual([-300, 'refunded']);
+});
+
+it('keeps its credit when a later return on another order is paid out', async () => {
+  const returnId = await addReturn(shop, await addSale(shop, {paid: 1000}));
+  await addPayout(
+    shop,
+    await addReturn(shop, await addSale(shop, {paid: 1000})),
+    400,
+  );
+
+  expect((await getRefund(shop, returnId)).payoutLimit).toBe(400);
+});
+
+it('regains its credit when the later order that used it is voided', async () => {
+  const returnId = await addReturn(shop, await addSale(shop, {paid: 1000}));
+  const {sourceId} = await addSale(shop);
+  await shop.phone.runCommand(voidSalesOrder, {
+    orderId: sourceId,
+    reason: 'Wrong cloth',
+  });
+
+  expect((await getRefund(shop, returnId)).payoutLimit).toBe(400);
 });
 
 it('pays a walk-in customer out of the cash', async () => {

@@ -26,23 +26,19 @@ interface RefundedReturn {
 }
 
 interface Entry {
-  id: string;
   kind: LedgerKind;
   amount: Money;
   documentId: string | null;
-  reversesId: string | null;
   createdAt: number;
 }
 
-export interface RefundLedger {
+interface RefundLedger {
   /** Whether the source still has an open amount, with the return's credit counted. */
   isSourceOpen: boolean;
   /** The party's entries that name the source's bill, which include the return's credit and payouts. */
   billEntries: Entry[];
-  /** What the party has paid or been credited beyond all its bills. */
-  partyCredit: Money;
-  /** The party's other entries since the return. They matter only when `partyCredit` is positive. */
-  laterEntries: Entry[];
+  /** The party's advance, less what its other bills were credited since the return. */
+  accountCredit: Money;
 }
 
 function sumAmounts(entries: Entry[]): Money {
@@ -62,21 +58,6 @@ function sumLaterRefunds(goodsReturn: RefundedReturn, entries: Entry[]): Money {
   return -sumAmounts(entries.filter(entry => returnIds.has(entry.documentId)));
 }
 
-/** Sums the credits other than returns, leaving out each pair of an entry and its reversal. */
-function sumOtherCredits(entries: Entry[]): Money {
-  const ids = new Set<string | null>(entries.map(entry => entry.id));
-  const reversedIds = new Set(entries.map(entry => entry.reversesId));
-  return -sumAmounts(
-    entries.filter(
-      ({id, kind, amount, reversesId}) =>
-        amount < 0 &&
-        kind !== 'return' &&
-        !reversedIds.has(id) &&
-        !ids.has(reversesId),
-    ),
-  );
-}
-
 /**
  * Credits settle bills oldest first, so what is left over belongs to the newest ones: a later advance or return never
  * reopens this refund. A return that is to be paid out also keeps its claim to the overpayment of its source while
@@ -84,7 +65,7 @@ function sumOtherCredits(entries: Entry[]): Money {
  */
 export function deriveRefund(
   goodsReturn: RefundedReturn,
-  {isSourceOpen, billEntries, partyCredit, laterEntries}: RefundLedger,
+  {isSourceOpen, billEntries, accountCredit}: RefundLedger,
 ): Refund {
   const sumPayouts = (documentId: string | null): Money =>
     sumAmounts(
@@ -101,11 +82,7 @@ export function deriveRefund(
   );
   const unpaidAmount = goodsReturn.refundAmount - paidOutAmount;
   const overpayment = -sumAmounts(billEntries) - Math.max(0, laterRefunds);
-  const unusedCredit =
-    partyCredit -
-    Math.max(0, laterRefunds) -
-    sumLaterRefunds(goodsReturn, laterEntries) -
-    sumOtherCredits(laterEntries);
+  const unusedCredit = accountCredit - Math.max(0, laterRefunds);
   const payoutLimit = Math.min(
     unpaidAmount,
     Math.max(

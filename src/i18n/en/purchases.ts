@@ -61,7 +61,7 @@ export const purchases = {
     trace: 'Trace batch',
     order: 'Order',
     return: 'Return',
-    returned: '{{quantity}} returned',
+    returned: '{{quantity}} more returned for {{amount}}',
     void: 'Void',
     voidTitle: 'Void this receipt',
     voidHint:

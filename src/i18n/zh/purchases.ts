@@ -59,7 +59,7 @@ export const purchases: Translation<typeof english> = {
     trace: '缸号追溯',
     order: '采购单',
     return: '退货',
-    returned: '已退 {{quantity}}',
+    returned: '另有 {{quantity}} 已退，计 {{amount}}',
     void: '作废',
     voidTitle: '作废入库单',
     voidHint: '库存和应付款将一并冲回，已付的钱转为预付款。',

@@ -85,7 +85,7 @@ function ReceiptDetailBody(details: ReceiptDetails): ReactElement {
       <ReceiptSummary {...details} />
       <ReceiptActions {...details} />
       <ReceiptLinesCard {...details} />
-      {history.length > 0 && (
+      {history.length > 1 && (
         <Section title={t('common.history')}>
           <RowGroup>
             {history.map(entry => (

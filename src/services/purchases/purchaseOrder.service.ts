@@ -125,13 +125,19 @@ export async function updatePurchaseOrder(
   ]);
 }
 
+/** An expected date that came from the supplier's lead time starts again from today. */
 export async function placePurchaseOrder(
   context: CommandContext,
   id: string,
 ): Promise<void> {
   const order = await requirePurchaseAction(context, id, 'place');
+  const {leadTimeDays} = await getRecord(context, 'supplier', order.supplierId);
+  const expectedDate =
+    order.expectedDate === addDays(order.businessDate, leadTimeDays)
+      ? addDays(context.today, leadTimeDays)
+      : order.expectedDate;
   await commitMutation(context, 'placePurchaseOrder', [
-    buildLockedUpdate('purchaseOrder', order, {state: 'ordered'}),
+    buildLockedUpdate('purchaseOrder', order, {state: 'ordered', expectedDate}),
   ]);
 }
 

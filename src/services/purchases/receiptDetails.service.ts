@@ -21,7 +21,7 @@ export interface ReceiptDetails {
   openAmount: Money;
   /** Null once nothing is open. */
   dueDate: BusinessDate | null;
-  /** The payments, corrections, returns and reversals that name the receipt. */
+  /** The payable, then the payments, corrections, returns and reversals that name it. */
   history: LedgerEntry[];
 }
 
@@ -54,6 +54,6 @@ export async function getReceiptDetails(
     billedAmount,
     openAmount,
     dueDate,
-    history: entries.filter(entry => entry.dueDate === null),
+    history: entries,
   };
 }

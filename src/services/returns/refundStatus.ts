@@ -1,19 +1,18 @@
-import {type SQL, and, gt, lt, sql} from 'drizzle-orm';
+import {type SQL, and, eq, lt, sql} from 'drizzle-orm';
+import {sumWaitingDeposits} from '../../database/caches/balance.cache';
 import {isAnyOf} from '../../database/expressions';
 import {openBillTable, partyBalanceTable} from '../../database/schema/caches';
 import {ledgerEntryTable} from '../../database/schema/ledger';
-import type {GoodsReturn} from '../../database/schema/returns';
+import {
+  type GoodsReturn,
+  goodsReturnTable,
+} from '../../database/schema/returns';
 import type {Money} from '../../domain/numbers';
 import {hasPermission} from '../../domain/permissions';
-import {
-  type Refund,
-  type RefundLedger,
-  deriveRefund,
-} from '../../domain/refund';
+import {type Refund, deriveRefund} from '../../domain/refund';
 import type {Session} from '../../domain/session';
 import {groupBy} from '../../utils/collections';
 import type {QueryContext} from '../context';
-import {getPartyCredit} from '../finance/advance.service';
 
 /** Holds for every selected `goods_return` row whose refund is unsettled, and for few others. */
 export const mayBeUnsettledCondition: SQL = sql`(
@@ -24,13 +23,11 @@ export const mayBeUnsettledCondition: SQL = sql`(
     where named.bill_id = goods_return.source_id and +named.party_id is goods_return.party_id) < 0)`;
 
 const ENTRY_COLUMNS = {
-  id: ledgerEntryTable.id,
   kind: ledgerEntryTable.kind,
   partyId: ledgerEntryTable.partyId,
   amount: ledgerEntryTable.amount,
   documentId: ledgerEntryTable.documentId,
   billId: ledgerEntryTable.billId,
-  reversesId: ledgerEntryTable.reversesId,
   createdAt: ledgerEntryTable.createdAt,
 };
 
@@ -39,42 +36,56 @@ export function canSeePayments({role}: Session): boolean {
   return hasPermission(role, 'sell');
 }
 
-async function getAdvances(
+/**
+ * Sums the credit that the party of the selected `goods_return` row gained afterwards, apart from the return's own source
+ * and from deposits that wait for a draft. Entries net out per bill, and an entry without a bill with its reversal.
+ */
+const laterCreditExpression = sql<Money>`(
+  select coalesce(sum(credit), 0) from (
+    select max(0, -sum(later.amount), -sum(iif(later.kind in ('return', 'payout'), later.amount, 0))) as credit
+    from ledger_entry later
+    where later.party_id = goods_return.party_id
+      and later.created_at > goods_return.created_at
+      and later.bill_id is not goods_return.source_id
+      and not exists (select 1 from sales_draft where sales_draft.id = later.bill_id and sales_draft.state = 'open')
+    group by coalesce(later.bill_id, later.reverses_id, later.id)))`;
+
+/** Returns the `accountCredit` of those of `returns` whose party is in credit, by the return's id. */
+async function getAccountCredits(
   context: QueryContext,
-  partyIds: string[],
-): Promise<Map<string | null, Money>> {
-  const creditors = await context.db
-    .select()
-    .from(partyBalanceTable)
+  returns: GoodsReturn[],
+): Promise<Map<string, Money>> {
+  const rows = await context.db
+    .select({
+      id: goodsReturnTable.id,
+      partyId: partyBalanceTable.partyId,
+      balance: partyBalanceTable.balance,
+      laterCredit: laterCreditExpression,
+    })
+    .from(goodsReturnTable)
+    .innerJoin(
+      partyBalanceTable,
+      eq(partyBalanceTable.partyId, goodsReturnTable.partyId),
+    )
     .where(
       and(
-        isAnyOf(partyBalanceTable.partyId, partyIds),
+        isAnyOf(
+          goodsReturnTable.id,
+          returns.map(({id}) => id),
+        ),
         lt(partyBalanceTable.balance, 0),
       ),
     );
-  const advances = new Map<string | null, Money>();
-  for (const {partyId} of creditors) {
-    advances.set(partyId, (await getPartyCredit(context, partyId)).advance);
-  }
-  return advances;
-}
-
-/** A deposit that waits for its draft is not credit, so it is left out. */
-function listLaterEntries(
-  {db}: QueryContext,
-  {partyId, sourceId, createdAt}: GoodsReturn,
-): Promise<RefundLedger['laterEntries']> {
-  return db
-    .select(ENTRY_COLUMNS)
-    .from(ledgerEntryTable)
-    .where(
-      and(
-        sql`${ledgerEntryTable.partyId} = ${partyId}`,
-        gt(ledgerEntryTable.createdAt, createdAt),
-        sql`coalesce(${ledgerEntryTable.billId}, '') not in (
-          select ${sourceId} union all select id from sales_draft where state = 'open' and customer_id = ${partyId})`,
-      ),
-    );
+  const deposits = await sumWaitingDeposits(
+    context,
+    rows.map(row => row.partyId),
+  );
+  return new Map(
+    rows.map(({id, partyId, balance, laterCredit}) => [
+      id,
+      -balance - (deposits.get(partyId) ?? 0) - laterCredit,
+    ]),
+  );
 }
 
 /**
@@ -100,31 +111,20 @@ export async function listRefunds(
     .from(openBillTable)
     .where(isAnyOf(openBillTable.billId, sourceIds));
   const openBillIds = new Set(openBills.map(bill => bill.billId));
-  const advances = await getAdvances(
-    context,
-    returns.flatMap(({partyId}) => partyId ?? []),
-  );
-
-  const refunds: Refund[] = [];
-  for (const goodsReturn of returns) {
-    const {sourceId, partyId} = goodsReturn;
-    const partyCredit = advances.get(partyId) ?? 0;
+  const accountCredits = await getAccountCredits(context, returns);
+  return returns.map(goodsReturn => {
+    const {id, sourceId, partyId} = goodsReturn;
     const refund = deriveRefund(goodsReturn, {
       isSourceOpen: !isLedgerComplete || openBillIds.has(sourceId),
       billEntries: (entriesByBill.get(sourceId) ?? []).filter(
         entry => entry.partyId === partyId,
       ),
-      partyCredit,
-      laterEntries:
-        partyCredit > 0 ? await listLaterEntries(context, goodsReturn) : [],
+      accountCredit: accountCredits.get(id) ?? 0,
     });
-    refunds.push(
-      isLedgerComplete
-        ? refund
-        : {...refund, payoutLimit: refund.unsettledAmount},
-    );
-  }
-  return refunds;
+    return isLedgerComplete
+      ? refund
+      : {...refund, payoutLimit: refund.unsettledAmount};
+  });
 }
 
 export async function getRefund(

@@ -31,7 +31,7 @@ interface PurchaseLineCardProps extends Pick<
   errors: LineErrors<PurchaseLineValues>;
 }
 
-export const PurchaseLineCard = memoizeLine(function PurchaseLineCard({
+function LineCard({
   line,
   stock,
   direction,
@@ -103,4 +103,6 @@ export const PurchaseLineCard = memoizeLine(function PurchaseLineCard({
       </View>
     </StockLineCard>
   );
-});
+}
+
+export const PurchaseLineCard = memoizeLine(LineCard);

@@ -38,7 +38,7 @@ function ReceivedLine({
           line.batchNumber,
           line.rolls.length > 0 &&
             t('lines.rollCount', {count: line.rolls.length}),
-          `${formatQuantity(line.quantity, line.unit)} × ${formatUnitPrice(line.currentUnitPrice)}`,
+          `${formatQuantity(line.quantity - line.returnedQuantity, line.unit)} × ${formatUnitPrice(line.currentUnitPrice)}`,
           line.currentUnitPrice !== line.unitPrice &&
             t('purchases.correction.original', {
               price: formatUnitPrice(line.unitPrice),
@@ -46,6 +46,7 @@ function ReceivedLine({
           line.returnedQuantity > 0 &&
             t('purchases.receipt.returned', {
               quantity: formatQuantity(line.returnedQuantity, line.unit),
+              amount: formatAmount(line.returnedAmount),
             }),
         )}
       />

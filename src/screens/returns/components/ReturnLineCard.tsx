@@ -17,6 +17,7 @@ import {getReturnableQuantity} from '../../../domain/goodsReturn';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useErrorText} from '../../../hooks/useErrorText';
 import type {LineList} from '../../../hooks/useLineList';
+import {useStockText} from '../../../hooks/useStockText';
 import {getMaximumReturn} from '../../../services/returns/returnLines';
 import type {SourceLine} from '../../../services/returns/returnSource.service';
 import {joinParts} from '../../../utils/text';
@@ -33,7 +34,7 @@ interface ReturnLineCardProps extends Pick<
   fieldError: string | undefined;
 }
 
-export const ReturnLineCard = memoizeLine(function ReturnLineCard({
+function LineCard({
   line,
   sourceLine,
   fieldError,
@@ -42,9 +43,11 @@ export const ReturnLineCard = memoizeLine(function ReturnLineCard({
   const {t} = useTranslation();
   const {scales, formatAmount, formatQuantity, formatUnit} = useFormatter();
   const getErrorText = useErrorText();
+  const getStockText = useStockText();
   const rollSheet = useDisclosure();
   const {key, unit} = line;
   const {amount, error} = previewTypedLine(sourceLine, line);
+  const returnableQuantity = getReturnableQuantity(sourceLine, unit) ?? 0;
   const maximumQuantity = getMaximumReturn(sourceLine, unit);
   const units = UNITS.filter(
     candidate => getReturnableQuantity(sourceLine, candidate) !== null,
@@ -66,9 +69,16 @@ export const ReturnLineCard = memoizeLine(function ReturnLineCard({
         colour={sourceLine.colour}
         caption={joinParts(
           sourceLine.batchNumber,
-          t('returns.returnable', {
-            quantity: formatQuantity(maximumQuantity, unit),
-          }),
+          maximumQuantity < returnableQuantity
+            ? t('lines.onlyInStock', {
+                quantity: getStockText(
+                  sourceLine.product,
+                  sourceLine.quantityOnHand ?? 0,
+                ),
+              })
+            : t('returns.returnable', {
+                quantity: formatQuantity(returnableQuantity, unit),
+              }),
         )}
         value={formatAmount(amount)}
         rolls={line.rolls}
@@ -127,4 +137,6 @@ export const ReturnLineCard = memoizeLine(function ReturnLineCard({
       )}
     </Card>
   );
-});
+}
+
+export const ReturnLineCard = memoizeLine(LineCard);
