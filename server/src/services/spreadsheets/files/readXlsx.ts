@@ -2,7 +2,7 @@ import {type Unzipped, strFromU8, strToU8, unzipSync, zipSync} from 'fflate';
 import readXlsxFile, {type SheetData} from 'read-excel-file/universal';
 import {ApiError} from '../../../errors.js';
 import {convertToDisplayedText, findZeroPaddedStyles} from './displayedText.js';
-import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from './limits.js';
+import {enforceLimit} from './limits.js';
 import {listMergedRanges} from './mergedRanges.js';
 import {
   type CellValue,
@@ -44,11 +44,15 @@ function prepareWorkbook(content: Uint8Array): PreparedWorkbook {
   const mergedRangesByPath = new Map<string, MergedRange[]>();
   let cellCount = 0;
   for (const [name, bytes] of Object.entries(entries)) {
-    const xml = strFromU8(bytes);
+    // `strFromU8` needs several times the entry's size in memory.
+    const xml = Buffer.from(
+      bytes.buffer,
+      bytes.byteOffset,
+      bytes.length,
+    ).toString();
     if (/[<:]sheetData\b/.test(xml)) {
       const {rowCount, columnCount, lastRowNumber} = measureWorksheet(xml);
       cellCount += Math.max(rowCount * columnCount, lastRowNumber);
-      enforceLimit('tooManyRows', rowCount - HEADER_SEARCH_ROW_COUNT);
       enforceLimit('tooManyColumns', columnCount);
       enforceLimit('tooManyCells', cellCount);
       entries[name] = strToU8(convertToDisplayedText(xml, zeroPaddedStyles));

@@ -1,3 +1,4 @@
+import {HEADER_SEARCH_ROW_COUNT, enforceLimit} from './limits.js';
 import {parseColumnLetters} from './sheet.js';
 
 /** The `r` attribute of a row or a cell. The second group matches when the element is empty. */
@@ -12,7 +13,7 @@ export interface WorksheetSize {
   lastRowNumber: number;
 }
 
-/** Measures a worksheet from its references, without allocating its cells. */
+/** Measures a worksheet from its references, without allocating its cells. Throws at the first row past the limit. */
 export function measureWorksheet(xml: string): WorksheetSize {
   const size = {rowCount: 0, columnCount: 0, lastRowNumber: 0};
   for (const [, reference = '', emptyTagEnd] of xml.matchAll(
@@ -26,6 +27,7 @@ export function measureWorksheet(xml: string): WorksheetSize {
     size.lastRowNumber = Math.max(size.lastRowNumber, rowNumber);
     if (letters && !emptyTagEnd) {
       size.rowCount = size.lastRowNumber;
+      enforceLimit('tooManyRows', size.rowCount - HEADER_SEARCH_ROW_COUNT);
       size.columnCount = Math.max(
         size.columnCount,
         parseColumnLetters(letters) + 1,
