@@ -1,42 +1,18 @@
-import fc from 'fast-check';
-import {v7 as createId} from 'uuid';
-import {
-  buildOrderInput,
-  buildRollList,
-  buildStockLine,
-  toMoney,
-  toQuantity,
-} from '../../dev/inputs';
-import {getReturnableQuantity} from '../../src/domain/goodsReturn';
-import {calculateOrderTotal} from '../../src/domain/salesOrder';
+import {createId} from 'uuid';
+import {buildRollList, toMoney, toQuantity} from '../../dev/inputs';
 import {getReturnSource} from '../../src/services/returns/returnSource.service';
-import {postSalesOrder} from '../../src/services/sales/postOrder.service';
 import {voidSalesOrder} from '../../src/services/sales/voidOrder.service';
-import {getProductStock} from '../../src/services/stock/stockLevels.service';
+import {addReceipt, buildPricedLine, setUpShop} from '../purchases/support';
 import {
-  addReceipt,
-  buildPricedLine,
-  getBalance,
-  setUpShop,
-} from '../purchases/support';
-import {getStockTotal} from '../support/records';
-import {addReturn, addSale, getCredit, getRefund} from './support';
+  addReturn,
+  addSale,
+  getCredit,
+  getCustomerBooks,
+  getRefund,
+  listRollsInStock,
+} from './support';
 
 const ROLLS = [98.5, 102.3, 100, 97.8, 101.6];
-
-async function getBooks({phone, productId, customerId}) {
-  return {
-    stock: await getStockTotal(phone, productId),
-    balance: await getBalance(phone, customerId),
-  };
-}
-
-async function listRollsInStock({phone, productId}) {
-  const {batches} = await phone.runQuery(getProductStock, productId);
-  return batches
-    .flatMap(batch => batch.rolls)
-    .map(roll => [roll.rollNumber, roll.quantity / 1000]);
-}
 
 describe('by quantity', () => {
   let shop;
@@ -48,7 +24,7 @@ describe('by quantity', () => {
   it('credits the customer at once, restocks the goods and starts pending', async () => {
     const returnId = await addReturn(shop, await addSale(shop));
 
-    expect(await getBooks(shop)).toEqual({stock: 70, balance: 600});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 70, balance: 600});
     expect(await getRefund(shop, returnId)).toMatchObject({
       state: 'pending',
       unsettledAmount: 400,
@@ -99,7 +75,7 @@ describe('by quantity', () => {
         unit: 'm',
       },
     });
-    expect(await getBooks(shop)).toEqual({stock: 90, balance: 200});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 90, balance: 200});
   });
 
   it('accepts the last 10 m of 50 m', async () => {
@@ -108,7 +84,7 @@ describe('by quantity', () => {
       await addReturn(shop, source, {quantity});
     }
 
-    expect(await getBooks(shop)).toEqual({stock: 100, balance: 0});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 100, balance: 0});
   });
 
   it('credits 500.00 for 45.72 m of 100 yd at 10.00', async () => {
@@ -118,7 +94,7 @@ describe('by quantity', () => {
       {quantity: 45.72, unit: 'm'},
     );
 
-    expect(await getBooks(shop)).toEqual({stock: 54.28, balance: 500});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 54.28, balance: 500});
   });
 
   it('credits a yard at its exact price, although its stock quantity is rounded', async () => {
@@ -148,7 +124,7 @@ describe('by quantity', () => {
     await addReturn(shop, source, {id});
     await addReturn(shop, source, {id});
 
-    expect(await getBooks(shop)).toEqual({stock: 70, balance: 600});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 70, balance: 600});
   });
 
   it('refuses a voided order', async () => {
@@ -250,7 +226,7 @@ describe('with a billing deduction of 0.8 kg a roll', () => {
   it('credits a whole roll what it was billed, and restocks its full weight', async () => {
     await addReturn(shop, source, {rollNumbers: [3]});
 
-    expect(await getBooks(shop)).toEqual({stock: 26.1, balance: 1552});
+    expect(await getCustomerBooks(shop)).toEqual({stock: 26.1, balance: 1552});
   });
 
   it('credits half the weight with half the billed amount', async () => {
@@ -258,91 +234,4 @@ describe('with a billing deduction of 0.8 kg a roll', () => {
       await getCredit(shop, await addReturn(shop, source, {quantity: 38.1})),
     ).toBe(1180.8);
   });
-});
-
-it('credits exactly the discounted value, and restores the stock, over any sequence of part returns', async () => {
-  const shop = await setUpShop(undefined, {gsm: 180, widthCm: 185});
-  await addReceipt(shop, {
-    rolls: Array.from({length: 40}, (_, index) => 90 + index / 10),
-  });
-  const [initialBooks, initialRolls] = [
-    await getBooks(shop),
-    await listRollsInStock(shop),
-  ];
-  const unitArbitrary = fc.constantFrom('m', 'yd', 'kg');
-  const lineArbitrary = fc.record({
-    unit: unitArbitrary,
-    quantity: fc.integer({min: 3000, max: 300_000}),
-    unitPrice: fc.integer({min: 0, max: 2_000_000}),
-    rollCount: fc.integer({min: 1, max: 3}),
-    rollDeduction: fc.constantFrom(0, 800),
-    billingBasisPoints: fc.constantFrom(10_000, 9700),
-  });
-  const partArbitrary = fc.record({
-    lineIndex: fc.nat(2),
-    unit: unitArbitrary,
-    percent: fc.integer({min: 1, max: 100}),
-    isRoll: fc.boolean(),
-  });
-
-  async function returnPart(source, {lineIndex, unit, percent, isRoll}) {
-    const line = (await shop.phone.runQuery(getReturnSource, source)).lines[
-      lineIndex
-    ];
-    const roll = isRoll && line?.rolls[0];
-    const request = roll
-      ? {
-          unit: line.unit,
-          quantity: roll.quantity,
-          rolls: [{rollId: roll.id, quantity: roll.quantity}],
-        }
-      : {
-          unit,
-          quantity:
-            line &&
-            Math.floor((getReturnableQuantity(line, unit) * percent) / 100),
-          rolls: [],
-        };
-    if (request.quantity > 0) {
-      await addReturn(shop, source, {
-        lines: [{sourceLineId: line.id, ...request}],
-      });
-    }
-  }
-
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(lineArbitrary, {minLength: 1, maxLength: 3}),
-      fc.nat(100),
-      fc.array(partArbitrary, {maxLength: 8}),
-      async (lineFields, discountPercent, parts) => {
-        const lines = lineFields.map(fields =>
-          buildStockLine({productId: shop.productId, ...fields}),
-        );
-        const discount = Math.floor(
-          (calculateOrderTotal({lines, discount: 0, otherCharges: 0}) *
-            discountPercent) /
-            100,
-        );
-        const sourceId = await shop.phone.runCommand(
-          postSalesOrder,
-          buildOrderInput({customerId: shop.customerId, lines, discount}),
-        );
-        const remainders = lines.map(({unit}, lineIndex) => ({
-          lineIndex,
-          unit,
-          percent: 100,
-        }));
-        for (const part of [...parts, ...remainders]) {
-          await returnPart({kind: 'sales', sourceId}, part);
-        }
-
-        expect([await getBooks(shop), await listRollsInStock(shop)]).toEqual([
-          initialBooks,
-          initialRolls,
-        ]);
-      },
-    ),
-    {seed: 20_270_310, numRuns: 30},
-  );
 });

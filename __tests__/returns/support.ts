@@ -14,7 +14,9 @@ import {recordPayout} from '../../src/services/returns/payout.service';
 import {postReturn} from '../../src/services/returns/postReturn.service';
 import {getReturnDetails} from '../../src/services/returns/returnDetails.service';
 import {getReturnSource} from '../../src/services/returns/returnSource.service';
-import {addOrder} from '../support/records';
+import {getProductStock} from '../../src/services/stock/stockLevels.service';
+import {getBalance} from '../purchases/support';
+import {addOrder, getStockTotal} from '../support/records';
 
 /** Sells 50 m at 20.00 unless `fields` says otherwise, and returns the source of a sales return. */
 export async function addSale(
@@ -117,4 +119,18 @@ export function receiveMoney({phone, customerId}, amount, billId) {
     amount: toMoney(amount),
     paymentMethod: 'cash',
   });
+}
+
+export async function getCustomerBooks({phone, productId, customerId}) {
+  return {
+    stock: await getStockTotal(phone, productId),
+    balance: await getBalance(phone, customerId),
+  };
+}
+
+export async function listRollsInStock({phone, productId}) {
+  const {batches} = await phone.runQuery(getProductStock, productId);
+  return batches
+    .flatMap(batch => batch.rolls)
+    .map(roll => [roll.rollNumber, roll.quantity / 1000]);
 }
