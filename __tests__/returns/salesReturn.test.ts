@@ -1,4 +1,4 @@
-import {createId} from 'uuid';
+import {v7 as createId} from 'uuid';
 import {buildRollList, toMoney, toQuantity} from '../../dev/inputs';
 import {getReturnSource} from '../../src/services/returns/returnSource.service';
 import {voidSalesOrder} from '../../src/services/sales/voidOrder.service';
