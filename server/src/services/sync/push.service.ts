@@ -15,6 +15,7 @@ import {
 } from '../permissions.js';
 import {checkConsistency} from '../rules/index.js';
 import {type Session, getSession} from '../session.service.js';
+import {reconcileCounts} from '../stocktakes/reconcileCounts.js';
 import {
   authorizeMergedChange,
   requireWritePermission,
@@ -128,6 +129,7 @@ async function applyMutations(
   ]);
 
   const results: MutationResult[] = [];
+  const acceptedChanges: MergedChange[] = [];
   const staleRecordKeys: RecordKey[] = [];
   const rejectedRecords = new Map(
     earlierRejectedRecords.map(key => [key.id, key]),
@@ -153,6 +155,7 @@ async function applyMutations(
       )) {
         const sequence = writer.appendMutation(logEntry, changes);
         storedResults.set(id, {...logEntry, sequence});
+        acceptedChanges.push(...changes);
       }
       result = logEntry;
       hasStaleRows &&=
@@ -173,6 +176,8 @@ async function applyMutations(
       isDeferred: !storedResults.has(id) || undefined,
     });
   }
+  await writer.flush();
+  await reconcileCounts(writer, acceptedChanges);
   const [lastResult] = [...storedResults.values()].sort(
     (first, second) => second.sequence - first.sequence,
   );
