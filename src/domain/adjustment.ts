@@ -1,6 +1,7 @@
 import type {AdjustmentType} from './enums';
 
-export type Direction = 'in' | 'out';
+export const DIRECTIONS = ['out', 'in'] as const;
+export type Direction = (typeof DIRECTIONS)[number];
 
 const DIRECTION_BY_TYPE = {
   damage: 'out',

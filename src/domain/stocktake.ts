@@ -1,4 +1,5 @@
 import {findSmallestCovering} from './batchSuggestion';
+import type {ErrorDescription} from './errors';
 import type {Quantity} from './numbers';
 import type {LineRoll} from './rolls';
 import {sumQuantities} from './stockAllocation';
@@ -25,6 +26,21 @@ export function isInScope(
     (category === null || category === product.category) &&
     (productIds === null || productIds.includes(product.id))
   );
+}
+
+/** Replaces an error that names a quantity on hand within `hiddenScopes`. Such an error has `productId` and `category` in its details. */
+export function maskStockError(
+  error: ErrorDescription,
+  hiddenScopes: StocktakeScope[],
+): ErrorDescription {
+  const {product, productId, category} = error.details;
+  const isHidden =
+    typeof productId === 'string' &&
+    typeof category === 'string' &&
+    hiddenScopes.some(scope => isInScope(scope, {id: productId, category}));
+  return isHidden
+    ? {code: 'insufficientHiddenStock', details: {product}}
+    : error;
 }
 
 /**

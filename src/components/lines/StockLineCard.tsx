@@ -4,7 +4,7 @@ import {Pressable, View} from 'react-native';
 import {useFormatter} from '../../context/shopContext';
 import {getStockQuantity} from '../../domain/stockLine';
 import {useDisclosure} from '../../hooks/useDisclosure';
-import {useStockText} from '../../hooks/useStockText';
+import {useStockHiding, useStockText} from '../../hooks/useStockText';
 import {QUANTITY_SCALE} from '../../utils/scales';
 import {joinParts} from '../../utils/text';
 import {formatFieldValue} from '../../utils/validation';
@@ -38,6 +38,7 @@ export function StockLineCard({
   const {t} = useTranslation();
   const {formatUnit} = useFormatter();
   const getStockText = useStockText();
+  const isStockHidden = useStockHiding();
   const rollSheet = useDisclosure(rollEntry !== undefined);
   const {
     line,
@@ -49,9 +50,11 @@ export function StockLineCard({
   } = props;
 
   const hasRollList = line.rolls.length > 0;
-  const shownRolls = hasRollList
-    ? line.rolls
-    : (allocation?.parts ?? []).flatMap(part => part.rolls);
+  const isHidden = isStockHidden(product);
+  const shownRolls =
+    hasRollList || isHidden
+      ? line.rolls
+      : (allocation?.parts ?? []).flatMap(part => part.rolls);
   const canPickRolls = direction === 'outbound' && line.unit === product.unit;
   const pickableRolls = batches
     .filter(
@@ -64,6 +67,7 @@ export function StockLineCard({
     .flatMap(batch =>
       batch.rolls.map(roll => ({
         ...roll,
+        isHidden,
         caption: joinParts(
           batch.batchNumber,
           getStockText(product, roll.quantity),

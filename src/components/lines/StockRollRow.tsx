@@ -8,7 +8,11 @@ import {AppText} from '../display/AppText';
 import {Icon} from '../display/Icon';
 import {NumberInput} from '../forms/Input';
 
-export type PickableRoll = RollStock & {caption: string};
+export type PickableRoll = RollStock & {
+  caption: string;
+  /** Leaves the quantity to be typed, because a blind count hides it. */
+  isHidden?: boolean;
+};
 
 interface StockRollRowProps {
   roll: PickableRoll;
@@ -36,7 +40,10 @@ export function StockRollRow({
           onChange(
             isPicked
               ? undefined
-              : formatFieldValue(roll.quantity, QUANTITY_SCALE),
+              : formatFieldValue(
+                  roll.isHidden ? null : roll.quantity,
+                  QUANTITY_SCALE,
+                ),
           )
         }
         className="min-h-14 flex-1 flex-row items-center gap-3 active:opacity-70">

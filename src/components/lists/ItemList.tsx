@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useRuntime} from '../../context/runtimeContext';
 import {useAction} from '../../hooks/useAction';
 
@@ -13,6 +14,8 @@ export interface ItemListProps<Item> {
   controls?: ReactNode;
   /** Content that scrolls away with the list. */
   header?: ReactNode;
+  /** Keeps a row's focused field above the keyboard. */
+  hasInputs?: boolean;
   onEndReached?(): void;
 }
 
@@ -26,6 +29,7 @@ export function ItemList<Item>({
   empty,
   controls,
   header,
+  hasInputs,
   onEndReached,
 }: ItemListProps<Item>): ReactElement {
   const runtime = useRuntime();
@@ -49,6 +53,7 @@ export function ItemList<Item>({
         }
         ListEmptyComponent={empty}
         contentContainerStyle={styles.content}
+        renderScrollComponent={hasInputs ? KeyboardAwareScrollView : undefined}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         // Otherwise a record that is inserted at the top would stay out of sight.

@@ -1,9 +1,36 @@
 export const stock = {
-  low: 'Low',
-  negative: 'Below zero',
+  conditions: {low: 'Low', negative: 'Below zero', atProcessor: 'At processor'},
+  noneInCondition: {
+    low: 'Nothing is running low',
+    negative: 'Nothing is below zero',
+    atProcessor: 'Nothing is at a processor',
+  },
+  showAll: 'Show all stock',
+  moreBatches: '{{number}} more batches',
+  fewerBatches: 'Show fewer',
+  hiddenByCount: 'A blind count is hiding quantities.',
+  adjust: 'Adjust',
+  trace: 'Trace',
+  labels: 'Labels',
   movements: 'Movements',
   noMovements: 'No movements yet',
   noMovementsHint: 'Receipts, sales and adjustments appear here.',
   balance: 'Left {{quantity}}',
   reversal: '{{document}}, voided',
+  adjustments: {
+    new: 'Adjust stock',
+    search: 'Product, number or note',
+    empty: 'No adjustments yet',
+    emptyHint: 'Record damage, samples, transfers and other changes to stock.',
+    type: 'Type',
+    effects: {
+      out: 'Takes out of stock',
+      in: 'Adds to stock',
+      correction: 'Adds or subtracts',
+    },
+    directions: {out: '− Subtract', in: '+ Add'},
+    openStocktake: 'Open the stocktake',
+    isFinal:
+      'An adjustment cannot be edited. To fix a mistake, enter a correction.',
+  },
 };

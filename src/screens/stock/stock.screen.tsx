@@ -1,30 +1,48 @@
-import {type ReactElement, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PagedList, Screen, SearchBar} from '../../components';
-import {productsApi} from '../../features/products/productsApi';
-import {NoProducts} from '../products/components/NoProducts';
-import {ProductStockCard} from './components/ProductStockCard';
+import type {ScreenProps} from '../../../models/navigation';
+import {Screen} from '../../components';
+import {StockList} from './components/StockList';
 
 export function StockScreen(): ReactElement {
   const {t} = useTranslation();
-  const [search, setSearch] = useState('');
-  const query = productsApi.useListProductsInfiniteQuery({search});
+  const {navigate} = useNavigation();
+  return (
+    <Screen
+      title={t('common.tabs.Stock')}
+      floatingActions={[
+        {
+          icon: 'shirt-outline',
+          label: t('products.new'),
+          permission: 'manageProducts',
+          onPress: () => navigate('ProductForm'),
+        },
+        {
+          icon: 'options-outline',
+          label: t('stock.adjustments.new'),
+          permission: 'manageStock',
+          onPress: () => navigate('AdjustmentForm'),
+        },
+        {
+          icon: 'clipboard-outline',
+          label: t('stocktakes.title'),
+          permission: 'manageStock',
+          onPress: () => navigate('Stocktakes'),
+        },
+      ]}>
+      <StockList />
+    </Screen>
+  );
+}
+
+export function FilteredStockScreen({
+  route: {params},
+}: ScreenProps<'FilteredStock'>): ReactElement {
+  const {t} = useTranslation();
   return (
     <Screen title={t('common.tabs.Stock')}>
-      <PagedList
-        query={query}
-        controls={
-          <SearchBar
-            placeholder={t('products.search')}
-            value={search}
-            onChange={setSearch}
-          />
-        }
-        isFiltered={search !== ''}
-        empty={<NoProducts />}
-        getKey={({product}) => product.id}
-        renderItem={stock => <ProductStockCard {...stock} />}
-      />
+      <StockList key={params.filter} initialCondition={params.filter} />
     </Screen>
   );
 }

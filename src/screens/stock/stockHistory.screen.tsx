@@ -2,91 +2,48 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
 import {
-  AppText,
-  Card,
-  CardRow,
+  ChipChoice,
   EmptyState,
   PagedList,
   QueryView,
   Screen,
 } from '../../components';
-import {useFormatter} from '../../context/shopContext';
-import type {Product} from '../../database/schema/catalogue';
-import {sumQuantities} from '../../domain/stockAllocation';
 import {stockApi} from '../../features/stock/stockApi';
-import {useOpenDocument} from '../../hooks/useOpenDocument';
-import {useStockText} from '../../hooks/useStockText';
-import type {StockHistoryRow} from '../../services/stock/stockHistory.service';
-import {getProductTitle, joinParts} from '../../utils/text';
-
-function MoveRow({
-  product,
-  move,
-  colour,
-  batchNumber,
-  rollNumber,
-  balance,
-}: StockHistoryRow & {product: Product}): ReactElement {
-  const {t} = useTranslation();
-  const {formatDate} = useFormatter();
-  const getStockText = useStockText();
-  const getOpenHandler = useOpenDocument();
-  const documentName = t(`common.documentTypes.${move.documentType}`);
-  const isInbound = move.quantity > 0;
-  return (
-    <CardRow
-      title={
-        move.reversesId
-          ? t('stock.reversal', {document: documentName})
-          : documentName
-      }
-      statusTone={isInbound ? 'success' : 'accent'}
-      subtitle={joinParts(
-        formatDate(move.businessDate),
-        colour,
-        batchNumber,
-        rollNumber !== null && t('lines.roll', {number: rollNumber}),
-      )}
-      value={(isInbound ? '+' : '') + getStockText(product, move.quantity)}
-      valueTone={isInbound ? 'success' : 'default'}
-      trailing={
-        <AppText variant="caption">
-          {t('stock.balance', {quantity: getStockText(product, balance)})}
-        </AppText>
-      }
-      onPress={getOpenHandler(move)}
-    />
-  );
-}
+import {joinParts} from '../../utils/text';
+import {MoveRow} from './components/MoveRow';
+import {StockSummary} from './components/StockSummary';
 
 export function StockHistoryScreen({
+  navigation,
   route: {params},
 }: ScreenProps<'StockHistory'>): ReactElement {
   const {t} = useTranslation();
-  const getStockText = useStockText();
-  const stockQuery = stockApi.useGetProductStockQuery(params.productId);
+  const detailsQuery = stockApi.useGetStockDetailsQuery(params);
   const historyQuery = stockApi.useListStockHistoryInfiniteQuery(params);
   return (
     <Screen title={t('stock.movements')}>
-      <QueryView query={stockQuery}>
-        {({product, batches}) => (
+      <QueryView query={detailsQuery}>
+        {details => (
           <PagedList
             query={historyQuery}
-            header={
-              <Card>
-                <AppText variant="heading">{getProductTitle(product)}</AppText>
-                <AppText variant="display">
-                  {getStockText(
-                    product,
-                    sumQuantities(
-                      batches.filter(
-                        batch => !params.batchId || batch.id === params.batchId,
-                      ),
-                    ),
-                  )}
-                </AppText>
-              </Card>
+            controls={
+              details.batches.length > 1 && (
+                <ChipChoice
+                  value={params.batchId}
+                  onChange={batchId => navigation.setParams({batchId})}
+                  options={[
+                    {value: undefined, label: t('common.all')},
+                    ...details.batches.map(({id, colour, batchNumber}) => ({
+                      value: id,
+                      label:
+                        joinParts(colour, batchNumber) ||
+                        t('lines.unnumberedBatch'),
+                    })),
+                  ]}
+                />
+              )
             }
+            header={<StockSummary {...details} />}
             empty={
               <EmptyState
                 icon="swap-vertical-outline"
@@ -95,7 +52,7 @@ export function StockHistoryScreen({
               />
             }
             getKey={({move}) => move.id}
-            renderItem={row => <MoveRow product={product} {...row} />}
+            renderItem={row => <MoveRow product={details.product} {...row} />}
           />
         )}
       </QueryView>

@@ -34,7 +34,10 @@ export function useOpenRecord(
         'manageStock',
         () => navigate('AdjustmentDetail', {adjustmentId: id}),
       ],
-      stocktake: ['manageStock', () => navigate('Stocktakes')],
+      stocktake: [
+        'manageStock',
+        () => navigate('Stocktake', {stocktakeId: id}),
+      ],
       statement: ['sell', () => navigate('StatementDetail', {statementId: id})],
       product: [
         'manageProducts',

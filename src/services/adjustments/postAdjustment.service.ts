@@ -70,7 +70,7 @@ async function findInboundBatchId(
       and(eq(batchTable.productId, productId), eq(batchTable.colour, colour)),
     )
     .orderBy(isNull(batchStockTable.quantity), desc(batchTable.id));
-  if (type !== 'correction' || batchNumber !== '') {
+  if (type !== 'correction') {
     return batches.find(batch => batch.batchNumber === batchNumber)?.id ?? null;
   }
   if (batches.filter(batch => batch.quantity !== null).length > 1) {

@@ -70,6 +70,8 @@ async function requireUnusedGoods(
       throw new AppError('receiptGoodsUsed', {
         product: product.name,
         unit: product.unit,
+        productId: product.id,
+        category: product.category,
         received,
         available,
       });

@@ -112,6 +112,8 @@ export function planReturnLine(
       {
         product: product.name,
         unit: product.unit,
+        productId: product.id,
+        category: product.category,
         requested: figures.stockQuantity,
         available: availableQuantity,
       },

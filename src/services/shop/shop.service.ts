@@ -9,17 +9,21 @@ import type {Shop} from '../../database/schema/shop';
 import {stockMoveTable} from '../../database/schema/stock';
 import {type BusinessDate, getEndOfDay} from '../../domain/dates';
 import {AppError} from '../../domain/errors';
+import type {StocktakeScope} from '../../domain/stocktake';
 import {getScales} from '../../utils/scales';
 import {
   type CommandContext,
   type QueryContext,
   requirePermission,
 } from '../context';
+import {listHiddenScopes} from '../stocktakes/hiddenScopes';
 
 export interface ShopProfile {
   shop: Shop;
   userName: string;
   today: BusinessDate;
+  /** The stock whose quantities a blind count hides from this user. */
+  hiddenScopes: StocktakeScope[];
 }
 
 export type ShopSettings = Partial<Omit<Shop, 'id' | 'version' | 'createdAt'>>;
@@ -32,6 +36,7 @@ export async function getShopProfile(
     shop: context.shop,
     userName: member?.name ?? '',
     today: context.today,
+    hiddenScopes: await listHiddenScopes(context),
   };
 }
 

@@ -128,6 +128,8 @@ export async function allocateOutboundLines(
       throw new AppError(code, {
         product: product.name,
         unit: product.unit,
+        productId: product.id,
+        category: product.category,
         requested,
         available: availableQuantity,
       });

@@ -13,6 +13,7 @@ import {AppError} from '../../domain/errors';
 import type {Quantity} from '../../domain/numbers';
 import {isInScope} from '../../domain/stocktake';
 import type {CommandContext, QueryContext} from '../context';
+import {listCountableRolls} from './countSheet.service';
 import {requireStocktake} from './stocktake.service';
 
 export interface BatchCountKey {
@@ -111,6 +112,12 @@ export async function recordCount(
   await commitMutation(context, 'recordCount', changes);
 }
 
+function requireNoBatchTotal(lines: StocktakeLine[]): void {
+  if (lines.some(line => line.rollId === null)) {
+    throw new AppError('batchCountedAsTotal');
+  }
+}
+
 /** Counts a roll as present at its system quantity. A roll that is already counted keeps its count. */
 export async function countRoll(
   context: CommandContext,
@@ -125,10 +132,7 @@ export async function countRoll(
     return 'alreadyCounted';
   }
   const {batchId} = await getRecord(context, 'roll', rollId);
-  const batchLines = await listCountedLines(context, {stocktakeId, batchId});
-  if (batchLines.some(batchLine => batchLine.rollId === null)) {
-    throw new AppError('batchCountedAsTotal');
-  }
+  requireNoBatchTotal(await listCountedLines(context, {stocktakeId, batchId}));
   const {systemQuantity} = await getSystemQuantities(context, batchId, rollId);
   if (systemQuantity <= 0) {
     throw new AppError('countedRollNotInStock');
@@ -140,4 +144,18 @@ export async function countRoll(
     countedQuantity: systemQuantity,
   });
   return 'counted';
+}
+
+/** Counts as 0 each roll of a batch that is in stock and has no count. */
+export async function countMissingRolls(
+  context: CommandContext,
+  key: BatchCountKey,
+): Promise<void> {
+  const lines = await listCountedLines(context, key);
+  requireNoBatchTotal(lines);
+  for (const {id, quantity} of await listCountableRolls(context, key.batchId)) {
+    if (quantity !== 0 && !lines.some(line => line.rollId === id)) {
+      await recordCount(context, {...key, rollId: id, countedQuantity: 0});
+    }
+  }
 }

@@ -17,7 +17,7 @@ import {getReturnableQuantity} from '../../../domain/goodsReturn';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useErrorText} from '../../../hooks/useErrorText';
 import type {LineList} from '../../../hooks/useLineList';
-import {useStockText} from '../../../hooks/useStockText';
+import {useStockHiding, useStockText} from '../../../hooks/useStockText';
 import {getMaximumReturn} from '../../../services/returns/returnLines';
 import type {SourceLine} from '../../../services/returns/returnSource.service';
 import {joinParts} from '../../../utils/text';
@@ -44,11 +44,14 @@ function LineCard({
   const {scales, formatAmount, formatQuantity, formatUnit} = useFormatter();
   const getErrorText = useErrorText();
   const getStockText = useStockText();
+  const isStockHidden = useStockHiding();
   const rollSheet = useDisclosure();
   const {key, unit} = line;
   const {amount, error} = previewTypedLine(sourceLine, line);
   const returnableQuantity = getReturnableQuantity(sourceLine, unit) ?? 0;
-  const maximumQuantity = getMaximumReturn(sourceLine, unit);
+  const maximumQuantity = isStockHidden(sourceLine.product)
+    ? returnableQuantity
+    : getMaximumReturn(sourceLine, unit);
   const units = UNITS.filter(
     candidate => getReturnableQuantity(sourceLine, candidate) !== null,
   );

@@ -11,6 +11,7 @@ import {
 import {useFormatter} from '../../../context/shopContext';
 import type {Unit} from '../../../domain/enums';
 import {costApi} from '../../../features/cost/costApi';
+import {useStockHiding} from '../../../hooks/useStockText';
 import type {BatchCost} from '../../../services/cost/batchCost.service';
 import type {TracedBatch} from '../../../services/trace/batchTrace.service';
 import {joinParts} from '../../../utils/text';
@@ -63,12 +64,16 @@ function CostSources({
 /** A batch's cost and how it arose, as the rows of a `Card`. */
 export function BatchCostRows({
   batch,
-  product: {unit},
-}: TracedBatch): ReactElement {
+  product,
+}: TracedBatch): ReactElement | null {
   const {t} = useTranslation();
   const {formatMoney, formatUnitPrice} = useFormatter();
-  return (
-    <QueryView query={costApi.useGetBatchCostQuery(batch.id)}>
+  const isStockHidden = useStockHiding();
+  const query = costApi.useGetBatchCostQuery(batch.id);
+  const {unit} = product;
+  // The value divided by the unit cost would reveal the quantity.
+  return isStockHidden(product) ? null : (
+    <QueryView query={query}>
       {cost => (
         <>
           <Divider />
