@@ -144,5 +144,15 @@ export const MIGRATIONS: string[][] = [
     "CREATE INDEX `stocktake_line_by_batch` ON `stocktake_line` (`batch_id`,`counted_at`);",
     "CREATE INDEX `stocktake_line_by_stocktake` ON `stocktake_line` (`stocktake_id`,`batch_id`);",
     "CREATE INDEX `adjustment_by_stocktake` ON `adjustment` (`stocktake_id`);"
+  ],
+  [
+    "CREATE TABLE `customer_segment` (\n\t`customer_id` text PRIMARY KEY NOT NULL,\n\t`scored_date` text NOT NULL,\n\t`segment` text NOT NULL,\n\t`recency_score` integer NOT NULL,\n\t`frequency_score` integer NOT NULL,\n\t`monetary_score` integer NOT NULL,\n\t`last_order_date` text NOT NULL,\n\t`order_count` integer NOT NULL,\n\t`net_sales` integer NOT NULL\n);",
+    "CREATE TABLE `document_sales` (\n\t`document_id` text NOT NULL,\n\t`business_date` text NOT NULL,\n\t`customer_id` text,\n\t`salesperson_id` text,\n\t`order_count` integer NOT NULL,\n\t`net_sales` integer NOT NULL,\n\t`cost_of_sales` integer NOT NULL\n);",
+    "CREATE INDEX `document_sales_by_document` ON `document_sales` (`document_id`);",
+    "CREATE INDEX `document_sales_by_business_date` ON `document_sales` (`business_date`,`order_count`,`net_sales`,`cost_of_sales`,`customer_id`,`salesperson_id`);",
+    "CREATE TABLE `last_purchase` (\n\t`product_id` text PRIMARY KEY NOT NULL,\n\t`receipt_line_id` text NOT NULL,\n\t`supplier_id` text NOT NULL,\n\t`business_date` text NOT NULL\n);",
+    "CREATE TABLE `product_sales` (\n\t`document_id` text NOT NULL,\n\t`business_date` text NOT NULL,\n\t`product_id` text NOT NULL,\n\t`batch_id` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\t`net_sales` integer NOT NULL,\n\t`cost_of_sales` integer NOT NULL\n);",
+    "CREATE INDEX `product_sales_by_document` ON `product_sales` (`document_id`);",
+    "CREATE INDEX `product_sales_by_product` ON `product_sales` (`product_id`,`business_date`,`net_sales`,`cost_of_sales`);"
   ]
 ];

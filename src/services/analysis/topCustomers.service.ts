@@ -1,0 +1,44 @@
+import {desc, eq, gt} from 'drizzle-orm';
+import {isInDateRange, sumOrZero} from '../../database/expressions';
+import {documentSalesTable} from '../../database/schema/analysisCaches';
+import {customerTable} from '../../database/schema/parties';
+import type {DateRange} from '../../domain/dates';
+import type {Money} from '../../domain/numbers';
+import {type QueryContext, requirePermission} from '../context';
+
+export interface TopCustomer {
+  id: string;
+  name: string;
+  netSales: Money;
+}
+
+const TOP_CUSTOMER_COUNT = 10;
+
+/** Lists the customers with the highest positive net sales. Walk-in sales belong to no customer. */
+export async function listTopCustomers(
+  context: QueryContext,
+  range: DateRange,
+): Promise<TopCustomer[]> {
+  requirePermission(context, 'sell');
+  const {db} = context;
+  const totals = db
+    .select({
+      customerId: documentSalesTable.customerId,
+      netSales: sumOrZero(documentSalesTable.netSales).as('total_sales'),
+    })
+    .from(documentSalesTable)
+    .where(isInDateRange(documentSalesTable.businessDate, range))
+    .groupBy(documentSalesTable.customerId)
+    .as('totals');
+  return db
+    .select({
+      id: customerTable.id,
+      name: customerTable.name,
+      netSales: totals.netSales,
+    })
+    .from(totals)
+    .innerJoin(customerTable, eq(customerTable.id, totals.customerId))
+    .where(gt(totals.netSales, 0))
+    .orderBy(desc(totals.netSales), customerTable.name)
+    .limit(TOP_CUSTOMER_COUNT);
+}
