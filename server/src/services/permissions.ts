@@ -5,6 +5,7 @@ import {
   type EntityName,
   entities,
 } from '../schemas/entities/index.js';
+import {SIGNATURE_FIELDS} from '../schemas/entities/statements.js';
 import type {Role} from '../schemas/enums.js';
 
 /** Matches a record whose listed fields each hold one of the listed values. */
@@ -39,7 +40,7 @@ const PERMISSIONS: Record<Role, RolePermissions> = {
   owner: {
     ...Object.fromEntries(ENTITY_NAMES.map(name => [name, WRITE])),
     member: READ,
-    statement: {access: 'write', readOnlyFields: ['signState']},
+    statement: {access: 'write', readOnlyFields: SIGNATURE_FIELDS},
   },
   sales: {
     shop: READ,
@@ -72,7 +73,7 @@ const PERMISSIONS: Record<Role, RolePermissions> = {
     statement: {
       access: 'write',
       rows: {partyType: ['customer']},
-      readOnlyFields: ['signState'],
+      readOnlyFields: SIGNATURE_FIELDS,
     },
     reminder: WRITE,
   },

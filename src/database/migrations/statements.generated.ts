@@ -154,5 +154,28 @@ export const MIGRATIONS: string[][] = [
     "CREATE TABLE `product_sales` (\n\t`document_id` text NOT NULL,\n\t`business_date` text NOT NULL,\n\t`product_id` text NOT NULL,\n\t`batch_id` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\t`net_sales` integer NOT NULL,\n\t`cost_of_sales` integer NOT NULL\n);",
     "CREATE INDEX `product_sales_by_document` ON `product_sales` (`document_id`);",
     "CREATE INDEX `product_sales_by_product` ON `product_sales` (`product_id`,`business_date`,`net_sales`,`cost_of_sales`);"
+  ],
+  [
+    "PRAGMA foreign_keys=OFF;",
+    "CREATE TABLE `__new_statement` (\n\t`id` text PRIMARY KEY NOT NULL,\n\t`version` text,\n\t`party_type` text NOT NULL,\n\t`party_id` text NOT NULL,\n\t`from_date` text NOT NULL,\n\t`to_date` text NOT NULL,\n\t`opening_balance` integer,\n\t`closing_balance` integer,\n\t`sign_state` text DEFAULT 'none' NOT NULL,\n\t`created_by` text NOT NULL,\n\t`created_at` integer NOT NULL\n);",
+    "INSERT INTO `__new_statement`(\"id\", \"version\", \"party_type\", \"party_id\", \"from_date\", \"to_date\", \"opening_balance\", \"closing_balance\", \"sign_state\", \"created_by\", \"created_at\") SELECT \"id\", \"version\", \"party_type\", \"party_id\", \"from_date\", \"to_date\", \"opening_balance\", \"closing_balance\", \"sign_state\", \"created_by\", \"created_at\" FROM `statement`;",
+    "DROP TABLE `statement`;",
+    "ALTER TABLE `__new_statement` RENAME TO `statement`;",
+    "PRAGMA foreign_keys=ON;",
+    "CREATE INDEX `statement_by_party` ON `statement` (`party_id`,`to_date`);"
+  ],
+  [
+    "ALTER TABLE `statement` ADD `archived` integer DEFAULT false NOT NULL;",
+    "ALTER TABLE `statement` ADD `pdf_key` text;",
+    "ALTER TABLE `statement` ADD `link_expires_at` integer;",
+    "ALTER TABLE `statement` ADD `signer_name` text DEFAULT '' NOT NULL;",
+    "ALTER TABLE `statement` ADD `signature_key` text;",
+    "ALTER TABLE `statement` ADD `signed_at` integer;",
+    "ALTER TABLE `statement` ADD `dispute_comment` text DEFAULT '' NOT NULL;",
+    "ALTER TABLE `statement` ADD `content_hash` text;",
+    "ALTER TABLE `statement` ADD `cutoff_entry_ids` text;",
+    "ALTER TABLE `statement` ADD `frozen_content` text;",
+    "CREATE INDEX `statement_by_date` ON `statement` (`to_date`);",
+    "CREATE INDEX `statement_by_sign_state` ON `statement` (`sign_state`,`to_date`);"
   ]
 ];

@@ -1,1 +1,84 @@
-export const statements = {};
+export const statements = {
+  title: 'Statements',
+  statement: 'Statement',
+  search: 'Customer or supplier',
+  empty: 'No statements yet',
+  emptyHint: 'Use + to make one for a customer, or a month’s for everyone.',
+  new: {customer: 'Customer statement', supplier: 'Supplier statement'},
+  generate: 'Generate statement',
+  period: 'Period',
+  editPeriod: 'Edit period',
+  language: 'Language of the statement',
+  sharePdf: 'Share PDF',
+  removed: 'Statement removed',
+  openingBalance: 'Opening balance',
+  charges: 'Charges',
+  credits: 'Payments and credits',
+  closingBalance: 'Closing balance',
+  details: 'Details',
+  priorPeriod: 'Prior period',
+  noEntries: 'Nothing was recorded in this period',
+  states: {
+    none: 'Not sent',
+    requested: 'Awaiting signature',
+    signed: 'Signed',
+    disputed: 'Disputed',
+    expired: 'Link expired',
+  },
+  monthly: {
+    month: 'Month',
+    parties: {customer: 'Customers', supplier: 'Suppliers'},
+    eligible: 'With a balance or activity',
+    existing: 'Statements made',
+    generate_one: 'Generate {{count}} statement',
+    generate_other: 'Generate {{count}} statements',
+    done: 'Everyone has a statement for this month.',
+    nobody: 'Nobody had a balance or activity. Choose another month.',
+    view: 'View statements',
+  },
+  signature: {
+    request: 'Request signature',
+    requestHint: 'Requesting a signature freezes these figures.',
+    renew: 'Send a new link',
+    renewHint: 'The earlier link stops working. The figures stay the same.',
+    withdraw: 'Withdraw to edit',
+    withdrawHint:
+      'The link stops working, and the statement follows your books again.',
+    requested:
+      'The link is valid until {{time}}. Anything recorded since goes on the next statement.',
+    expired: 'Nobody signed within 14 days. Send a new link.',
+    disputed: '{{name}} disagrees: {{comment}}',
+    signed: 'Signed by {{name}}, {{time}}',
+    message:
+      'Hello {{partyName}}, here is your statement from {{shopName}} for {{period}}. Please check it and sign within 14 days: {{url}}',
+  },
+  pdf: {
+    unitPrice: 'Price',
+    balance: 'Balance',
+    inWords: 'In words',
+    issuer: 'Issued by',
+    confirmation: 'Confirmed by (signature and date)',
+    contentHash: 'Statement fingerprint (SHA-256)',
+  },
+  errors: {
+    invalidStatementPeriod:
+      'Choose a period that starts before it ends, and ends by today.',
+    statementIsFrozen:
+      'This statement was sent for signature. Withdraw the request to change it.',
+    statementIsSigned: 'This statement is signed, and cannot be changed.',
+    statementOutdated:
+      'The books changed just now. Check the statement and try again.',
+    statementHasDependent:
+      'Another statement sent for signature builds on this one. Corrections go on the next statement.',
+  },
+  actions: {
+    createStatements: 'Generated statements',
+    changeStatementPeriod: 'Changed a statement’s period',
+    archiveStatement: 'Removed a statement',
+    attachStatementPdf: 'Stored a statement’s PDF',
+    requestSignature: 'Requested a signature',
+    withdrawSignRequest: 'Withdrew a signature request',
+    signStatement: 'Statement signed',
+    disputeStatement: 'Statement disputed',
+  },
+};
