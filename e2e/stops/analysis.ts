@@ -1,9 +1,72 @@
+import {scrollToEnd} from '../support/preview';
 import type {TourStop} from '../support/tour';
+
+function tapChart(label) {
+  return page => page.getByRole('slider', {name: label}).click();
+}
+
+function listLinkSteps(messages, route) {
+  return [messages.common.tabs.More, messages.settings.links[route]];
+}
 
 export const analysisStops: TourStop[] = [
   {
     name: 'dashboard',
-    roles: ['owner', 'sales', 'plant'],
+    roles: ['owner', 'sales'],
     getSteps: messages => [messages.common.tabs.Dashboard],
+  },
+  {
+    name: 'dashboard-end',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      messages.analysis.trend.intervals.month,
+      tapChart(messages.analysis.trend.title),
+      scrollToEnd,
+    ],
+  },
+  {
+    name: 'dashboard-salesperson',
+    roles: ['sales'],
+    getSteps: messages => [
+      messages.common.periods.today,
+      tapChart(messages.analysis.trend.title),
+    ],
+  },
+  {
+    name: 'dashboard-plant',
+    roles: ['plant'],
+    getSteps: messages => [messages.common.tabs.Dashboard],
+  },
+  {
+    name: 'analysis-profit',
+    roles: ['owner'],
+    getSteps: messages => [messages.analysis.grossProfit],
+  },
+  {
+    name: 'analysis-abc',
+    roles: ['owner'],
+    getSteps: messages => listLinkSteps(messages, 'AbcReport'),
+  },
+  {
+    name: 'analysis-customer-value',
+    roles: ['owner', 'sales'],
+    getSteps: messages => [
+      ...listLinkSteps(messages, 'Customers'),
+      'Lin',
+      page =>
+        page
+          .getByText(messages.analysis.rfm.title)
+          .evaluate(title => title.scrollIntoView()),
+    ],
+  },
+  {
+    name: 'restock',
+    roles: ['owner'],
+    getSteps: messages => listLinkSteps(messages, 'Restock'),
+  },
+  {
+    name: 'restock-price-index',
+    roles: ['owner', 'sales'],
+    getSteps: messages => listLinkSteps(messages, 'PriceIndex'),
   },
 ];

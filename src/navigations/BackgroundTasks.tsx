@@ -3,6 +3,7 @@ import {useShop} from '../context/shopContext';
 import {useDateRefresh} from '../hooks/useDateRefresh';
 import {useForegroundEffect} from '../hooks/useForegroundEffect';
 import {useMediaUri} from '../hooks/useMediaUri';
+import {useDailyScoring} from '../screens/analysis/useDailyScoring';
 import {useReminderTasks} from '../screens/reminders/useReminderTasks';
 
 /** The work that goes on whichever screen is open. */
@@ -15,5 +16,6 @@ export function BackgroundTasks(): null {
   useMediaUri(logoKey);
   useMediaUri(paymentQrKey);
   useReminderTasks();
+  useDailyScoring();
   return null;
 }

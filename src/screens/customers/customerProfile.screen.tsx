@@ -21,6 +21,8 @@ import {CustomerContacts} from './components/CustomerContacts';
 import {CustomerLastPrices} from './components/CustomerLastPrices';
 import {CustomerOrders} from './components/CustomerOrders';
 import {CustomerSummaryCard} from './components/CustomerSummaryCard';
+import {CustomerValueCard} from './components/CustomerValueCard';
+import {RatingSuggestionCard} from './components/RatingSuggestionCard';
 
 function CustomerProfile({
   customer,
@@ -78,6 +80,8 @@ function CustomerProfile({
         </Card>
       )}
       <CustomerLastPrices customerId={customerId} />
+      <CustomerValueCard customerId={customerId} />
+      <RatingSuggestionCard customer={customer} />
       <CustomerOrders customerId={customerId} />
       {paymentSheet.isOpen && (
         <PaymentSheet

@@ -1,8 +1,8 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import type {ScreenProps} from '../../../models/navigation';
 import {
-  ArchiveFilter,
   CardRow,
   EmptyState,
   PagedList,
@@ -11,7 +11,12 @@ import {
 } from '../../components';
 import {useFormatter} from '../../context/shopContext';
 import {customersApi} from '../../features/customers/customersApi';
+import {
+  CustomerFilterChips,
+  type CustomerGroup,
+} from './components/CustomerFilterChips';
 import {RatingBadge} from './components/RatingBadge';
+import {SegmentBadge} from './components/SegmentBadge';
 
 export function CustomersScreen({
   navigation,
@@ -19,8 +24,12 @@ export function CustomersScreen({
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
   const [search, setSearch] = useState('');
-  const [archived, setArchived] = useState(false);
-  const query = customersApi.useListCustomersInfiniteQuery({search, archived});
+  const [group, setGroup] = useState<CustomerGroup>('active');
+  const query = customersApi.useListCustomersInfiniteQuery({
+    search,
+    archived: group === 'archived',
+    segment: group === 'active' || group === 'archived' ? undefined : group,
+  });
   return (
     <Screen
       title={t('customers.title')}
@@ -40,10 +49,10 @@ export function CustomersScreen({
               value={search}
               onChange={setSearch}
             />
-            <ArchiveFilter value={archived} onChange={setArchived} />
+            <CustomerFilterChips value={group} onChange={setGroup} />
           </>
         }
-        isFiltered={search !== '' || archived}
+        isFiltered={search !== '' || group !== 'active'}
         empty={
           <EmptyState
             icon="people-outline"
@@ -57,7 +66,14 @@ export function CustomersScreen({
             title={customer.name}
             subtitle={customer.phone}
             value={formatMoney(customer.balance)}
-            trailing={<RatingBadge rating={customer.creditRating} />}
+            trailing={
+              <View className="flex-row flex-wrap justify-end gap-1">
+                {customer.segment && (
+                  <SegmentBadge segment={customer.segment} />
+                )}
+                <RatingBadge rating={customer.creditRating} />
+              </View>
+            }
             onPress={() =>
               navigation.navigate('CustomerProfile', {customerId: customer.id})
             }

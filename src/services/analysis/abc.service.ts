@@ -1,5 +1,4 @@
 import {
-  ABC_CLASSES,
   ABC_DAY_COUNT,
   type AbcClass,
   calculateTurnoverDays,
@@ -29,17 +28,13 @@ export interface AbcProduct extends ProductFigures {
   turnoverDays: number | null;
 }
 
-export interface AbcClassSummary {
-  abcClass: AbcClass;
-  productCount: number;
-  netSales: Money;
-  stockValue: Money;
-  turnoverDays: number | null;
-}
+type ProductTotals = Pick<
+  AbcProduct,
+  'netSales' | 'stockValue' | 'turnoverDays'
+>;
 
 export interface AbcReport {
   range: DateRange;
-  classes: AbcClassSummary[];
   /** The best seller first. */
   products: AbcProduct[];
 }
@@ -98,14 +93,8 @@ async function listProductFigures(
   );
 }
 
-function summarizeClass(
-  abcClass: AbcClass,
-  allProducts: AbcProduct[],
-): AbcClassSummary {
-  const products = allProducts.filter(product => product.abcClass === abcClass);
+export function summarizeProducts(products: AbcProduct[]): ProductTotals {
   return {
-    abcClass,
-    productCount: products.length,
     netSales: sumBy(products, product => product.netSales),
     stockValue: sumBy(products, product => product.stockValue),
     turnoverDays: calculateTurnoverDays(
@@ -128,9 +117,5 @@ export async function getAbcReport(context: QueryContext): Promise<AbcReport> {
       product.costOfSales,
     ),
   }));
-  return {
-    range,
-    classes: ABC_CLASSES.map(abcClass => summarizeClass(abcClass, products)),
-    products,
-  };
+  return {range, products};
 }
