@@ -26,7 +26,6 @@ const SHARED_COLORS = {
   dangerFill: '#BE123C',
   onFill: '#FFFFFF',
   fillShade: '#0F172A38',
-  scrim: '#0F172A99',
 };
 
 const LIGHT_COLORS = {
@@ -41,6 +40,7 @@ const LIGHT_COLORS = {
   successText: '#047857',
   dangerText: '#BE123C',
   warningText: '#92400E',
+  scrim: '#0F172A99',
 };
 
 const DARK_COLORS: typeof LIGHT_COLORS = {
@@ -55,6 +55,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   successText: '#34D399',
   dangerText: '#FDA4AF',
   warningText: '#FBBF24',
+  scrim: '#000000B8',
 };
 
 export type ColorName =

@@ -32,7 +32,7 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      className="min-h-11 max-w-full justify-center active:opacity-70">
+      className="min-h-11 max-w-[220px] justify-center active:opacity-70">
       <View
         className={`min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-3.5 py-2 ${isSelected ? 'bg-accentFill' : 'bg-chip'}`}>
         {leading}
