@@ -1,7 +1,8 @@
 import type {PartyType} from '../../src/domain/enums';
+import type {SignState} from '../../src/domain/statement';
 
 export type StatementsRoutes = {
-  Statements: undefined;
+  Statements: {signState: SignState} | undefined;
   StatementForm: {partyType: PartyType; partyId?: string};
   MonthlyStatements: {partyType: PartyType};
   StatementDetail: {statementId: string};

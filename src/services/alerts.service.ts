@@ -7,6 +7,7 @@ import type {QueryContext} from './context';
 import {countSimilarPayments} from './finance/similarPayments.service';
 import {countDueReminders} from './reminders/reminder.service';
 import {countPendingApprovals} from './sales/draftList.service';
+import {countDisputedStatements} from './statements/statementList.service';
 
 export type AlertKind = keyof Messages['settings']['alerts']['kinds'];
 
@@ -33,6 +34,11 @@ const ALERT_SOURCES: AlertSource[] = [
     countRecords: countPendingApprovals,
   },
   {kind: 'dueReminders', permission: 'sell', countRecords: countDueReminders},
+  {
+    kind: 'disputedStatements',
+    permission: 'sell',
+    countRecords: countDisputedStatements,
+  },
   {
     kind: 'similarPayments',
     permission: 'manageFinance',

@@ -26,6 +26,7 @@ export const statements = {
     expired: 'Link expired',
   },
   monthly: {
+    title: 'Month end',
     month: 'Month',
     parties: {customer: 'Customers', supplier: 'Suppliers'},
     eligible: 'With a balance or activity',

@@ -29,6 +29,7 @@ export const statements: Translation<typeof english> = {
     expired: '链接已过期',
   },
   monthly: {
+    title: '月结对账',
     month: '月份',
     parties: {customer: '客户', supplier: '供应商'},
     eligible: '有余额或有往来',

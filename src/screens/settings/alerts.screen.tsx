@@ -43,7 +43,7 @@ export function AlertsScreen({
     disputedStatements: {
       icon: 'chatbubble-ellipses-outline',
       tone: 'warning',
-      onPress: () => navigate('Statements'),
+      onPress: () => navigate('Statements', {signState: 'disputed'}),
     },
     similarPayments: {
       icon: 'copy-outline',
