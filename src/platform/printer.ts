@@ -4,6 +4,10 @@ export interface PrinterDevice {
   name: string;
 }
 
+/** In millimetres. */
+export const PAPER_WIDTHS = [58, 80] as const;
+export type PaperWidth = (typeof PAPER_WIDTHS)[number];
+
 export type PrinterFailureCode =
   | 'permissionDenied'
   | 'bluetoothOff'

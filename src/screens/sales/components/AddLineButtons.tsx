@@ -11,6 +11,7 @@ import {useAction} from '../../../hooks/useAction';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {getProductTitle} from '../../../utils/text';
 import {CalculatorSheet} from '../../calculator/components/CalculatorSheet';
+import {OrderScanButton} from '../../scanning/components/OrderScanButton';
 import type {OrderForm} from '../hooks/useOrderForm';
 
 /** The ways to add a line to the order. */
@@ -54,6 +55,7 @@ export function AddLineButtons({form}: {form: OrderForm}): ReactElement {
           onPress={picker.open}
         />
       </View>
+      <OrderScanButton form={form} />
       <IconButton
         icon="calculator-outline"
         isTinted
