@@ -15,6 +15,7 @@ import {useFormatter} from '../../../context/shopContext';
 import {UNITS} from '../../../domain/enums';
 import {productsApi} from '../../../features/products/productsApi';
 import type {ValidatedForm} from '../../../hooks/useValidatedForm';
+import {BarcodeField} from '../../scanning/components/BarcodeField';
 import type {ProductOutput, ProductValues} from '../product.validation';
 
 interface ProductFieldsProps {
@@ -87,6 +88,7 @@ export function MainProductFields({
 export function SpecificationFields({
   form: {
     control,
+    setValue,
     formState: {dirtyFields},
   },
 }: ProductFieldsProps): ReactElement {
@@ -139,13 +141,7 @@ export function SpecificationFields({
             label={t('products.density')}
           />
         </FieldRow>
-        <TextField
-          control={control}
-          name="barcode"
-          label={t('products.barcode')}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <BarcodeField control={control} setValue={setValue} />
       </Collapsible>
     </Section>
   );

@@ -11,25 +11,24 @@ import {useScanSheet} from '../useScanSheet';
 import {ScanSheet} from './ScanSheet';
 
 export function BarcodeField({
-  form,
-}: {
-  form: Pick<
-    ValidatedForm<ProductValues, ProductOutput>,
-    'control' | 'setValue'
-  >;
-}): ReactElement {
+  control,
+  setValue,
+}: Pick<
+  ValidatedForm<ProductValues, ProductOutput>,
+  'control' | 'setValue'
+>): ReactElement {
   const {t} = useTranslation();
   const sheet = useScanSheet();
 
   async function fillBarcode(code: string): Promise<ScanOutcome> {
-    form.setValue('barcode', code, {shouldDirty: true});
+    setValue('barcode', code, {shouldDirty: true});
     return 'finished';
   }
 
   return (
     <>
       <TextField
-        control={form.control}
+        control={control}
         name="barcode"
         label={t('products.barcode')}
         autoCapitalize="none"

@@ -16,6 +16,7 @@ import type {
   StockFilter,
 } from '../../../services/stock/stockList.service';
 import {NoProducts} from '../../products/components/NoProducts';
+import {StockScanButton} from '../../scanning/components/StockScanButton';
 import {BlindCountBanner} from './BlindCountBanner';
 import {ProductStockCard} from './ProductStockCard';
 
@@ -48,6 +49,7 @@ export function StockList({
             placeholder={t('products.search')}
             value={search}
             onChange={setSearch}
+            action={<StockScanButton />}
           />
           <ChipRow>
             <Chip

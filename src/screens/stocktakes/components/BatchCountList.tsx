@@ -9,6 +9,7 @@ import {
 import type {Stocktake} from '../../../database/schema/stocktakes';
 import {stocktakesApi} from '../../../features/stocktakes/stocktakesApi';
 import {useCommand} from '../../../hooks/useCommand';
+import {CountScanButton} from '../../scanning/components/CountScanButton';
 import {useCountEntry} from '../useCountEntry';
 import {BatchCountRow} from './BatchCountRow';
 import {CountFooter} from './CountFooter';
@@ -40,6 +41,13 @@ export function BatchCountList({
               placeholder={t('products.search')}
               value={search}
               onChange={setSearch}
+              action={
+                <CountScanButton
+                  stocktake={stocktake}
+                  entry={entry}
+                  onSearch={setSearch}
+                />
+              }
             />
             <ChipChoice
               value={uncountedAt !== undefined}
