@@ -4,7 +4,7 @@ import {addOpeningStock} from '../../src/services/stock/openingStock.service';
 import {getProductStock} from '../../src/services/stock/stockLevels.service';
 import {getStockTotal} from '../support/records';
 import {readRows} from '../sync/support';
-import {addTwill, adjustTwill, listRollLengths} from './support';
+import {addTwill, adjustTwill, listRollLengths, startCount} from './support';
 
 let phone;
 let twill;
@@ -66,6 +66,14 @@ it('asks which of several batches a correction adds to', async () => {
   await expect(
     adjustTwill(phone, twill, 'correction', 5, {direction: 'in'}),
   ).rejects.toMatchObject({code: 'correctionBatchRequired'});
+});
+
+it('refuses a correction that an unposted count would repeat', async () => {
+  await startCount(phone, twill, 97);
+
+  await expect(
+    adjustTwill(phone, twill, 'correction', 3),
+  ).rejects.toMatchObject({code: 'batchAwaitsStocktake'});
 });
 
 it('returns goods to the emptied batch with their number', async () => {

@@ -58,7 +58,8 @@ describe.each([
   ['owner', 'plant'],
   ['plant', 'owner'],
 ])('when the %s syncs before the %s', (firstRole, secondRole) => {
-  const syncInOrder = shop => syncPhones(shop[firstRole], shop[secondRole]);
+  const syncInOrder = shop =>
+    syncPhones(shop[firstRole], shop[secondRole], shop[firstRole]);
 
   it('corrects once for a stocktake that both posted', async () => {
     const shop = await createShop();
@@ -198,7 +199,7 @@ it('applies a recount that the posting phone had not seen', async () => {
   await enterCount(shop.plant, stocktakeId, shop.twill, 90);
   await finishStocktake(shop.owner, stocktakeId);
 
-  await syncPhones(shop.plant, shop.owner);
+  await syncPhones(shop.plant, shop.owner, shop.plant);
 
   await expectStock(shop, 90);
 });

@@ -1,5 +1,19 @@
 import type {TourStop} from '../support/tour';
 
+const openHistory = messages => [
+  messages.common.tabs.Stock,
+  'French terry 2602',
+];
+const openBatch = messages => [messages.common.tabs.Stock, /^Grey · /];
+const openAdjustments = messages => [
+  messages.common.tabs.More,
+  messages.settings.links.Adjustments,
+];
+const openStocktakes = messages => [
+  messages.common.tabs.More,
+  messages.settings.links.Stocktakes,
+];
+
 export const stockStops: TourStop[] = [
   {
     name: 'stock',
@@ -7,8 +21,75 @@ export const stockStops: TourStop[] = [
     getSteps: messages => [messages.common.tabs.Stock],
   },
   {
+    name: 'stock-at-processor',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      messages.common.tabs.Stock,
+      messages.stock.conditions.atProcessor,
+    ],
+  },
+  {
     name: 'stock-history',
     roles: ['owner', 'sales', 'plant'],
-    getSteps: messages => [messages.common.tabs.Stock, 'French terry 2602'],
+    getSteps: openHistory,
+  },
+  {
+    name: 'stock-batch',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: openBatch,
+  },
+  {
+    name: 'stock-adjustments',
+    roles: ['owner', 'plant'],
+    getSteps: openAdjustments,
+  },
+  {
+    name: 'stock-adjustment-detail',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [...openAdjustments(messages), '春亚纺 190T'],
+  },
+  {
+    name: 'stock-adjustment-form',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      ...openBatch(messages),
+      messages.stock.adjust,
+      messages.audit.choices.adjustmentType.correction,
+    ],
+  },
+  {name: 'stocktakes', roles: ['owner', 'plant'], getSteps: openStocktakes},
+  {
+    name: 'stocktakes-new',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      ...openStocktakes(messages),
+      messages.stocktakes.new,
+      messages.stocktakes.scopes.category,
+    ],
+  },
+  {
+    name: 'stocktakes-count',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      ...openStocktakes(messages),
+      messages.stocktakes.states.counting,
+    ],
+  },
+  {
+    name: 'stocktakes-rolls',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      ...openStocktakes(messages),
+      messages.stocktakes.states.counting,
+      messages.stocktakes.countByRoll,
+    ],
+  },
+  {
+    name: 'stocktakes-review',
+    roles: ['owner', 'plant'],
+    getSteps: messages => [
+      ...openStocktakes(messages),
+      messages.stocktakes.states.review,
+    ],
   },
 ];

@@ -83,7 +83,18 @@ async function writeEntityChanges(
       id: change.id,
     })),
   );
-  for (const change of updates) {
+  const hasFields = (change: Change): boolean =>
+    Object.keys(change.fields).length > 0;
+  const lockOnlyIds = updates.flatMap(change =>
+    hasFields(change) ? [] : change.id,
+  );
+  if (isUpdatable && lockOnlyIds.length > 0) {
+    await db
+      .update(table)
+      .set({version: mutationId})
+      .where(isAnyOf(table.id, lockOnlyIds));
+  }
+  for (const change of updates.filter(hasFields)) {
     await db
       .update(table)
       .set(getWrittenFields(change, mutationId))

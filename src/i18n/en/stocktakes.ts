@@ -77,6 +77,8 @@ export const stocktakes = {
   errors: {
     correctionBatchRequired:
       'This colour has several batches. Choose the one to correct.',
+    batchAwaitsStocktake:
+      'Stocktake {{documentNumber}} has counted this batch and will correct it. Post that, or change the count there.',
     stocktakeCounting: 'This stocktake is still being counted.',
     stocktakeInReview:
       'This stocktake is in review. Go back to counting to change it.',

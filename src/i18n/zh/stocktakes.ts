@@ -73,6 +73,8 @@ export const stocktakes: Translation<typeof english> = {
   },
   errors: {
     correctionBatchRequired: '这个颜色有多个缸号，请选择要更正的缸号。',
+    batchAwaitsStocktake:
+      '盘点单 {{documentNumber}} 已清点这个缸号，过账时会更正。请先过账，或在盘点单里修改实盘数。',
     stocktakeCounting: '这张盘点单还在清点中。',
     stocktakeInReview: '这张盘点单正在复核，请先返回清点再修改。',
     stocktakeClosed: '这张盘点单已结束，不能再修改。',

@@ -23,6 +23,7 @@ import {
   buildInboundPosting,
   buildStockMoves,
 } from '../stock/stockPostings';
+import {requireNoUnpostedCount} from './unpostedCounts';
 
 export interface AdjustmentInput {
   type: AdjustmentType;
@@ -127,6 +128,16 @@ export async function postAdjustment(
   } as const;
   const listLines = (direction: Direction): StockLine[] =>
     lines.filter(line => getLineDirection(type, line) === direction);
+  const stockChanges = [
+    ...(await buildOutboundChanges(context, reference, listLines('out'))),
+    ...(await buildInboundChanges(context, reference, {
+      type,
+      lines: listLines('in'),
+    })),
+  ];
+  if (type === 'correction') {
+    await requireNoUnpostedCount(context, stockChanges);
+  }
   await commitMutation(context, 'postAdjustment', [
     buildCreation('adjustment', {
       id,
@@ -136,11 +147,7 @@ export async function postAdjustment(
       businessDate,
       ...getAuthorFields(context),
     }),
-    ...(await buildOutboundChanges(context, reference, listLines('out'))),
-    ...(await buildInboundChanges(context, reference, {
-      type,
-      lines: listLines('in'),
-    })),
+    ...stockChanges,
   ]);
   return id;
 }

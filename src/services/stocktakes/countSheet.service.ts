@@ -106,7 +106,8 @@ export async function listCountSheet(
     .orderBy(
       ...(searchOrder.length > 0 ? [...searchOrder, desc(hasStock)] : []),
       productTable.name,
-      productTable.id,
+      // Unlike `id`, the row id is part of the name's index.
+      sql`product.rowid`,
       batchTable.colour,
       batchTable.id,
     )

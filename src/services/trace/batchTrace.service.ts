@@ -9,7 +9,6 @@ import {
   batchTable,
   stockMoveTable,
 } from '../../database/schema/stock';
-import type {Unit} from '../../domain/enums';
 import {AppError} from '../../domain/errors';
 import type {Quantity} from '../../domain/numbers';
 import {sumQuantities} from '../../domain/stockAllocation';
@@ -28,7 +27,7 @@ export interface TracedBatch {
 }
 
 export interface TracedDocument extends BatchDocument {
-  unit: Unit;
+  product: Product;
   documentNumber?: string;
 }
 
@@ -96,7 +95,7 @@ function listLinkedBatches(
 /** Follows `root` through every processing order in one direction. Each batch is visited once, which ends a cycle. */
 async function listSteps(
   context: QueryContext,
-  root: {target: TraceTarget; unit: Unit},
+  root: {target: TraceTarget; product: Product},
   direction: Direction,
 ): Promise<TraceStep[]> {
   const steps: TraceStep[] = [];
@@ -108,28 +107,28 @@ async function listSteps(
         visitedBatchIds.add(target.batchId);
         const tracedBatch = await getTracedBatch(context, target.batchId);
         steps.push({type: 'batch', depth, ...tracedBatch});
-        await visitBatch(target, tracedBatch.product.unit, depth);
+        await visitBatch(target, tracedBatch.product, depth);
       }
     }
   }
 
   async function visitBatch(
     target: TraceTarget,
-    unit: Unit,
+    product: Product,
     depth: number,
   ): Promise<void> {
     const documents = await listBatchDocuments(context, target);
     for (const document of documents.filter(
       candidate => getDirection(candidate) === direction,
     )) {
-      steps.push({type: 'document', depth, unit, ...document});
+      steps.push({type: 'document', depth, product, ...document});
       if (document.processingOrderId) {
         await visitOrder(document.processingOrderId, depth + 1);
       }
     }
   }
 
-  await visitBatch(root.target, root.unit, 0);
+  await visitBatch(root.target, root.product, 0);
   const documentNumbers = await getDocumentNumbers(
     context,
     steps.filter(step => step.type === 'document'),
@@ -147,7 +146,7 @@ export async function getBatchTrace(
   target: TraceTarget,
 ): Promise<BatchTrace> {
   const tracedBatch = await getTracedBatch(context, target.batchId);
-  const root = {target, unit: tracedBatch.product.unit};
+  const root = {target, product: tracedBatch.product};
   return {
     ...tracedBatch,
     roll: target.rollId

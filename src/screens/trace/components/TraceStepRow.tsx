@@ -47,7 +47,8 @@ const INDENT_CLASSES = ['w-0', 'w-5', 'w-9', 'w-12'];
 
 function DocumentRow(document: TracedDocument): ReactElement {
   const {t} = useTranslation();
-  const {formatQuantity, formatDate} = useFormatter();
+  const {formatDate} = useFormatter();
+  const getStockText = useStockText();
   const getPressHandler = useOpenDocument();
   const {
     documentType,
@@ -56,7 +57,7 @@ function DocumentRow(document: TracedDocument): ReactElement {
     process,
     businessDate,
     quantity,
-    unit,
+    product,
   } = document;
   const description = process ?? t(`common.documentTypes.${documentType}`);
   return (
@@ -65,7 +66,7 @@ function DocumentRow(document: TracedDocument): ReactElement {
       leading={<IconTile {...ICON_BY_DOCUMENT_TYPE[documentType]} size={32} />}
       title={partyName ?? description}
       subtitle={joinParts(partyName && description, documentNumber)}
-      value={formatQuantity(quantity, unit)}
+      value={getStockText(product, quantity)}
       trailing={<AppText variant="caption">{formatDate(businessDate)}</AppText>}
       onPress={getPressHandler(document)}
     />
