@@ -13,8 +13,12 @@ import {runRandomActions} from '../simulation/runRandomActions';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
 import {ALL_TIME, getBalanceSheet} from './balanceSheet';
 
-const HISTORY_COUNT = Number(process.env.SIMULATION_RUNS ?? 3);
-const SEEDS = Array.from({length: HISTORY_COUNT}, (_, index) => index + 1);
+// Destructured, because Babel would inline and cache `process.env.SIMULATION_RUNS`.
+const {SIMULATION_RUNS = 3} = process.env;
+const SEEDS = Array.from(
+  {length: Number(SIMULATION_RUNS)},
+  (_, index) => index + 1,
+);
 const ROUND_COUNT = 8;
 /** Processing is listed twice, because chains and cycles take several of its actions in a row. */
 const WEIGHTED_ACTIONS = [...ACTIONS, ...processingActions];

@@ -7,6 +7,7 @@ import {listOpenBills} from '../../src/services/finance/openBills.service';
 import {getPartyBalance} from '../../src/services/parties/party.service';
 import {updateShop} from '../../src/services/shop/shop.service';
 import {getProductStock} from '../../src/services/stock/stockLevels.service';
+import {readFigures as readStatementFigures} from '../statements/support';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
 import {getBalanceSheet} from './balanceSheet';
 import {EVENTS_BY_DAY} from './marchEvents';
@@ -39,8 +40,8 @@ async function readFigures(context, ids) {
   };
 }
 
-/** Plays the month on `phones`, which sync each evening. Returns the owner's figures of each evening. */
-async function playMonth(phones) {
+/** Plays the month on `phones`, which sync each evening, and fills `ids`. Returns the owner's figures of each evening. */
+async function playMonth(phones, ids) {
   let now;
   const createRunner = phone => (service, input) =>
     phone.runCommand(context => {
@@ -58,7 +59,6 @@ async function playMonth(phones) {
   };
   // On the real clock: an edit dated before the shop's creation would lose the merge.
   await owner.runCommand(updateShop, {writeOffCap: toMoney(50)});
-  const ids = {};
   const figuresByDay = {};
   for (const [day, runEvents] of Object.entries(EVENTS_BY_DAY)) {
     now = Date.UTC(2026, 2, Number(day));
@@ -82,11 +82,12 @@ describe.each([
     }),
   ],
 ])('one month on %s', (_name, createPhones) => {
+  const ids = {};
+  let phones;
   let figuresByDay;
   beforeAll(async () => {
-    figuresByDay = await playMonth(
-      await createPhones(await createOwnerPhone()),
-    );
+    phones = await createPhones(await createOwnerPhone());
+    figuresByDay = await playMonth(phones, ids);
   });
 
   it.each([
@@ -149,6 +150,18 @@ describe.each([
       costOfSales: toMoney(11_307.65),
       grossProfit: toMoney(4671.63),
       netProfit: toMoney(4613.03),
+    });
+  });
+
+  it("closes Lin's statement at 3,475.08", async () => {
+    const party = {partyType: 'customer', partyId: ids.lin};
+
+    expect(
+      await readStatementFigures({workspace: phones.sales, party}, MARCH),
+    ).toEqual({
+      opening: 0,
+      amounts: [8000, 6400, -1308.92, -10_000, 384],
+      closing: 3475.08,
     });
   });
 

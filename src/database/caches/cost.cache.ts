@@ -12,6 +12,7 @@ import {
 } from '../schema/costCaches';
 import {ledgerEntryTable} from '../schema/ledger';
 import {processingProgressTable} from '../schema/processing';
+import {returnLineTable} from '../schema/returns';
 import {batchTable, costEntryTable, stockMoveTable} from '../schema/stock';
 import type {Reader} from '../transaction';
 import {BATCH_COST_CACHE, PROCESSING_COST_CACHE, markStale} from './costGraph';
@@ -71,6 +72,7 @@ const batchCostCache: CacheDefinition = {
     batchTable.id,
     stockMoveTable.batchId,
     costEntryTable.batchId,
+    returnLineTable.batchId,
     outputCostTable.batchId,
   ],
   async refresh(transaction, batchIds) {

@@ -66,9 +66,15 @@ export const processingProgressCache: CacheDefinition = {
     processingOrderTable.id,
     incomingGoodsTable.processingOrderId,
     goodsReturnTable.sourceId,
+    returnLineTable.returnId,
   ],
-  async refresh(transaction, orderIds) {
+  async refresh(transaction, documentIds) {
     const {db} = transaction;
+    const returns = await db
+      .select({sourceId: goodsReturnTable.sourceId})
+      .from(goodsReturnTable)
+      .where(isAnyOf(goodsReturnTable.id, documentIds));
+    const orderIds = [...documentIds, ...returns.map(({sourceId}) => sourceId)];
     const orders = await db
       .select({
         id: processingOrderTable.id,
