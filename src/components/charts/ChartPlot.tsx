@@ -1,8 +1,13 @@
 import type {ReactElement} from 'react';
-import Svg from 'react-native-svg';
+import Svg, {G, Line, Path, Text} from 'react-native-svg';
 import {
+  Bar,
+  Curve,
+  LineSegment,
+  Point,
   VictoryAxis,
   VictoryBar,
+  VictoryLabel,
   VictoryLine,
   VictoryScatter,
 } from 'victory-native';
@@ -20,6 +25,20 @@ interface ChartPlotProps {
 }
 
 const MAX_BAR_WIDTH = 28;
+
+// Victory's default primitives add an `accessibilityHint` prop, which react-native-svg does not support.
+const AXIS_COMPONENTS = {
+  axisComponent: <LineSegment lineComponent={<Line />} />,
+  gridComponent: <LineSegment lineComponent={<Line />} />,
+  tickComponent: <LineSegment lineComponent={<Line />} />,
+  tickLabelComponent: <VictoryLabel textComponent={<Text />} />,
+};
+const BAR_COMPONENTS = {dataComponent: <Bar pathComponent={<Path />} />};
+const LINE_COMPONENTS = {
+  dataComponent: <Curve pathComponent={<Path />} />,
+  groupComponent: <G />,
+};
+const SCATTER_COMPONENTS = {dataComponent: <Point pathComponent={<Path />} />};
 
 /** The only module that imports the chart library. Render it through `Chart`, which loads it on first use. */
 export function ChartPlot({
@@ -61,6 +80,7 @@ export function ChartPlot({
   return (
     <Svg width={width} height={height}>
       <VictoryAxis
+        {...AXIS_COMPONENTS}
         {...frame}
         dependentAxis
         crossAxis={false}
@@ -74,6 +94,7 @@ export function ChartPlot({
         }}
       />
       <VictoryAxis
+        {...AXIS_COMPONENTS}
         {...frame}
         crossAxis={false}
         orientation="bottom"
@@ -90,6 +111,7 @@ export function ChartPlot({
       />
       {hasBars && (
         <VictoryBar
+          {...BAR_COMPONENTS}
           {...frame}
           data={points.filter(point => point.bar !== 0)}
           y="bar"
@@ -106,6 +128,7 @@ export function ChartPlot({
       )}
       {points[0].line !== undefined && (
         <VictoryLine
+          {...LINE_COMPONENTS}
           {...frame}
           data={points}
           y="line"
@@ -114,6 +137,7 @@ export function ChartPlot({
       )}
       {selectedPoint?.line !== undefined && (
         <VictoryScatter
+          {...SCATTER_COMPONENTS}
           {...frame}
           data={[selectedPoint]}
           y="line"

@@ -43,7 +43,7 @@ export function formatAxisValue(
   const [suffix, exponent] = MAGNITUDES[language].find(
     ([, power]) => Math.abs(value) >= 10 ** (scale + power),
   ) ?? ['', 0];
-  return formatDecimal(value, scale + exponent) + suffix;
+  return formatDecimal(value, scale + exponent, {isGrouped: true}) + suffix;
 }
 
 /** Returns at least two round, evenly spaced integers that enclose `values`. */

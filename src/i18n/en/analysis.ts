@@ -41,6 +41,7 @@ export const analysis = {
     summary_other: '{{count}} customers, oldest {{age}}',
     none: 'Nobody is late',
   },
+  lowStock: {chip: 'Low stock: {{text}}', all: 'All low stock'},
   topCustomers: {
     title: 'Top customers',
     expand: 'See all {{customerCount}}',

@@ -42,6 +42,7 @@ export const analysis: Translation<typeof english> = {
     summary_other: '{{count}} 位客户，最长 {{age}}',
     none: '没有客户逾期',
   },
+  lowStock: {chip: '库存不足：{{text}}', all: '全部低库存'},
   topCustomers: {
     title: '客户排行',
     expand: '查看前 {{customerCount}} 名',

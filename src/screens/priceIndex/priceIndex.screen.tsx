@@ -53,7 +53,10 @@ export function PriceIndexScreen(): ReactElement {
   const {t} = useTranslation();
   const canManageShop = usePermission('manageShop');
   const cacheQuery = priceIndexApi.useGetCachedPriceIndexQuery();
-  const {error, refetch} = priceIndexServerApi.useRefreshPriceIndexQuery();
+  const {error, refetch} = priceIndexServerApi.useRefreshPriceIndexQuery(
+    undefined,
+    {refetchOnMountOrArgChange: true},
+  );
   return (
     <Screen title={t('restock.prices.title')}>
       <QueryView query={cacheQuery}>

@@ -13,6 +13,7 @@ import {analysisApi} from '../../../features/analysis/analysisApi';
 import {processingApi} from '../../../features/processing/processingApi';
 import {AtProcessorsCard} from '../../processing/components/AtProcessorsCard';
 import {ProcessingRow} from '../../processing/components/ProcessingRow';
+import {LowStockChips} from './LowStockChips';
 
 const VISIBLE_ORDER_COUNT = 5;
 
@@ -57,6 +58,7 @@ export function PlantDashboard(): ReactElement {
           </FieldRow>
         )}
       </QueryView>
+      <LowStockChips />
       <Section
         title={t('analysis.plant.processing')}
         action={

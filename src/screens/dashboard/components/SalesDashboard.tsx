@@ -4,6 +4,7 @@ import {PeriodPicker} from '../../../components';
 import {useShop} from '../../../context/shopContext';
 import {type Period, resolvePeriod} from '../../../domain/periods';
 import {ANALYSIS_PERIODS} from '../../analysis/analysisPeriods';
+import {LowStockChips} from './LowStockChips';
 import {OverdueCard} from './OverdueCard';
 import {SalesFigures} from './SalesFigures';
 import {SalesTrendCard} from './SalesTrendCard';
@@ -25,6 +26,7 @@ export function SalesDashboard(): ReactElement {
       <SalesFigures period={period} />
       <SalesTrendCard range={resolvePeriod(period, today)} />
       <OverdueCard />
+      <LowStockChips />
       <TopCustomersCard period={period} />
     </>
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {AppText, Badge, Card, Icon} from '../../../components';
 import {useShop} from '../../../context/shopContext';
-import {useStockText} from '../../../hooks/useStockText';
+import {useStockHiding, useStockText} from '../../../hooks/useStockText';
 import type {RestockSuggestion} from '../../../services/restock/restockPlan.service';
 import {getProductTitle, joinParts} from '../../../utils/text';
 
@@ -21,6 +21,7 @@ export function SuggestionCard({
   const {t} = useTranslation();
   const {today, formatter} = useShop();
   const getStockText = useStockText();
+  const isStockHidden = useStockHiding();
   const {
     product,
     colour,
@@ -78,7 +79,9 @@ export function SuggestionCard({
             />
           </View>
         </View>
-        <AppText variant="caption">{reason}</AppText>
+        {!isStockHidden(product) && (
+          <AppText variant="caption">{reason}</AppText>
+        )}
       </Card>
     </Pressable>
   );
