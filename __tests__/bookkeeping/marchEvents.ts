@@ -23,6 +23,7 @@ import {postReturn} from '../../src/services/returns/postReturn.service';
 import {getReturnSource} from '../../src/services/returns/returnSource.service';
 import {saveSalesDraft} from '../../src/services/sales/draft.service';
 import {postSalesOrder} from '../../src/services/sales/postOrder.service';
+import {createStatement} from '../../src/services/statements/statement.service';
 import {addOpeningStock} from '../../src/services/stock/openingStock.service';
 import {recordCount} from '../../src/services/stocktakes/count.service';
 import {postStocktake} from '../../src/services/stocktakes/postStocktake.service';
@@ -30,6 +31,9 @@ import {
   reviewStocktake,
   startStocktake,
 } from '../../src/services/stocktakes/stocktake.service';
+
+// The server clamps future timestamps, so the month is a past one.
+export const MARCH = {fromDate: '2026-03-01', toDate: '2026-03-31'};
 
 function buildTwillLine(ids, quantity, fields) {
   return buildStockLine({
@@ -230,5 +234,12 @@ export const EVENTS_BY_DAY = {
   },
   async 30({owner}, ids) {
     await owner(recordPayment, buildPayment('supplier', ids.weaver, 6000));
+  },
+  async 31({sales}, ids) {
+    ids.statement = await sales(createStatement, {
+      partyType: 'customer',
+      partyId: ids.lin,
+      ...MARCH,
+    });
   },
 };
