@@ -11,7 +11,7 @@ const WEIGHTS = {
   common: formatWeight(0),
   occasional: formatWeight(-3),
   uncommon: formatWeight(-9),
-  unknownName: formatWeight(-14),
+  unknownProduct: formatWeight(-14),
   rare: formatWeight(-18),
 };
 
@@ -26,7 +26,7 @@ function buildClassRule(wordClass: WordClass, vocabulary: Vocabulary): string {
 
 /** Returns a JSGF grammar that accepts the fields of an order in any sequence. */
 export function buildGrammar(vocabulary: Vocabulary): string {
-  const {occasional, uncommon, unknownName, rare} = WEIGHTS;
+  const {occasional, uncommon, unknownProduct, rare} = WEIGHTS;
   return `#JSGF V1.0;
 grammar order;
 public <order> = (/1/ <nameFirst> | ${uncommon} <nameLater>) <phrase>* (/1/ <NULL> | ${uncommon} <number> | ${rare} <closing>);
@@ -38,9 +38,9 @@ public <order> = (/1/ <nameFirst> | ${uncommon} <nameLater>) <phrase>* (/1/ <NUL
   | ${occasional} <paidMarker> <integer> (/1/ <NULL> | ${uncommon} <currency>)
   | ${uncommon} <colourMarker> <number>
   | ${uncommon} (/1/ <codeMarker> | ${uncommon} <codeLetters> | ${uncommon} <digit>) <digit> <digit>+;
-<name> = /1/ <customer> (/1/ <NULL> | ${uncommon} <correction> <name>) | ${unknownName} <firstPhone> <unknown>;
+<name> = /1/ <customer> (/1/ <NULL> | ${uncommon} <correction> <name>) | ${uncommon} <firstPhone> <unknown>;
 <item> = /1/ (/1/ <colour> | ${uncommon} <NULL>) (<product> | <productWord>+)
-  | ${uncommon} [in] <colour> (/1/ <NULL> | ${unknownName} <unknown>);
+  | ${uncommon} [in] <colour> (/1/ <NULL> | ${unknownProduct} <unknown>);
 <amount> = <integer> (/1/ <unit> | /1/ <decimals> [<unit> | <priceSuffix>] | /1/ <correction>
   | ${occasional} (/1/ <NULL> | ${occasional} <cents>) <priceSuffix> | ${rare} [<remainder> [<unit>]]);
 <price> = <priceMarker> <integer> (/1/ <NULL> | /1/ <decimals> | ${occasional} <cents>) [<priceSuffix>];
