@@ -9,7 +9,7 @@ export const AGEING_BUCKETS = [
 ] as const;
 export type AgeingBucket = (typeof AGEING_BUCKETS)[number];
 
-const BUCKET_DAY_COUNT = 30;
+export const BUCKET_DAY_COUNT = 30;
 
 /** 0 up to and including `dueDate`. */
 export function countOverdueDays(

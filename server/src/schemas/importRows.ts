@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import {catalogueEntities} from './entities/catalogue.js';
 import {partyEntities} from './entities/parties.js';
-import {moneySchema, textSchema, unsignedQuantitySchema} from './primitives.js';
+import {
+  countSchema,
+  moneySchema,
+  textSchema,
+  unsignedQuantitySchema,
+} from './primitives.js';
 
 export const IMPORT_KINDS = ['products', 'customers', 'suppliers'] as const;
 export type ImportKind = (typeof IMPORT_KINDS)[number];
@@ -14,11 +19,12 @@ const openingBalanceSchema = v.optional(moneySchema, 0);
 
 /** A blank cell takes the default of the entity's field. */
 export const importRowSchemas = {
-  /** A product spans several rows when it has stock in several colours or batches. */
+  /** A product spans several rows when it has stock in several colours, batches or rolls. */
   products: v.object({
     ...v.omit(product.creationSchema, ['photoKey', 'archived']).entries,
     colour: v.optional(textSchema, ''),
     batchNumber: v.optional(textSchema, ''),
+    rollNumber: v.nullish(countSchema, null),
     openingStock: v.optional(unsignedQuantitySchema, 0),
   }),
   customers: v.object({

@@ -30,6 +30,14 @@ describe('import rows', () => {
     ]);
   });
 
+  it('reads one row per roll of a batch, and refuses a repeated roll number', async () => {
+    const {rows, errors} = await previewCsv(
+      '货号,品名,单位,缸号,匹号,库存\n1,斜纹,米,G1,1,98.5\n1,斜纹,米,G1,2,98.5\n1,斜纹,米,G1,2,50',
+    );
+    expect(rows).toMatchObject([{rollNumber: 1}, {rollNumber: 2}]);
+    expect(errors).toMatchObject([{rowNumber: 4, code: 'duplicateRow'}]);
+  });
+
   it('splits a list of colours', async () => {
     const {rows} = await previewColumn('colour', ['Navy; Black/White、红']);
     expect(rows).toMatchObject([

@@ -11,6 +11,7 @@ import {
 } from '../../domain/numbers';
 import type {LineRoll} from '../../domain/rolls';
 import {type CommandContext, requirePermission} from '../context';
+import type {DocumentReference} from '../documents';
 import {buildInboundPosting} from './stockPostings';
 
 export interface OpeningStock {
@@ -22,6 +23,26 @@ export interface OpeningStock {
   /** Defaults to the product's cost. */
   unitCost?: UnitPrice | null;
   businessDate?: BusinessDate;
+}
+
+/** The `documentId` of opening stock is its batch's id. Stock without a `unitCost` gets no cost entry. */
+export function buildOpeningCost(
+  reference: DocumentReference,
+  quantity: Quantity,
+  unitCost: UnitPrice | null,
+): Change[] {
+  if (unitCost === null) {
+    return [];
+  }
+  return [
+    buildCreation('costEntry', {
+      id: createId(),
+      ...reference,
+      batchId: reference.documentId,
+      quantity,
+      amount: calculateLineAmount(quantity, unitCost),
+    }),
+  ];
 }
 
 /** Creates a batch for stock that the shop had before it used the app. Returns the batch's id. */
@@ -55,22 +76,10 @@ export async function addOpeningStock(
     rolls,
   });
 
-  const changes: Change[] = [
+  await commitMutation(context, 'addOpeningStock', [
     buildCreation('batch', {...batch, id: batchId, receivedDate: businessDate}),
     ...posting.changes,
-  ];
-  const unitCost = input.unitCost ?? product.cost;
-  if (unitCost !== null) {
-    changes.push(
-      buildCreation('costEntry', {
-        id: createId(),
-        ...reference,
-        batchId,
-        quantity,
-        amount: calculateLineAmount(quantity, unitCost),
-      }),
-    );
-  }
-  await commitMutation(context, 'addOpeningStock', changes);
+    ...buildOpeningCost(reference, quantity, input.unitCost ?? product.cost),
+  ]);
   return batchId;
 }

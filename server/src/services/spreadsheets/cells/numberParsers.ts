@@ -130,6 +130,11 @@ export const parseDayCount = createNumberParser(
   value => value,
 );
 
+export const parseUnitlessNumber = createNumberParser(
+  () => undefined,
+  value => value,
+);
+
 export const parseGsm = createNumberParser(findGsmPerUnit, roundToTenth);
 
 const parseLength = createNumberParser(findCentimetresPerUnit, roundToTenth);

@@ -8,6 +8,7 @@ import {
   parseMoney,
   parseQuantity,
   parseUnitPrice,
+  parseUnitlessNumber,
   parseWidth,
 } from './numberParsers.js';
 import {
@@ -60,6 +61,7 @@ const NUMBER_PARSERS = {
   listPrice: parseUnitPrice,
   cost: parseUnitPrice,
   reorderPoint: parseQuantity,
+  rollNumber: parseUnitlessNumber,
   openingStock: parseQuantity,
   creditLimit: parseMoney,
   openingBalance: parseMoney,

@@ -22,7 +22,12 @@ export class DuplicateIndex {
     );
     return field
       ? [{field, code: 'conflictingRow'}]
-      : this.addKey('code', [code, row.colour, row.batchNumber]);
+      : this.addKey('code', [
+          code,
+          row.colour,
+          row.batchNumber,
+          String(row.rollNumber),
+        ]);
   }
 
   private addKey(field: FieldError['field'], keyParts: string[]): FieldError[] {

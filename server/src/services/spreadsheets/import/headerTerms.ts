@@ -39,6 +39,7 @@ export const HEADER_TERMS: {
     colour: 'colour, color, shade, 颜色, 顏色, 色号',
     batchNumber:
       'batch number, batch no, batch, dye lot, lot number, lot no, lot, 缸号, 缸號, 批号, 批次, 批次号',
+    rollNumber: 'roll number, roll no, 匹号, 匹號, 卷号, 卷號',
     openingStock:
       'opening stock, opening quantity, 期初库存, 期初数量, stock, in stock, on hand, stock quantity, quantity, qty, 库存, 庫存, 库存数量, 数量, 數量',
   },
