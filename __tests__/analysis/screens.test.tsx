@@ -198,8 +198,8 @@ describe('price index', () => {
     expect((await drawChart('Price trend of Twill')).axisLabels).toEqual([
       '10',
       '15',
-      '3 Mar 2025',
-      '10 Mar 2025',
+      '3 Mar',
+      '10 Mar',
     ]);
   });
 

@@ -23,6 +23,8 @@ export interface Formatter {
   formatPercent(ratio: number): string;
   /** 3 Mar, with the year unless it is the current one */
   formatDate(businessDate: string): string;
+  /** 3 Mar */
+  formatShortDate(businessDate: string): string;
   /** 3 Mar 2027 */
   formatFullDate(businessDate: string): string;
   /** Mar 2027 */
@@ -112,6 +114,7 @@ export function createFormatter({
         ? dayFormat
         : fullDateFormat
       ).format(Date.parse(date)),
+    formatShortDate: date => dayFormat.format(Date.parse(date)),
     formatFullDate: date => fullDateFormat.format(Date.parse(date)),
     formatMonth: date => monthFormat.format(Date.parse(date)),
     formatInstant: instant => instantFormat.format(instant),

@@ -24,7 +24,7 @@ interface ChartPlotProps {
   formatTick(value: number): string;
 }
 
-const MAX_BAR_WIDTH = 28;
+const MAX_BAR_WIDTH = 24;
 
 // Victory's default primitives add an `accessibilityHint` prop, which react-native-svg does not support.
 const AXIS_COMPONENTS = {

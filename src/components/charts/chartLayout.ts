@@ -78,7 +78,10 @@ export function calculateChartLayout(
   const values = points
     .flatMap(({bar, line}) => [bar, line])
     .filter(value => value !== undefined);
-  const yTicks = calculateTicks(hasBars ? [0, ...values] : values);
+  const enclosingTicks = calculateTicks(hasBars ? [0, ...values] : values);
+  // A small negative bar does not take a whole step of the height.
+  const minimumY = hasBars ? Math.min(0, ...values) : enclosingTicks[0];
+  const yTicks = enclosingTicks.filter(tick => tick >= minimumY);
   const tickLength = Math.max(...yTicks.map(tick => formatTick(tick).length));
   const first = points[0];
   const last = points[points.length - 1];
@@ -95,7 +98,7 @@ export function calculateChartLayout(
     },
     domain: {
       x: [first.x - margin, last.x + margin],
-      y: [yTicks[0], yTicks[yTicks.length - 1]],
+      y: [minimumY, yTicks[yTicks.length - 1]],
     },
     yTicks,
     labelledPoints: removeDuplicates(

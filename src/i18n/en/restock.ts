@@ -13,7 +13,7 @@ export const restock = {
   cover_one: 'enough for {{count}} day',
   cover_other: 'enough for {{count}} days',
   noCover: 'not enough for a day',
-  noSupplier: 'Not bought before',
+  noSupplier: 'No supplier on record',
   leadTime_one: 'Delivers in {{count}} day',
   leadTime_other: 'Delivers in {{count}} days',
   assumedLeadTime_one: 'Assuming {{count}} day to deliver',

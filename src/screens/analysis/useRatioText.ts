@@ -25,10 +25,14 @@ export function useRatioText(): RatioText {
       if (change === null) {
         return {value: UNDEFINED_RATIO, tone: 'muted'};
       }
+      // Tenths of a percent would not fit a figure card from 100% up.
+      const text = formatPercent(
+        Math.abs(change) < 1 ? change : Math.round(change * 100) / 100,
+      );
       return change > 0
-        ? {value: `+${formatPercent(change)}`, tone: 'success'}
+        ? {value: `+${text}`, tone: 'success'}
         : {
-            value: formatPercent(change),
+            value: text,
             tone: change < 0 ? 'danger' : 'default',
           };
     },

@@ -23,8 +23,14 @@ function TrendChart({
 }: SalesTrend & {periodRange: DateRange}): ReactElement {
   const {t} = useTranslation();
   const {navigate} = useNavigation();
-  const {formatDate, formatMonth, formatMoney, scales, language} =
-    useFormatter();
+  const {
+    formatDate,
+    formatShortDate,
+    formatMonth,
+    formatMoney,
+    scales,
+    language,
+  } = useFormatter();
   const [selectedTitle, setSelectedTitle] = useState('');
   if (bars.every(bar => bar.netSales === 0)) {
     return (
@@ -49,7 +55,9 @@ function TrendChart({
           points={bars.map(({range, netSales}, index) => ({
             x: index,
             axisLabel:
-              interval === 'day' ? titles[index] : formatMonth(range.fromDate),
+              interval === 'day'
+                ? formatShortDate(range.fromDate)
+                : formatMonth(range.fromDate),
             bar: netSales,
             barTone: range.toDate < periodRange.fromDate ? 'muted' : 'accent',
           }))}

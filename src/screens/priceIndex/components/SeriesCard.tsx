@@ -14,6 +14,9 @@ import {joinParts} from '../../../utils/text';
 import {useRatioText} from '../../analysis/useRatioText';
 import {OwnPrices} from './OwnPrices';
 
+/** A chart of more days than this labels its axis with months. */
+const MAX_DAY_LABEL_SPAN = 120;
+
 /** Shows the latest price of `series`, or the one that was tapped in its chart. */
 export function SeriesCard({series}: {series: PriceSeries}): ReactElement {
   const {t} = useTranslation();
@@ -28,6 +31,14 @@ export function SeriesCard({series}: {series: PriceSeries}): ReactElement {
   const {category, currency, unit, kind, points} = series;
   const shownIndex = selectedIndex ?? points.length - 1;
   const {date, price} = points[shownIndex];
+  const spanDays = countDaysBetween(
+    points[0].date,
+    points[points.length - 1].date,
+  );
+  const formatAxisDate =
+    spanDays > MAX_DAY_LABEL_SPAN
+      ? formatter.formatMonth
+      : formatter.formatShortDate;
   const scales = getScales(currency);
   // Several currencies share a symbol, so a foreign one is named by its code.
   const currencyText =
@@ -69,7 +80,7 @@ export function SeriesCard({series}: {series: PriceSeries}): ReactElement {
             label={t('restock.prices.chart', {category})}
             points={points.map(point => ({
               x: countDaysBetween(points[0].date, point.date),
-              axisLabel: formatDate(point.date),
+              axisLabel: formatAxisDate(point.date),
               line: point.price,
             }))}
             formatTick={value =>
