@@ -191,6 +191,25 @@ it('rejects a count that arrives after the stocktake was posted', async () => {
   await expectStock(shop, 97);
 });
 
+it('corrects once for a total and a roll count that two phones entered', async () => {
+  const {owner, plant, twill} = await createShop([60, 40]);
+  const stocktakeId = await owner.runCommand(startStocktake, {mode: 'open'});
+  await syncPhones(owner, plant);
+  await enterCount(owner, stocktakeId, twill, 97);
+  await enterCount(
+    plant,
+    stocktakeId,
+    {...twill, rollId: twill.rollIds[0]},
+    57,
+  );
+  await syncPhones(plant, owner);
+
+  await finishStocktake(owner, stocktakeId);
+  await owner.syncChanges();
+
+  expect(await listAdjustedQuantities(owner)).toEqual([-3]);
+});
+
 it('applies a recount that the posting phone had not seen', async () => {
   const shop = await createShop();
   const stocktakeId = await startCount(shop.owner, shop.twill, 97);

@@ -1,3 +1,4 @@
+import {sumBy} from '../utils/collections';
 import {findSmallestCovering} from './batchSuggestion';
 import type {ErrorDescription} from './errors';
 import type {Quantity} from './numbers';
@@ -26,6 +27,13 @@ export function isInScope(
     (category === null || category === product.category) &&
     (productIds === null || productIds.includes(product.id))
   );
+}
+
+/** Returns what the counted `lines` of one batch come to. */
+export function sumCounts(
+  lines: {countedQuantity: Quantity | null}[],
+): Quantity {
+  return sumBy(lines, line => line.countedQuantity ?? 0);
 }
 
 /** Replaces an error that names a quantity on hand within `hiddenScopes`. Such an error has `productId` and `category` in its details. */

@@ -34,6 +34,12 @@ export const stocktakes = {
   totalOrRolls:
     'Enter one total above, or each roll below. A blank roll keeps its stock.',
   noRolls: 'This batch is not kept by roll.',
+  replaceRolls: {
+    action: 'Type a total',
+    title: 'Count this batch as one total?',
+    message: 'Its roll counts will be cleared.',
+    confirm: 'Use a total',
+  },
   missingRolls: {
     action: 'The rest are missing',
     title: 'Count the blank rolls as 0?',

@@ -34,6 +34,12 @@ export const stocktakes: Translation<typeof english> = {
   countByRoll: '逐匹清点',
   totalOrRolls: '在上面填总数，或在下面逐匹填写。留空的匹库存不变。',
   noRolls: '这个缸号没有细码。',
+  replaceRolls: {
+    action: '改填总数',
+    title: '这个缸号改按总数清点？',
+    message: '已录的逐匹实盘数会被清空。',
+    confirm: '改填总数',
+  },
   missingRolls: {
     action: '其余的匹都没找到',
     title: '把留空的匹记为 0？',

@@ -15,6 +15,7 @@ import {isInScope} from '../../domain/stocktake';
 import type {CommandContext, QueryContext} from '../context';
 import {listCountableRolls} from './countSheet.service';
 import {requireStocktake} from './stocktake.service';
+import {isCountedIn} from './varianceExpressions';
 
 export interface BatchCountKey {
   stocktakeId: string;
@@ -41,11 +42,7 @@ export function listCountedLines(
     .select()
     .from(stocktakeLineTable)
     .where(
-      and(
-        eq(stocktakeLineTable.stocktakeId, stocktakeId),
-        eq(stocktakeLineTable.batchId, batchId),
-        isNotNull(stocktakeLineTable.countedQuantity),
-      ),
+      and(isCountedIn(stocktakeId), eq(stocktakeLineTable.batchId, batchId)),
     );
 }
 
@@ -85,7 +82,16 @@ export async function recordCount(
   if (countedQuantity !== null && countedQuantity < 0) {
     throw new AppError('invalidCount');
   }
-  const lines = await listCountedLines(context, {stocktakeId, batchId});
+  const lines = await context.db
+    .select()
+    .from(stocktakeLineTable)
+    .where(
+      and(
+        eq(stocktakeLineTable.stocktakeId, stocktakeId),
+        eq(stocktakeLineTable.batchId, batchId),
+        isNotNull(stocktakeLineTable.countedQuantity),
+      ),
+    );
   const clearedLines = lines.filter(line =>
     countedQuantity === null
       ? line.rollId === rollId

@@ -27,6 +27,11 @@ export const hasLaterCount = sql`exists (
   Boolean,
 );
 
+/** Two offline phones can leave both a total and roll counts of one batch. The total then stands alone. */
 export function isCountedIn(stocktakeId: string): SQL {
-  return sql`stocktake_line.stocktake_id = ${stocktakeId} and stocktake_line.counted_quantity is not null`;
+  return sql`stocktake_line.stocktake_id = ${stocktakeId} and stocktake_line.counted_quantity is not null
+    and (stocktake_line.roll_id is null or not exists (
+      select 1 from stocktake_line total
+      where total.stocktake_id = stocktake_line.stocktake_id and total.batch_id = stocktake_line.batch_id
+        and total.roll_id is null and total.counted_quantity is not null))`;
 }

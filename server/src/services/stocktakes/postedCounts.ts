@@ -17,6 +17,7 @@ export interface BatchChange {
   since: number;
 }
 
+// A batch total overrides the roll counts that another phone entered in the same stocktake.
 // `offset 0` and `limit 1` keep each subquery an index lookup in a shop that has no statistics yet.
 const POSTED_COUNTS_SQL = `
   select line.id, line.roll_id as "rollId", line.counted_at as "countedAt",
@@ -29,6 +30,10 @@ const POSTED_COUNTS_SQL = `
     lateral (select * from stocktake where shop_id = line.shop_id and id = line.stocktake_id limit 1) stocktake
   where line.counted_at >= change.since and line.counted_quantity is not null and not line.is_superseded
     and stocktake.state = 'posted'
+    and (line.roll_id is null or not exists (
+      select from stocktake_line total
+      where total.shop_id = line.shop_id and total.batch_id = line.batch_id and total.stocktake_id = line.stocktake_id
+        and total.roll_id is null and total.counted_quantity is not null offset 0))
   order by line.counted_at, line.id`;
 
 /** Lists the posted counts that `changes` affect, oldest first, in one query. */

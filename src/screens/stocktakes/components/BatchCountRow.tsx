@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import {AppText, Button, ColourSwatch} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import type {Stocktake} from '../../../database/schema/stocktakes';
+import {sumCounts} from '../../../domain/stocktake';
 import {stocktakesApi} from '../../../features/stocktakes/stocktakesApi';
 import type {CountSheetRow} from '../../../services/stocktakes/countSheet.service';
-import {sumBy} from '../../../utils/collections';
 import {getProductTitle, joinParts} from '../../../utils/text';
 import type {CountEntry} from '../useCountEntry';
 import {CountCard} from './CountCard';
@@ -47,10 +47,7 @@ export function BatchCountRow({
             {rollLines.length > 0 &&
               joinParts(
                 t('lines.rollCount', {count: rollLines.length}),
-                formatQuantity(
-                  sumBy(rollLines, line => line.countedQuantity ?? 0),
-                  product.unit,
-                ),
+                formatQuantity(sumCounts(rollLines), product.unit),
               )}
           </AppText>
           <Button

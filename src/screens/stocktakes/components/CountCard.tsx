@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Card, FieldError, NumberInput} from '../../../components';
+import {useFeedback} from '../../../context/feedbackContext';
 import {useFormatter} from '../../../context/shopContext';
 import type {Product} from '../../../database/schema/catalogue';
 import type {
@@ -9,6 +10,7 @@ import type {
   StocktakeLine,
 } from '../../../database/schema/stocktakes';
 import type {Quantity} from '../../../domain/numbers';
+import {sumCounts} from '../../../domain/stocktake';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {useStockHiding} from '../../../hooks/useStockText';
 import {QUANTITY_SCALE} from '../../../utils/scales';
@@ -45,16 +47,40 @@ export function CountCard({
 }: PropsWithChildren<CountCardProps>): ReactElement {
   const {t} = useTranslation();
   const {formatQuantity, formatUnit} = useFormatter();
+  const {askConfirmation} = useFeedback();
   const getErrorText = useErrorText();
   const isStockHidden = useStockHiding();
   const isBlind = stocktake.mode === 'blind' || isStockHidden(product);
   const line = lines.find(({rollId}) => rollId === target.rollId);
+  const typedCount = entry.findTypedCount(target);
   const {
     text = formatFieldValue(line?.countedQuantity, QUANTITY_SCALE),
     error,
-  } = entry.findTypedCount(target) ?? {};
-  const name = joinParts(title, subtitle);
-  const isCountedByRoll = target.rollId === null && !line && lines.length > 0;
+  } = typedCount ?? {};
+  const isCountedByRoll =
+    target.rollId === null && !line && !typedCount && lines.length > 0;
+  const enterQuantity = (countedQuantity: Quantity): void =>
+    entry.changeText(target, formatFieldValue(countedQuantity, QUANTITY_SCALE));
+
+  async function replaceRollCounts(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('stocktakes.replaceRolls.title'),
+      message: t('stocktakes.replaceRolls.message'),
+      confirmLabel: t('stocktakes.replaceRolls.confirm'),
+    });
+    if (isConfirmed) {
+      enterQuantity(sumCounts(lines));
+    }
+  }
+
+  const action = isCountedByRoll
+    ? {label: t('stocktakes.replaceRolls.action'), onPress: replaceRollCounts}
+    : !isBlind &&
+      text === '' &&
+      quantity > 0 && {
+        label: t('stocktakes.same'),
+        onPress: () => enterQuantity(quantity),
+      };
   return (
     <Card
       isPadded={false}
@@ -82,22 +108,11 @@ export function CountCard({
           <NumberInput
             // A recycled field would keep the focus, and take the next digits for another batch.
             key={target.rollId ?? target.batchId}
-            label={t('stocktakes.countOf', {name})}
+            label={t('stocktakes.countOf', {name: joinParts(title, subtitle)})}
             isLabelHidden
-            suffix={formatUnit(product.unit)}
-            action={
-              !isBlind &&
-              !isCountedByRoll &&
-              text === '' &&
-              quantity > 0 && {
-                label: t('stocktakes.same'),
-                onPress: () =>
-                  entry.changeText(
-                    target,
-                    formatFieldValue(quantity, QUANTITY_SCALE),
-                  ),
-              }
-            }
+            suffix={isCountedByRoll ? undefined : formatUnit(product.unit)}
+            readOnly={isCountedByRoll}
+            action={action}
             value={text}
             onChange={nextText => entry.changeText(target, nextText)}
             onBlur={entry.savePendingCount}

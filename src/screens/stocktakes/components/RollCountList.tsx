@@ -11,10 +11,10 @@ import {
 import {useFeedback} from '../../../context/feedbackContext';
 import {useFormatter} from '../../../context/shopContext';
 import type {Stocktake} from '../../../database/schema/stocktakes';
+import {sumCounts} from '../../../domain/stocktake';
 import {stocktakesApi} from '../../../features/stocktakes/stocktakesApi';
 import {useAction} from '../../../hooks/useAction';
 import {useCommand} from '../../../hooks/useCommand';
-import {sumBy} from '../../../utils/collections';
 import {getProductTitle, joinParts} from '../../../utils/text';
 import {useCountEntry} from '../useCountEntry';
 import {CountCard} from './CountCard';
@@ -116,13 +116,11 @@ export function RollCountList({
                   ? t('lines.rollCount', {count: rollLines.length})
                   : t('common.total')
               }
-              value={formatQuantity(
-                sumBy(
-                  rollLines.length > 0 ? rollLines : lines,
-                  line => line.countedQuantity ?? 0,
-                ),
-                product.unit,
-              )}
+              value={
+                lines.length > 0
+                  ? formatQuantity(sumCounts(lines), product.unit)
+                  : t('stocktakes.notCounted')
+              }
               finishLabel={t('common.done')}
               onFinish={() => navigation.goBack()}
             />

@@ -6,7 +6,6 @@ import {
   Button,
   ChipChoice,
   EmptyState,
-  FieldRow,
   PagedList,
 } from '../../../components';
 import {useFeedback} from '../../../context/feedbackContext';
@@ -59,20 +58,18 @@ function ReviewActions({
     }
   });
   return (
-    <View className="px-4 pb-3 pt-2">
-      <FieldRow>
-        <Button
-          variant="secondary"
-          label={t('stocktakes.resume')}
-          isDisabled={post.isRunning}
-          onPress={resume.run}
-        />
-        <Button
-          label={t('stocktakes.post.action')}
-          isBusy={post.isRunning}
-          onPress={post.run}
-        />
-      </FieldRow>
+    <View className="gap-1 px-4 pb-3">
+      <Button
+        variant="link"
+        label={t('stocktakes.resume')}
+        isDisabled={post.isRunning}
+        onPress={resume.run}
+      />
+      <Button
+        label={t('stocktakes.post.action')}
+        isBusy={post.isRunning}
+        onPress={post.run}
+      />
     </View>
   );
 }
