@@ -14,6 +14,8 @@ export const FIELD_FORMATS = {
   type: 'choice',
   state: 'choice',
   signState: 'choice',
+  signerName: 'text',
+  disputeComment: 'text',
   mode: 'choice',
   customerId: 'reference',
   supplierId: 'reference',

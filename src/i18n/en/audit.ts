@@ -53,6 +53,8 @@ export const audit = {
     type: 'Type',
     state: 'State',
     signState: 'Signature',
+    signerName: 'Signed by',
+    disputeComment: 'Objection',
     mode: 'Mode',
     customerId: 'Customer',
     supplierId: 'Supplier',

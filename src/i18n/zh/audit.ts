@@ -54,6 +54,8 @@ export const audit: Translation<typeof english> = {
     type: '类型',
     state: '状态',
     signState: '签认',
+    signerName: '签字人',
+    disputeComment: '异议内容',
     mode: '方式',
     customerId: '客户',
     supplierId: '供应商',
