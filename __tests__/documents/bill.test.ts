@@ -25,7 +25,7 @@ describe('lines', () => {
           {
             caption: 'Batch G1 · 5 rolls',
             quantity: '500.2 m',
-            rolls: ['98.5', '102.3', '100', '97.8', '101.6'],
+            rolls: ['98.5', '102.3', '100.0', '97.8', '101.6'],
           },
         ],
         deductions: [],

@@ -1,8 +1,19 @@
+import {addDays} from '../../src/domain/dates';
 import {scrollToEnd} from '../support/preview';
 import type {TourStop} from '../support/tour';
 
 function tapChart(label) {
   return page => page.getByRole('slider', {name: label}).click();
+}
+
+/** The tour's server starts without a price series. */
+function serveSamplePrices(page) {
+  const points = Array.from({length: 40}, (_, index) => ({
+    date: addDays('2025-03-03', index * 7),
+    price: 120_000 + index * 200 + (index % 5) * 600,
+  }));
+  const series = [{id: 'twill', kind: 'sample', source: 'Sample', category: 'Twill', unit: 'm', currency: 'CNY', isSample: true, points}];
+  return page.route('**/price-index', route => route.fulfill({json: {series}}), {times: 1});
 }
 
 function listLinkSteps(messages, route) {
@@ -67,6 +78,6 @@ export const analysisStops: TourStop[] = [
   {
     name: 'restock-price-index',
     roles: ['owner', 'sales'],
-    getSteps: messages => listLinkSteps(messages, 'PriceIndex'),
+    getSteps: messages => [serveSamplePrices, ...listLinkSteps(messages, 'PriceIndex'), tapChart('Twill')],
   },
 ];

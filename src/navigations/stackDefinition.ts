@@ -4,7 +4,7 @@ import type {Permission} from '../domain/permissions';
 
 /** The screen of each route of one area. A role without the `permission` cannot open it. */
 export type StackDefinition<AreaRoutes> = {
-  [Name in keyof AreaRoutes & keyof Routes]?: {
+  [Name in keyof AreaRoutes & keyof Routes]: {
     component: ComponentType<ScreenProps<Name>>;
     permission?: Permission;
   };

@@ -51,7 +51,7 @@ export const analysis: Translation<typeof english> = {
   plant: {
     productsInStock: '在库产品',
     batches: '缸数',
-    openOrders: '未完加工单',
+    openOrders: '在外加工单',
     late: '已超期',
     processing: '在外加工',
     allOrders: '全部加工单',

@@ -49,18 +49,26 @@ export function listFields(
   return fields.flatMap(field => (field && field.value !== '' ? field : []));
 }
 
-/** The last row of a line on narrow paper: "500.2 m × 12.80" and the amount, or the quantity alone. */
-export function buildChargeField({
+/** The rows below a line's batches on narrow paper. They end with "500.2 m × 12.80" and the amount. */
+export function listChargeFields({
+  batches,
+  deductions,
   quantity,
   unitPrice,
   amount,
-}: PrintedLine): PrintedField {
+}: PrintedLine): PrintedField[] {
   if (!amount) {
-    return {label: '', value: quantity, isEmphasized: true};
+    // A single batch already shows the quantity.
+    return batches.length === 1
+      ? []
+      : [{label: '', value: quantity, isEmphasized: true}];
   }
-  return {
-    label: unitPrice ? `${quantity} × ${unitPrice}` : quantity,
-    value: amount,
-    isEmphasized: true,
-  };
+  return [
+    ...deductions,
+    {
+      label: unitPrice ? `${quantity} × ${unitPrice}` : quantity,
+      value: amount,
+      isEmphasized: true,
+    },
+  ];
 }

@@ -6,6 +6,8 @@ import {sumQuantities} from '../../domain/stockAllocation';
 import {formatAmountInWords} from '../../i18n/amountInWords';
 import type {Formatter} from '../../i18n/formatter';
 import {groupBy, sumBy} from '../../utils/collections';
+import {formatDecimal} from '../../utils/decimal';
+import {QUANTITY_SCALE} from '../../utils/scales';
 import {getProductTitle, joinParts} from '../../utils/text';
 import type {QueryContext} from '../context';
 import {
@@ -45,6 +47,20 @@ function formatRollCount({t}: PrintContext, goods: Goods[]): string {
   return count > 0 ? t('lines.rollCount', {count}) : '';
 }
 
+/** Gives every roll the same number of decimals, so that the grid's columns align. */
+function formatRolls(rolls: LineRoll[]): string[] {
+  const minFractionDigits = Math.max(
+    0,
+    ...rolls.map(
+      ({quantity}) =>
+        formatDecimal(quantity, QUANTITY_SCALE).split('.').at(1)?.length ?? 0,
+    ),
+  );
+  return rolls.map(({quantity}) =>
+    formatDecimal(quantity, QUANTITY_SCALE, {minFractionDigits}),
+  );
+}
+
 function buildBatch(context: PrintContext, goods: Goods[]): PrintedBatch {
   const {t, formatter} = context;
   const [{batchNumber, unit}] = goods;
@@ -54,9 +70,7 @@ function buildBatch(context: PrintContext, goods: Goods[]): PrintedBatch {
       formatRollCount(context, goods),
     ),
     quantity: formatter.formatQuantity(sumQuantities(goods), unit),
-    rolls: goods
-      .flatMap(({rolls = []}) => rolls)
-      .map(roll => formatter.formatQuantity(roll.quantity)),
+    rolls: formatRolls(goods.flatMap(({rolls = []}) => rolls)),
   };
 }
 

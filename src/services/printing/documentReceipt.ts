@@ -3,7 +3,7 @@ import type {PaperWidth} from '../../platform/printer';
 import {
   type PrintedDocument,
   type PrintedLine,
-  buildChargeField,
+  listChargeFields,
 } from './documentModel';
 import {ReceiptBuilder} from './receiptBuilder';
 
@@ -16,7 +16,7 @@ function addLine(receipt: ReceiptBuilder, line: PrintedLine): void {
     receipt.addFields([{label: caption, value: quantity}]);
     receipt.addGrid(rolls);
   }
-  receipt.addFields([...line.deductions, buildChargeField(line)]);
+  receipt.addFields(listChargeFields(line));
 }
 
 /** Returns the ESC/POS bytes of `printedDocument`. */

@@ -6,7 +6,6 @@ import type {
   PrintedDocument,
   PrintedField,
 } from '../../../services/printing/documentModel';
-import {joinParts} from '../../../utils/text';
 import {PaperLine} from './PaperLine';
 import {PaperField, PaperText, usePaperPalette} from './PaperText';
 
@@ -38,7 +37,6 @@ function PaperHeader(): ReactElement {
   const {name, address, phone, logoKey} = useShop().shop;
   const {accentFill} = usePaperPalette();
   const logoUri = useMediaUri(logoKey);
-  const contacts = joinParts(address, phone);
   return (
     <View
       className="flex-row items-center gap-2.5 border-b-2 pb-2.5"
@@ -53,7 +51,8 @@ function PaperHeader(): ReactElement {
       ) : null}
       <View className="flex-1">
         <PaperText variant="title">{name}</PaperText>
-        {contacts !== '' && <PaperText color="chipText">{contacts}</PaperText>}
+        {address !== '' && <PaperText color="chipText">{address}</PaperText>}
+        {phone !== '' && <PaperText color="chipText">{phone}</PaperText>}
       </View>
     </View>
   );

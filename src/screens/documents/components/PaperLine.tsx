@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {
   type PrintedBatch,
   type PrintedLine,
-  buildChargeField,
+  listChargeFields,
 } from '../../../services/printing/documentModel';
 import {PaperField, PaperText, usePaperPalette} from './PaperText';
 
@@ -34,10 +34,9 @@ export function PaperLine({line}: {line: PrintedLine}): ReactElement {
       {line.batches.map((batch, index) => (
         <PaperBatch key={index} {...batch} />
       ))}
-      {line.deductions.map(field => (
+      {listChargeFields(line).map(field => (
         <PaperField key={field.label} {...field} />
       ))}
-      <PaperField {...buildChargeField(line)} />
     </>
   );
 }

@@ -50,7 +50,7 @@ export function PaperField({
 }: PrintedField): ReactElement {
   const variant = isEmphasized ? 'strong' : 'body';
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row items-baseline gap-3">
       <PaperText
         variant={variant}
         color={isEmphasized ? 'foreground' : 'chipText'}
