@@ -34,16 +34,14 @@ export async function createOfflineWorkspace({
     await sqlite.openConnection(getDatabaseFileName(session)),
   );
   await database.write(async ({db}) => {
-    await db
-      .insert(shopTable)
-      .values({
-        name: 'Test Fabrics',
-        currency: 'CNY',
-        timeZone: 'Asia/Shanghai',
-        createdAt: getDeviceTime(),
-        ...shop,
-        id: session.shopId,
-      });
+    await db.insert(shopTable).values({
+      name: 'Test Fabrics',
+      currency: 'CNY',
+      timeZone: 'Asia/Shanghai',
+      createdAt: getDeviceTime(),
+      ...shop,
+      id: session.shopId,
+    });
     await db
       .insert(memberTable)
       .values({id: session.userId, name: 'Mei', role: session.role});

@@ -10,7 +10,7 @@ export function buildProcessingInput(
 ): ProcessingOrderInput {
   return {
     id: createId(),
-    process: 'Dyeing',
+    process: 'dyeing',
     outputColour: '',
     expectedDate: null,
     feeBasis: 'perOutputUnit',

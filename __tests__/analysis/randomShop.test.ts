@@ -25,12 +25,10 @@ import {
   expectCachesToEqualRebuild,
   runRandomActions,
 } from '../simulation/runRandomActions';
+import {listSeeds} from '../simulation/seeds';
 import {createDatedPhone} from './support';
 
-const SEEDS = Array.from(
-  {length: Number(process.env.SIMULATION_RUNS ?? 3)},
-  (_, index) => index + 1,
-);
+const SEEDS = listSeeds(3);
 const TODAY = '2027-04-12';
 const RANGES = [
   'today',

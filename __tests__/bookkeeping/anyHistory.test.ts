@@ -10,15 +10,11 @@ import {ACTIONS} from '../simulation/actions';
 import {seedCatalogue} from '../simulation/actions/catalogue';
 import {processingActions} from '../simulation/actions/processing';
 import {runRandomActions} from '../simulation/runRandomActions';
+import {listSeeds} from '../simulation/seeds';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
 import {ALL_TIME, getBalanceSheet} from './balanceSheet';
 
-// Destructured, because Babel would inline and cache `process.env.SIMULATION_RUNS`.
-const {SIMULATION_RUNS = 3} = process.env;
-const SEEDS = Array.from(
-  {length: Number(SIMULATION_RUNS)},
-  (_, index) => index + 1,
-);
+const SEEDS = listSeeds(3);
 const ROUND_COUNT = 8;
 /** Processing is listed twice, because chains and cycles take several of its actions in a row. */
 const WEIGHTED_ACTIONS = [...ACTIONS, ...processingActions];

@@ -5,8 +5,7 @@ import {
   syncPhones,
 } from '../sync/support';
 import {runHistory} from './runHistory';
-
-const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 1);
+import {listSeeds} from './seeds';
 
 async function listEntries(phones, state?) {
   return (
@@ -25,7 +24,7 @@ async function syncUntilReplayEnds(phones) {
   }
 }
 
-it.each(Array.from({length: RUN_COUNT}, (_, index) => index + 1))(
+it.each(listSeeds(1))(
   'three phones replay a whole history to a restored server, seed %i',
   async seed => {
     const {phones, restoreInitialDump} = await runHistory(seed);

@@ -3,8 +3,7 @@ import {auditEntryTable} from '../../src/database/schema/local';
 import {expectToMatchServer, readAllRecords, readOutbox} from '../sync/support';
 import {runHistory} from './runHistory';
 import {expectCachesToEqualRebuild} from './runRandomActions';
-
-const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 3);
+import {listSeeds} from './seeds';
 
 const CONFLICT_CODES = ['conflict'];
 
@@ -66,7 +65,7 @@ function expectOnlyDesignedRejections(entries, retriedEntries) {
   ).toEqual([]);
 }
 
-it.each(Array.from({length: RUN_COUNT}, (_, index) => index + 1))(
+it.each(listSeeds(3))(
   'three phones on an unreliable network keep the same books, seed %i',
   async seed => {
     const {phones, retriedEntries} = await runHistory(seed);

@@ -86,7 +86,7 @@ describe.each([1, 2, 3])('the exports of random history %i', seed => {
       expect(await phone.runQuery(getCashSummary, period)).toMatchObject({
         inflow: sumMoney(records, 'Money in'),
         outflow: sumMoney(records, 'Money out'),
-        endBalance: records.at(-1).Balance,
+        endBalance: toMoney(records.at(-1).Balance),
       });
     },
   );
@@ -101,7 +101,7 @@ describe.each([1, 2, 3])('the exports of random history %i', seed => {
       ),
     );
     expect(JSON.stringify(sheets)).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}-/);
-    expect(labels.filter(label => /[a-z]/i.test(label))).toEqual([]);
+    expect(labels.filter(label => /[a-z]/i.test(label ?? ''))).toEqual([]);
   });
 
   it('make one workbook of the whole shop', async () => {

@@ -6,6 +6,7 @@ import {listEntries} from '../finance/support';
 import {seedCatalogue} from '../simulation/actions/catalogue';
 import {pickRecord} from '../simulation/pickRecord';
 import {runRandomActions} from '../simulation/runRandomActions';
+import {listSeeds} from '../simulation/seeds';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
 import {readRows} from '../sync/support';
 import {
@@ -15,8 +16,7 @@ import {
   withdrawRequest,
 } from './support';
 
-const HISTORY_COUNT = Number(process.env.SIMULATION_RUNS ?? 2);
-const SEEDS = Array.from({length: HISTORY_COUNT}, (_, index) => index + 1);
+const SEEDS = listSeeds(2);
 const ROUND_COUNT = 6;
 /** Consecutive periods, in days before today. The last is never frozen, so it takes every late entry. */
 const DAY_RANGES = [

@@ -12,8 +12,23 @@ function serveSamplePrices(page) {
     date: addDays('2025-03-03', index * 7),
     price: 120_000 + index * 200 + (index % 5) * 600,
   }));
-  const series = [{id: 'twill', kind: 'sample', source: 'Sample', category: 'Twill', unit: 'm', currency: 'CNY', isSample: true, points}];
-  return page.route('**/price-index', route => route.fulfill({json: {series}}), {times: 1});
+  const series = [
+    {
+      id: 'twill',
+      kind: 'sample',
+      source: 'Sample',
+      category: 'Twill',
+      unit: 'm',
+      currency: 'CNY',
+      isSample: true,
+      points,
+    },
+  ];
+  return page.route(
+    '**/price-index',
+    route => route.fulfill({json: {series}}),
+    {times: 1},
+  );
 }
 
 function listLinkSteps(messages, route) {
@@ -78,6 +93,10 @@ export const analysisStops: TourStop[] = [
   {
     name: 'restock-price-index',
     roles: ['owner', 'sales'],
-    getSteps: messages => [serveSamplePrices, ...listLinkSteps(messages, 'PriceIndex'), tapChart('Twill')],
+    getSteps: messages => [
+      serveSamplePrices,
+      ...listLinkSteps(messages, 'PriceIndex'),
+      tapChart('Twill'),
+    ],
   },
 ];

@@ -43,14 +43,21 @@ export async function signIn(page, {login, password}, messages = MESSAGES.en) {
   await expect(page.getByText(messages.common.syncStates.synced)).toBeVisible();
 }
 
+/** Chromium's own line for a request that the server refuses as invalid, which the app explains on screen. */
+const INVALID_INPUT_PATTERN = /^Failed to load resource: .* status of 422/;
+
 /** Returns the array to which the page's errors are added. */
 export function collectErrors(page) {
   const errors = [];
   page.on('pageerror', error => errors.push(error.stack));
-  page.on(
-    'console',
-    message => message.type() === 'error' && errors.push(message.text()),
-  );
+  page.on('console', message => {
+    if (
+      message.type() === 'error' &&
+      !INVALID_INPUT_PATTERN.test(message.text())
+    ) {
+      errors.push(message.text());
+    }
+  });
   return errors;
 }
 

@@ -168,13 +168,11 @@ describe('a recovery code', () => {
 
   it('shows in the account summary', async () => {
     await issueRecoveryCode();
-    await owner.http
-      .get('/account')
-      .expect(200, {
-        login: owner.login,
-        hasRecoveryCode: true,
-        isLastOwner: true,
-      });
+    await owner.http.get('/account').expect(200, {
+      login: owner.login,
+      hasRecoveryCode: true,
+      isLastOwner: true,
+    });
   });
 
   it('requires the password', async () => {

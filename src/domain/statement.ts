@@ -67,10 +67,7 @@ export function listStatementRows({
 }
 
 /** Returns the figures that add up to the closing balance. */
-export function listBalanceParts({
-  openingBalance,
-  entries,
-}: StatementContent): {
+export function listBalanceParts({openingBalance, entries}: StatementContent): {
   name: 'openingBalance' | 'charges' | 'credits';
   amount: Money;
 }[] {
