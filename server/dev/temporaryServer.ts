@@ -8,11 +8,12 @@ export interface TemporaryServer extends RunningServer {
   sentMessages: MailMessage[];
 }
 
-/** Starts the real server on a free port and a new database, which `close` drops. */
+/** Starts the real server on a free port and a temporary database, which `close` drops. */
 export async function startTemporaryServer(
   environment: Record<string, string> = {},
+  temporaryDatabaseUrl?: string,
 ): Promise<TemporaryServer> {
-  const databaseUrl = await createTemporaryDatabase();
+  const databaseUrl = temporaryDatabaseUrl ?? (await createTemporaryDatabase());
   const sentMessages: MailMessage[] = [];
   const server = await startServer(
     loadConfig({
