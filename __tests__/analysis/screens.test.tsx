@@ -103,6 +103,15 @@ describe('ABC report', () => {
     expect(screen.queryByRole('slider')).toBeNull();
   });
 
+  it('draws a chart with no pointerEvents value that Android rejects', async () => {
+    await openLink(owner, 'ABC report');
+    const {chart} = await drawChart('Share of sales, last 90 days');
+    const values = chart
+      .findAll(({props}) => props.pointerEvents)
+      .map(({props}) => props.pointerEvents);
+    expect(new Set(values)).toEqual(new Set(['none']));
+  });
+
   it('lists a product without sales as idle', async () => {
     await openLink(owner, 'ABC report');
     await drawChart('Share of sales, last 90 days');

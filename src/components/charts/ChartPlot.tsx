@@ -26,6 +26,9 @@ interface ChartPlotProps {
 
 const MAX_BAR_WIDTH = 24;
 
+// Victory's defaults, `painted` and `stroke`, crash react-native-svg on Android.
+const NON_INTERACTIVE_STYLE = {pointerEvents: 'none'} as const;
+
 // Victory's default primitives add an `accessibilityHint` prop, which react-native-svg does not support.
 const AXIS_COMPONENTS = {
   axisComponent: <LineSegment lineComponent={<Line />} />,
@@ -89,7 +92,7 @@ export function ChartPlot({
         tickFormat={yTicks.map(formatTick)}
         style={{
           axis: {stroke: 'none'},
-          grid: {stroke: palette.chip},
+          grid: {...NON_INTERACTIVE_STYLE, stroke: palette.chip},
           tickLabels: labelStyle,
         }}
       />
@@ -132,7 +135,9 @@ export function ChartPlot({
           {...frame}
           data={points}
           y="line"
-          style={{data: {stroke: lineColor, strokeWidth: 2}}}
+          style={{
+            data: {...NON_INTERACTIVE_STYLE, stroke: lineColor, strokeWidth: 2},
+          }}
         />
       )}
       {selectedPoint?.line !== undefined && (
