@@ -73,8 +73,6 @@ export class LocalDatabase {
   /** Rebuilds the file and empties its write-ahead log, so that no byte of a deleted row remains in either. */
   rewriteFile(): Promise<void> {
     return this.read(async ({connection}) => {
-      // Android gives SQLite no directory for temporary files.
-      await connection.execute('pragma temp_store = memory');
       await connection.execute('vacuum');
       await connection.execute('pragma wal_checkpoint(truncate)');
     });
