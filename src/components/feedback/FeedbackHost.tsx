@@ -1,6 +1,6 @@
 import {type ReactElement, useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {
   type OpenConfirmation,
@@ -11,6 +11,7 @@ import {useTheme} from '../../context/themeContext';
 import {SHADOWS} from '../../utils/theme';
 import {Button} from '../controls/Button';
 import {AppText} from '../display/AppText';
+import {Overlay} from '../layout/Overlay';
 import {ThemeView} from '../layout/ThemeView';
 
 const styles = StyleSheet.create({
@@ -43,11 +44,7 @@ function ConfirmationDialog({
 }: OpenConfirmation): ReactElement {
   const {t} = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onAnswer(false)}>
+    <Overlay onClose={() => onAnswer(false)}>
       <ThemeView className="flex-1 justify-center bg-scrim p-6">
         <View aria-modal className="gap-3 rounded-3xl bg-surface p-5">
           <AppText variant="title" role="heading">
@@ -68,7 +65,7 @@ function ConfirmationDialog({
           />
         </View>
       </ThemeView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -8,31 +8,29 @@ import {IconButton} from '../controls/IconButton';
 import {AppText} from '../display/AppText';
 import {type IconName, IconTile} from '../display/Icon';
 import {FeedbackHost} from '../feedback/FeedbackHost';
+import {Overlay, type OverlayProps} from './Overlay';
 import {ThemeView} from './ThemeView';
 
-export interface SheetProps {
+export interface SheetProps extends OverlayProps {
   title: string;
   subtitle?: string;
   icon?: IconName;
   footer?: ReactNode;
   /** Takes the full height and leaves scrolling to the child, such as a `PagedList`. */
   isFullHeight?: boolean;
-  onClose(): void;
 }
 
 const ENTERING_ANIMATION = FadeInDown.duration(160);
 const styles = StyleSheet.create({fill: {flex: 1}, shrink: {flexShrink: 1}});
 
-/**
- * A bottom sheet, shown while it is mounted. iOS presents one modal per parent, so a sheet that opens another renders it
- * as a child.
- */
+/** A bottom sheet, shown while it is mounted. */
 export function Sheet({
   title,
   subtitle,
   icon,
   footer,
   isFullHeight,
+  opensSystemUi,
   onClose,
   children,
 }: PropsWithChildren<SheetProps>): ReactElement {
@@ -40,11 +38,7 @@ export function Sheet({
   const {top, bottom} = useSafeAreaInsets();
   const sizeStyle = isFullHeight ? styles.fill : styles.shrink;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}>
+    <Overlay opensSystemUi={opensSystemUi} onClose={onClose}>
       <ThemeView className="flex-1 bg-scrim">
         <KeyboardAvoidingView
           behavior="padding"
@@ -93,6 +87,6 @@ export function Sheet({
         </KeyboardAvoidingView>
         <FeedbackHost />
       </ThemeView>
-    </Modal>
+    </Overlay>
   );
 }

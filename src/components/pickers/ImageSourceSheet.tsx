@@ -38,7 +38,7 @@ export function ImageSourceSheet({
     }
   });
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} opensSystemUi>
       {children}
       <RowGroup>
         <Row

@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -8,6 +9,10 @@ import type {ImagePicker} from '../imagePicker';
 import {nativeFiles} from './files';
 import {parseImageResponse} from './parseImageResponse';
 import {requestCameraPermission} from './permissions';
+import {waitForDuration} from './timers';
+
+/** iOS reports a gallery pick while the picker still slides away. A sheet that closed by then could stay presented. */
+const GALLERY_DISMISSAL_MS = 600;
 
 const PICKER_OPTIONS: OptionsCommon = {
   mediaType: 'photo',
@@ -29,6 +34,10 @@ export const nativeImagePicker: ImagePicker = {
     }
     const launchPicker =
       source === 'camera' ? launchCamera : launchImageLibrary;
-    return parseImageResponse(await launchPicker(PICKER_OPTIONS), nativeFiles);
+    const response = await launchPicker(PICKER_OPTIONS);
+    if (Platform.OS === 'ios' && source === 'gallery') {
+      await waitForDuration(GALLERY_DISMISSAL_MS);
+    }
+    return parseImageResponse(response, nativeFiles);
   },
 };

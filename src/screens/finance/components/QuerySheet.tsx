@@ -8,7 +8,7 @@ interface QuerySheetProps<Data> {
   children(data: Data): ReactElement;
 }
 
-/** Renders the sheet of `children` once `query` has data. It has no loading state, because iOS cannot swap two modals at once. */
+/** Renders the sheet of `children` once `query` has data. */
 export function QuerySheet<Data>({
   query,
   children,

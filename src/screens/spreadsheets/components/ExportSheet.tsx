@@ -46,6 +46,7 @@ export function ExportSheet({
       title={title}
       subtitle={t(`spreadsheets.export.hints.${kind}`)}
       icon={icon}
+      opensSystemUi
       onClose={onClose}
       footer={listFileFormats(kind).map((format, index) => (
         <ShareFileButton

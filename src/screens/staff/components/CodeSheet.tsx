@@ -35,6 +35,7 @@ export function CodeSheet({
     <Sheet
       title={title}
       icon="key-outline"
+      opensSystemUi={canShare}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}>
       <Card>

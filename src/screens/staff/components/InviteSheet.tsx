@@ -36,6 +36,15 @@ export function InviteSheet({onClose}: {onClose(): void}): ReactElement {
     },
   });
   const [roleField] = useField({control: form.control, name: 'role'});
+  if (issuedCode) {
+    return (
+      <CodeSheet
+        title={t('staff.invite.code')}
+        {...issuedCode}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <FormSheet
       form={form}
@@ -45,13 +54,6 @@ export function InviteSheet({onClose}: {onClose(): void}): ReactElement {
       onClose={onClose}>
       <LoginField control={form.control} name="login" />
       <RoleInput {...roleField} />
-      {issuedCode && (
-        <CodeSheet
-          title={t('staff.invite.code')}
-          {...issuedCode}
-          onClose={onClose}
-        />
-      )}
     </FormSheet>
   );
 }

@@ -62,6 +62,15 @@ export function MemberSheet({
     });
   });
 
+  if (issuedCode) {
+    return (
+      <CodeSheet
+        title={t('staff.resetCode.code')}
+        {...issuedCode}
+        onClose={() => setIssuedCode(undefined)}
+      />
+    );
+  }
   return (
     <Sheet
       title={name}
@@ -84,13 +93,6 @@ export function MemberSheet({
           label={t(active ? 'staff.deactivate.action' : 'staff.reactivate')}
           onPress={toggleActive.run}
           isBusy={toggleActive.isRunning}
-        />
-      )}
-      {issuedCode && (
-        <CodeSheet
-          title={t('staff.resetCode.code')}
-          {...issuedCode}
-          onClose={() => setIssuedCode(undefined)}
         />
       )}
     </Sheet>
