@@ -153,6 +153,14 @@ describe('a paid order of a customer who owes on another', () => {
     });
   });
 
+  it('does not pay out a credit that the other order has used', async () => {
+    await receiveMoney(shop, 600);
+
+    await expect(addPayout(shop, returnId, 400)).rejects.toMatchObject({
+      code: 'payoutExceedsLimit',
+    });
+  });
+
   it('allows its overpayment to be paid out instead', async () => {
     await shop.phone.runCommand(changeRefundMethod, {
       returnId,

@@ -111,6 +111,26 @@ describe('a reversal', () => {
     );
   });
 
+  it('is forbidden to a salesperson', async () => {
+    const {owner, receipt, buildReversal} = await createReceipt();
+    const sales = await signUpMember(server, owner, 'sales');
+    const reversal = buildReversal(receipt);
+    reversal.fields.createdBy = sales.userId;
+    expect(await getErrorCode(sales, [reversal])).toBe('forbidden');
+  });
+
+  it('of a write-off is forbidden to a salesperson without a return', async () => {
+    const {owner, buildEntry, lock} = await createShop();
+    const writeOff = buildEntry({kind: 'writeOff', amount: -100});
+    await owner.pushChanges('writeOffBalance', [writeOff, lock]);
+    const sales = await signUpMember(server, owner, 'sales');
+    const reversal = buildEntry(
+      {kind: 'writeOff', amount: 100, reversesId: writeOff.id},
+      sales,
+    );
+    expect(await getErrorCode(sales, [reversal])).toBe('forbidden');
+  });
+
   it('cannot be reversed', async () => {
     const {owner, receipt, buildReversal} = await createReceipt();
     const reversal = buildReversal(receipt);

@@ -40,16 +40,11 @@ export function buildLedgerReversal(
   });
 }
 
-/** Builds the reversals of `entries`, and of the write-offs on the bills that they opened, which would otherwise become credit. */
-export async function buildEntryReversals(
+export function listEffectiveWriteOffs(
   context: CommandContext,
-  entries: LedgerEntry[],
-  reason: string,
-): Promise<Change[]> {
-  const billIds = entries.flatMap(({billId, dueDate}) =>
-    billId && dueDate ? billId : [],
-  );
-  const writeOffs = await context.db
+  billIds: string[],
+): Promise<LedgerEntry[]> {
+  return context.db
     .select()
     .from(ledgerEntryTable)
     .where(
@@ -59,6 +54,18 @@ export async function buildEntryReversals(
         IS_EFFECTIVE_ENTRY,
       ),
     );
+}
+
+/** Builds the reversals of `entries`, and of the write-offs on the bills that they opened, which would otherwise become credit. */
+export async function buildEntryReversals(
+  context: CommandContext,
+  entries: LedgerEntry[],
+  reason: string,
+): Promise<Change[]> {
+  const billIds = entries.flatMap(({billId, dueDate}) =>
+    billId && dueDate ? billId : [],
+  );
+  const writeOffs = await listEffectiveWriteOffs(context, billIds);
   return [...entries, ...writeOffs].map(entry =>
     buildLedgerReversal(context, entry, reason),
   );

@@ -60,7 +60,6 @@ const PERMISSIONS: Record<Role, RolePermissions> = {
       access: 'write',
       rows: {partyType: ['customer']},
       writableRows: {kind: ['sale', 'receipt', 'return', 'payout', 'writeOff']},
-      readOnlyFields: ['reversesId'],
     },
     salesDraft: WRITE,
     salesOrder: {

@@ -1,7 +1,7 @@
-import {and, desc, eq, isNotNull, max, sql} from 'drizzle-orm';
+import {desc, eq} from 'drizzle-orm';
 import {sumWaitingDeposits} from '../../database/caches/balance.cache';
 import {commitMutation} from '../../database/commitMutation';
-import {ledgerEntryTable} from '../../database/schema/ledger';
+import {goodsReturnTable} from '../../database/schema/returns';
 import {
   type AllocatableBill,
   allocateCredit,
@@ -17,6 +17,7 @@ import {
   requirePermission,
 } from '../context';
 import {getPartyBalance} from '../parties/party.service';
+import {getCreditedBillId, listRefunds} from '../returns/refundStatus';
 import {
   type PartyKey,
   buildLedgerEntry,
@@ -48,20 +49,27 @@ export async function getPartyCredit(
   return {advance: Math.max(0, -balance - deposit), deposit};
 }
 
-/** Lists the bills that a return left overpaid, newest first. Their `openAmount` is what can still be refunded. */
-function listRefundableBills(
-  {db}: QueryContext,
+/** Lists the bill of each return that can still be paid out, newest first. Its `openAmount` is the return's payout limit. */
+async function listRefundableBills(
+  context: QueryContext,
   partyId: string,
 ): Promise<AllocatableBill[]> {
-  const {amount, billId, createdAt, kind} = ledgerEntryTable;
-  const openAmount = sql<Money>`-max(sum(${amount}), sum(iif(${kind} in ('return', 'payout'), ${amount}, 0)))`;
-  return db
-    .select({billId, openAmount})
-    .from(ledgerEntryTable)
-    .where(and(eq(ledgerEntryTable.partyId, partyId), isNotNull(billId)))
-    .groupBy(billId)
-    .having(sql`${openAmount} > 0`)
-    .orderBy(desc(max(createdAt)));
+  const returns = await context.db
+    .select()
+    .from(goodsReturnTable)
+    .where(eq(goodsReturnTable.partyId, partyId))
+    .orderBy(desc(goodsReturnTable.createdAt));
+  const refunds = await listRefunds(context, returns);
+  const bills: AllocatableBill[] = [];
+  for (const [index, {payoutLimit}] of refunds.entries()) {
+    if (payoutLimit > 0) {
+      bills.push({
+        billId: await getCreditedBillId(context, returns[index].id),
+        openAmount: payoutLimit,
+      });
+    }
+  }
+  return bills;
 }
 
 /**

@@ -1,7 +1,11 @@
+import type {Change} from '../../../models';
+import {buildLockedUpdate} from '../../database/changes';
 import {commitMutation} from '../../database/commitMutation';
+import {listRecordsById} from '../../database/records';
 import {allocateCredit} from '../../domain/billAllocation';
 import type {BusinessDate} from '../../domain/dates';
 import {AppError} from '../../domain/errors';
+import {RETURN_KIND_RULES} from '../../domain/goodsReturn';
 import {LEDGER_PERMISSIONS, canWriteOff} from '../../domain/ledger';
 import type {Money} from '../../domain/numbers';
 import {type CommandContext, requirePermission} from '../context';
@@ -19,6 +23,23 @@ export interface WriteOffInput extends PartyKey {
   amount: Money;
   businessDate?: BusinessDate;
   note?: string;
+}
+
+/** A return or a price correction locks the same document, so it cannot pass a write-off from another phone. */
+async function buildDocumentLocks(
+  context: CommandContext,
+  billIds: string[],
+): Promise<Change[]> {
+  const lots = await listRecordsById(context, 'incomingGoods', billIds);
+  const documentIds = [...billIds, ...lots.map(lot => lot.processingOrderId)];
+  const locks: Change[] = [];
+  for (const {sourceEntity} of Object.values(RETURN_KIND_RULES)) {
+    const documents = await listRecordsById(context, sourceEntity, documentIds);
+    locks.push(
+      ...documents.map(document => buildLockedUpdate(sourceEntity, document)),
+    );
+  }
+  return locks;
 }
 
 /** Reduces a party's debt without money. Each bill gets its own entry, so that voiding the bill can reverse it. */
@@ -64,5 +85,9 @@ export async function writeOffBalance(
       }),
     ),
     await buildPartyLock(context, input),
+    ...(await buildDocumentLocks(
+      context,
+      shares.flatMap(share => share.bill.billId ?? []),
+    )),
   ]);
 }

@@ -14,6 +14,7 @@ import {
 import {type CommandContext, requirePermission} from '../context';
 import {type DocumentReference, getAuthorFields} from '../documents';
 import {buildLedgerEntry} from '../finance/ledgerPostings';
+import {buildWriteOffReductions} from '../finance/writeOffReductions';
 import {type ReceiptLineDetails, listReceiptLines} from './receiptLines';
 
 export interface PriceCorrectionInput {
@@ -99,5 +100,11 @@ export async function correctReceiptPrice(
       billId: receiptId,
       amount,
     }),
+    ...(await buildWriteOffReductions(context, {
+      partyType: 'supplier',
+      partyId: receipt.supplierId,
+      credits: [{billId: receiptId, amount: -amount}],
+      documentNumber: receipt.documentNumber,
+    })),
   ]);
 }

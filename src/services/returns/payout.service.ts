@@ -14,7 +14,7 @@ import {
   requirePositiveAmount,
 } from '../finance/ledgerPostings';
 import {buildLedgerReversal, getReversalId} from '../reversals';
-import {canSeePayments, getRefund} from './refundStatus';
+import {canSeePayments, getCreditedBillId, getRefund} from './refundStatus';
 
 export interface PayoutInput {
   returnId: string;
@@ -58,7 +58,7 @@ export async function recordPayout(
       kind: 'payout',
       partyType,
       partyId,
-      billId: goodsReturn.sourceId,
+      billId: await getCreditedBillId(context, returnId),
       amount,
       cashAmount: partyType === 'customer' ? -amount : amount,
       paymentMethod,

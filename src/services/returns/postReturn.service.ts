@@ -16,6 +16,10 @@ import {
   issueDocumentNumber,
 } from '../documents';
 import {buildLedgerEntry} from '../finance/ledgerPostings';
+import {
+  type BillCredit,
+  buildWriteOffReductions,
+} from '../finance/writeOffReductions';
 import {buildStockMoves} from '../stock/stockPostings';
 import {type ReturnLinePosting, planReturnLine} from './returnLines';
 import {
@@ -68,6 +72,19 @@ function planLines(
     unusedLines.delete(sourceLine.id);
     return {sourceLine, posting: planReturnLine(sourceLine, request)};
   });
+}
+
+/** An order or a goods receipt is one bill, but each lot of a processing order is a bill of its own. */
+function listBillCredits(
+  {kind, sourceId}: SourceKey,
+  lines: PlannedLine[],
+): BillCredit[] {
+  return kind === 'processing'
+    ? lines.map(({sourceLine, posting}) => ({
+        billId: sourceLine.id,
+        amount: posting.amount,
+      }))
+    : [{billId: sourceId, amount: sumBy(lines, line => line.posting.amount)}];
 }
 
 function buildLineChanges(
@@ -128,11 +145,13 @@ export async function postReturn(
     documentId: id,
     businessDate,
   };
-  const refundAmount = sumBy(lines, line => line.posting.amount);
+  const credits = listBillCredits(input, lines);
+  const refundAmount = sumBy(credits, credit => credit.amount);
+  const documentNumber = await issueDocumentNumber(context, 'goodsReturn');
   await commitMutation(context, 'postReturn', [
     buildCreation('goodsReturn', {
       id,
-      documentNumber: await issueDocumentNumber(context, 'goodsReturn'),
+      documentNumber,
       kind,
       sourceId,
       partyId,
@@ -149,9 +168,17 @@ export async function postReturn(
       kind: 'return',
       partyType,
       partyId,
-      billId: sourceId,
+      billId: credits[0].billId,
       amount: -refundAmount,
     }),
+    ...(partyId === null
+      ? []
+      : await buildWriteOffReductions(context, {
+          partyType,
+          partyId,
+          credits,
+          documentNumber,
+        })),
   ]);
   return id;
 }

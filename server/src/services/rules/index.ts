@@ -10,11 +10,13 @@ import {shopRules} from './shop.rules.js';
 import {statementRules} from './statements.rules.js';
 import {stockRules} from './stock.rules.js';
 import {stocktakeRules} from './stocktakes.rules.js';
+import {writeOffRules} from './writeOffs.rules.js';
 
 const rules = [
   ...shopRules,
   ...stockRules,
   ...ledgerRules,
+  ...writeOffRules,
   ...salesRules,
   ...returnRules,
   ...purchaseRules,

@@ -1,8 +1,7 @@
 import {ApiError} from '../../errors.js';
 import type {EntityRecord} from '../../schemas/entities/index.js';
-import type {Session} from '../session.service.js';
 import type {StagedMutation} from '../sync/stagedMutation.js';
-import {type ConsistencyRule, assertConsistent, sumBy} from './rule.js';
+import {type ConsistencyRule, assertConsistent} from './rule.js';
 
 type LedgerEntry = EntityRecord<'ledgerEntry'>;
 
@@ -80,28 +79,6 @@ function checkPartyLocks(staged: StagedMutation): void {
   }
 }
 
-async function checkWriteOffCap(
-  staged: StagedMutation,
-  {role, shopId}: Session,
-): Promise<void> {
-  const writeOffs = listOriginalEntries(staged).filter(
-    entry => entry.kind === 'writeOff',
-  );
-  if (role === 'owner' || writeOffs.length === 0) {
-    return;
-  }
-  const amount = sumBy(writeOffs, entry => -entry.amount);
-  const writeOffCap =
-    (await staged.findRecord('shop', shopId))?.writeOffCap ?? 0;
-  if (amount > writeOffCap) {
-    throw new ApiError(
-      'writeOffExceedsCap',
-      `role ${role} may write off ${writeOffCap}, received ${amount}`,
-      {writeOffCap},
-    );
-  }
-}
-
 async function checkReversals(staged: StagedMutation): Promise<void> {
   const reversedIds = new Set<string>();
   for (const reversal of staged.listCreated('ledgerEntry')) {
@@ -134,50 +111,8 @@ async function checkReversals(staged: StagedMutation): Promise<void> {
   }
 }
 
-/** A write-off on a reversed bill would become the party's credit. Of the two, the one that arrives second conflicts. */
-async function checkWriteOffsOnReversedBills(
-  staged: StagedMutation,
-): Promise<void> {
-  const createdEntries = staged.listCreated('ledgerEntry');
-  const billKeys = createdEntries.flatMap(
-    ({kind, reversesId, partyId, billId}) =>
-      partyId && billId && (reversesId || kind === 'writeOff')
-        ? [[partyId, billId]]
-        : [],
-  );
-  if (billKeys.length === 0) {
-    return;
-  }
-  const storedEntries = await staged.queryTable<LedgerEntry[]>(
-    'ledgerEntry',
-    rows => rows.whereIn(['partyId', 'billId'], billKeys),
-  );
-  const entries = [...storedEntries, ...createdEntries];
-  const reversedIds = new Set(entries.map(entry => entry.reversesId));
-  const reversedBillIds = new Set(
-    entries
-      .filter(entry => entry.dueDate && reversedIds.has(entry.id))
-      .map(entry => entry.billId),
-  );
-  const writeOff = entries.find(
-    ({id, kind, reversesId, billId}) =>
-      kind === 'writeOff' &&
-      !reversesId &&
-      !reversedIds.has(id) &&
-      reversedBillIds.has(billId),
-  );
-  if (writeOff) {
-    throw new ApiError(
-      'conflict',
-      `write-off ${writeOff.id} applies to the reversed bill ${writeOff.billId}`,
-    );
-  }
-}
-
 export const ledgerRules: ConsistencyRule[] = [
   checkEntryShapes,
-  checkWriteOffCap,
   checkPartyLocks,
   checkReversals,
-  checkWriteOffsOnReversedBills,
 ];

@@ -1,4 +1,5 @@
 import {ApiError} from '../../errors.js';
+import type {EntityRecord} from '../../schemas/entities/index.js';
 import type {StagedMutation} from '../sync/stagedMutation.js';
 import {assertConsistent, requireLock, sumBy} from './rule.js';
 
@@ -12,24 +13,27 @@ export async function checkReturnPayouts(
   for (const returnId of new Set(
     payouts.flatMap(entry => entry.documentId ?? []),
   )) {
-    const {partyId, sourceId, refundAmount} = requireLock(
+    const {partyId, refundAmount} = requireLock(
       staged,
       'goodsReturn',
       returnId,
     ).after;
     const entries = payouts.filter(entry => entry.documentId === returnId);
+    const storedEntries = await staged.queryTable<
+      EntityRecord<'ledgerEntry'>[]
+    >('ledgerEntry', rows => rows.where({documentId: returnId}));
+    const billId = storedEntries.find(entry => entry.kind === 'return')?.billId;
     assertConsistent(
       entries.every(
-        entry => entry.partyId === partyId && entry.billId === sourceId,
+        entry => entry.partyId === partyId && entry.billId === billId,
       ),
-      `payouts of goodsReturn ${returnId} must have partyId ${partyId} and billId ${sourceId}`,
+      `payouts of goodsReturn ${returnId} must have partyId ${partyId} and billId ${billId}`,
     );
-    const storedEntries: {amount: number}[] = await staged.queryTable(
-      'ledgerEntry',
-      rows =>
-        rows.where({kind: 'payout', documentId: returnId}).select('amount'),
-    );
-    const limit = refundAmount - sumBy(storedEntries, entry => entry.amount);
+    const limit =
+      refundAmount -
+      sumBy(storedEntries, entry =>
+        entry.kind === 'payout' ? entry.amount : 0,
+      );
     const requested = sumBy(entries, entry => entry.amount);
     if (requested > limit) {
       throw new ApiError(
