@@ -56,13 +56,17 @@ export function getStockQuantity(
   );
 }
 
-/** Finds the unnumbered batch that holds goods of `colour` sold before their receipt. */
+/** Finds the batch that holds goods of `colour` sold before their receipt: the one with `batchNumber`, else the unnumbered one. */
 export function findBackorderBatch(
   batches: BatchStock[],
   colour: string,
+  batchNumber: string = '',
 ): BatchStock | undefined {
-  return batches.find(
-    batch =>
-      batch.colour === colour && batch.batchNumber === '' && batch.quantity < 0,
+  const negativeBatches = batches.filter(
+    batch => batch.colour === colour && batch.quantity < 0,
+  );
+  return (
+    negativeBatches.find(batch => batch.batchNumber === batchNumber) ??
+    negativeBatches.find(batch => batch.batchNumber === '')
   );
 }

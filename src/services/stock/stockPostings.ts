@@ -169,6 +169,7 @@ export async function buildInboundPosting(
       batch => !earlierPostings.some(posting => posting.batchId === batch.id),
     ),
     colour,
+    batchNumber,
   );
   const batchId = line.batchId ?? backorderBatch?.id ?? createId();
 
