@@ -1,4 +1,4 @@
-import * as Sentry from '@sentry/react-native';
+import {captureException, init as initSentry} from '@sentry/react-native';
 import type {CrashReporter} from '../crashReporter';
 import {scrubErrorEvent} from './scrubErrorEvent';
 
@@ -7,7 +7,7 @@ export function createNativeCrashReporter(
   dsn: string | undefined,
 ): CrashReporter {
   if (dsn) {
-    Sentry.init({
+    initSentry({
       dsn,
       beforeSend: (event, hint) =>
         scrubErrorEvent(event, hint.originalException),
@@ -23,7 +23,7 @@ export function createNativeCrashReporter(
   }
   return {
     reportError(error) {
-      Sentry.captureException(error);
+      captureException(error);
     },
   };
 }
