@@ -12,6 +12,7 @@ export function createNodeSqliteDriver(directory?: string): SqliteDriver {
       );
       database.pragma('journal_mode = wal');
       database.pragma('synchronous = full');
+      database.pragma('temp_store = memory');
       return {
         async execute(sql, parameters = []) {
           const statement = database.prepare<unknown[], unknown[]>(sql);

@@ -17,6 +17,9 @@ export async function insertRows(
   rows: readonly object[],
   onConflict: 'abort' | 'ignore' | 'replace' = 'abort',
 ): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
   const columns = Object.entries(getTableColumns(table));
   const columnNames = columns.map(([field]) => `"${toSnakeCase(field)}"`);
   const rowPlaceholders = `(${columns.map(() => '?').join(',')})`;

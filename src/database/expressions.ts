@@ -1,11 +1,23 @@
-import {type SQL, type SQLWrapper, and, between, eq, sql} from 'drizzle-orm';
+import {
+  type Placeholder,
+  type SQL,
+  type SQLWrapper,
+  and,
+  between,
+  eq,
+  sql,
+} from 'drizzle-orm';
 import type {DateRange} from '../domain/dates';
 import {parseSearchTerms} from '../domain/search';
 import {searchTextTable} from './schema/caches';
 
 /** Like `inArray`, with one bound parameter however many `values` there are. */
-export function isAnyOf(column: SQLWrapper, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isAnyOf(
+  column: SQLWrapper,
+  values: readonly string[] | Placeholder,
+): SQL {
+  const json = sql.param(values, {mapToDriverValue: JSON.stringify});
+  return sql`${column} in (select value from json_each(${json}))`;
 }
 
 export function isInDateRange(

@@ -8,6 +8,12 @@ import type {Reader, Transaction} from './transaction';
 
 type CommitListener = (writtenTables: string[]) => void;
 
+/** A page cache of up to 64 MB instead of 2 MB, and a checkpoint after 16 MB of log instead of 4 MB. */
+export const CONNECTION_PRAGMAS = [
+  'pragma cache_size = -64000',
+  'pragma wal_autocheckpoint = 4000',
+];
+
 function createReader(driverConnection: SqliteConnection): Reader {
   const executedStatements = new Set<string>();
   const connection: SqliteConnection = {
@@ -40,6 +46,9 @@ export class LocalDatabase {
   }
 
   static async open(connection: SqliteConnection): Promise<LocalDatabase> {
+    for (const pragma of CONNECTION_PRAGMAS) {
+      await connection.execute(pragma);
+    }
     const database = new LocalDatabase(connection);
     await database.write(async transaction => {
       await installCaches(transaction, await migrateSchema(connection));

@@ -1,4 +1,6 @@
 import {eq} from 'drizzle-orm';
+import {insertRows} from './bulkInsert';
+import {type Parameter, prepareStatement} from './preparedStatement';
 import {localStateTable} from './schema/local';
 import type {Reader, Transaction} from './transaction';
 
@@ -8,24 +10,20 @@ export interface LocalValue<Value> {
   write(transaction: Transaction, value: Value): Promise<void>;
 }
 
+const selectValue = prepareStatement((db, key: Parameter<string>) =>
+  db.select().from(localStateTable).where(eq(localStateTable.key, key)),
+);
+
 export function defineLocalValue<Value>(
   key: string,
   defaultValue: Value,
 ): LocalValue<Value> {
   return {
-    async read({db}) {
-      const row = await db
-        .select()
-        .from(localStateTable)
-        .where(eq(localStateTable.key, key))
-        .get();
+    async read(reader) {
+      const [row] = await selectValue(reader, key);
       return row ? (row.value as Value) : defaultValue;
     },
-    async write({db}, value) {
-      await db
-        .insert(localStateTable)
-        .values({key, value})
-        .onConflictDoUpdate({target: localStateTable.key, set: {value}});
-    },
+    write: (transaction, value) =>
+      insertRows(transaction, localStateTable, [{key, value}], 'replace'),
   };
 }

@@ -1,33 +1,39 @@
-import {eq} from 'drizzle-orm';
 import type {SQLiteTable} from 'drizzle-orm/sqlite-core';
 import {AppError} from '../domain/errors';
 import {type EntityName, type EntityRecord, entityTables} from './entities';
 import {isAnyOf} from './expressions';
+import {type Parameter, prepareStatement} from './preparedStatement';
 import type {Reader} from './transaction';
 
+const SELECTIONS_BY_ENTITY = Object.fromEntries(
+  Object.entries(entityTables).map(([entity, table]) => [
+    entity,
+    prepareStatement((db, ids: Parameter<readonly string[]>) =>
+      db
+        .select()
+        .from(table as SQLiteTable)
+        .where(isAnyOf(table.id, ids)),
+    ),
+  ]),
+);
+
 export async function listRecordsById<Name extends EntityName>(
-  {db}: Reader,
+  reader: Reader,
   entity: Name,
   ids: readonly string[],
 ): Promise<EntityRecord<Name>[]> {
-  const table: SQLiteTable = entityTables[entity];
-  return (await db
-    .select()
-    .from(table)
-    .where(isAnyOf(entityTables[entity].id, ids))) as EntityRecord<Name>[];
+  return (await SELECTIONS_BY_ENTITY[entity](
+    reader,
+    ids,
+  )) as EntityRecord<Name>[];
 }
 
 export async function findRecord<Name extends EntityName>(
-  {db}: Reader,
+  reader: Reader,
   entity: Name,
   id: string,
 ): Promise<EntityRecord<Name> | undefined> {
-  const table: SQLiteTable = entityTables[entity];
-  return (await db
-    .select()
-    .from(table)
-    .where(eq(entityTables[entity].id, id))
-    .get()) as EntityRecord<Name> | undefined;
+  return (await listRecordsById(reader, entity, [id])).at(0);
 }
 
 /** Like `findRecord`, but throws `notFound`. */

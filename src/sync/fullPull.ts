@@ -1,6 +1,6 @@
 // The events after which the phone pulls the whole shop again.
 import {getTableColumns, ne} from 'drizzle-orm';
-import {rebuildCaches} from '../database/caches';
+import {dropCacheTriggers, rebuildCaches} from '../database/caches';
 import {entityTables} from '../database/entities';
 import {defineLocalValue} from '../database/localState';
 import {auditEntryTable, outboxTable} from '../database/schema/local';
@@ -23,6 +23,7 @@ export async function clearRecords(
   {onProgress}: SyncContext,
 ): Promise<void> {
   onProgress?.({isRestored: false, pulledRatio: 0});
+  await dropCacheTriggers(transaction);
   for (const table of [...Object.values(entityTables), auditEntryTable]) {
     await transaction.db.delete(table);
   }

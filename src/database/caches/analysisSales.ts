@@ -3,25 +3,25 @@ import type {Transaction} from '../transaction';
 const WITH_DOCUMENTS = 'with document(id) as (select value from json_each(?))';
 
 const INSERT_PRODUCT_SALES = `${WITH_DOCUMENTS},
-  part(document_id, business_date, product_id, batch_id, quantity, net_sales, cost_of_sales) as (
-    select sales_order.id, business_date, product_id, batch_id, stock_quantity, net_amount, 0
+  part(document_id, customer_id, business_date, product_id, batch_id, quantity, net_sales, cost_of_sales) as (
+    select sales_order.id, customer_id, business_date, product_id, batch_id, stock_quantity, net_amount, 0
     from sales_order cross join sales_line
     where sales_order.id in document and order_id = sales_order.id
     union all
-    select sales_order.id, void_date, product_id, batch_id, -stock_quantity, -net_amount, 0
+    select sales_order.id, null, void_date, product_id, batch_id, -stock_quantity, -net_amount, 0
     from sales_order cross join sales_line
     where sales_order.id in document and order_id = sales_order.id and void_date is not null
     union all
-    select goods_return.id, business_date, product_id, batch_id, -stock_quantity, -amount, 0
+    select goods_return.id, null, business_date, product_id, batch_id, -stock_quantity, -amount, 0
     from goods_return cross join return_line
     where goods_return.id in document and return_id = goods_return.id and goods_return.kind = 'sales'
     union all
-    select move.document_id, move.business_date, move.product_id, move.batch_id, 0, 0, -value
+    select move.document_id, null, move.business_date, move.product_id, move.batch_id, 0, 0, -value
     from stock_move move cross join move_value
     where move.document_id in document and move_id = move.id and move.document_type in ('salesOrder', 'salesReturn')
   )
-  insert into product_sales (document_id, business_date, product_id, batch_id, quantity, net_sales, cost_of_sales)
-  select document_id, business_date, product_id, batch_id, sum(quantity), sum(net_sales), sum(cost_of_sales)
+  insert into product_sales (document_id, customer_id, business_date, product_id, batch_id, quantity, net_sales, cost_of_sales)
+  select document_id, max(customer_id), business_date, product_id, batch_id, sum(quantity), sum(net_sales), sum(cost_of_sales)
   from part
   group by document_id, business_date, batch_id`;
 

@@ -1,45 +1,52 @@
-import {and, desc, eq, gt, isNotNull, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, sql} from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
+import type {BusinessDate} from '../../domain/dates';
 import type {Money} from '../../domain/numbers';
 import {insertRows} from '../bulkInsert';
 import {isAnyOf, sumOrZero} from '../expressions';
+import {type Parameter, prepareStatement} from '../preparedStatement';
 import {openBillTable, partyBalanceTable} from '../schema/caches';
 import {ledgerEntryTable} from '../schema/ledger';
 import {salesDraftTable} from '../schema/sales';
-import type {Reader} from '../transaction';
+import type {Reader, Transaction} from '../transaction';
 import type {CacheDefinition} from './definition';
+import {deleteRows} from './deleteRows';
 
 type PartyBalance = typeof partyBalanceTable.$inferSelect;
 type OpenBill = typeof openBillTable.$inferSelect;
+type BillPosition = Pick<OpenBill, 'businessDate' | 'entryId'>;
 
 /** The newest bills usually explain the whole debt, and then the rest are not read. */
-const BILL_COUNT_BY_PASS = [100, 1_000_000_000];
-const NEWEST_FIRST = [
-  desc(ledgerEntryTable.businessDate),
-  desc(ledgerEntryTable.id),
-];
+const FIRST_BILL_COUNT = 20;
+const AFTER_ALL_BILLS: BillPosition = {businessDate: '9999-99-99', entryId: ''};
+
+const selectDraftPayments = prepareStatement(
+  (db, partyIds: Parameter<string[]>) =>
+    db
+      .select({
+        partyId: salesDraftTable.customerId,
+        amount: sumOrZero(ledgerEntryTable.amount),
+      })
+      .from(salesDraftTable)
+      .crossJoin(ledgerEntryTable)
+      .where(
+        and(
+          eq(salesDraftTable.state, 'open'),
+          isAnyOf(salesDraftTable.customerId, partyIds),
+          eq(ledgerEntryTable.billId, salesDraftTable.id),
+          // The unary plus keeps SQLite on the bill index instead of the party's whole ledger.
+          sql`+${ledgerEntryTable.partyId} = ${salesDraftTable.customerId}`,
+        ),
+      )
+      .groupBy(salesDraftTable.customerId),
+);
 
 /** A deposit waits for its open draft, and settles no other bill meanwhile. */
 export async function sumWaitingDeposits(
-  {db}: Reader,
+  reader: Reader,
   partyIds: string[],
 ): Promise<Map<string | null, Money>> {
-  const rows = await db
-    .select({
-      partyId: salesDraftTable.customerId,
-      amount: sumOrZero(ledgerEntryTable.amount),
-    })
-    .from(salesDraftTable)
-    .crossJoin(ledgerEntryTable)
-    .where(
-      and(
-        eq(salesDraftTable.state, 'open'),
-        isAnyOf(salesDraftTable.customerId, partyIds),
-        eq(ledgerEntryTable.billId, salesDraftTable.id),
-        // The unary plus keeps SQLite on the bill index instead of the party's whole ledger.
-        sql`+${ledgerEntryTable.partyId} = ${salesDraftTable.customerId}`,
-      ),
-    )
-    .groupBy(salesDraftTable.customerId);
+  const rows = await selectDraftPayments(reader, partyIds);
   return new Map(rows.map(row => [row.partyId, Math.max(0, -row.amount)]));
 }
 
@@ -61,7 +68,7 @@ async function buildResidualBill(
         gt(ledgerEntryTable.amount, 0),
       ),
     )
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(desc(ledgerEntryTable.businessDate), desc(ledgerEntryTable.id))
     .limit(1);
   return {
     billId: `residual-${partyId}`,
@@ -74,39 +81,31 @@ async function buildResidualBill(
   };
 }
 
-/** Of the party's newest `billCount` bills, lists those that their own credits have not settled, newest first. */
-function listUnsettledBills(
-  {db}: Reader,
-  partyId: string,
+/** Lists the party's next `billCount` bills before `newerBill`, newest first, each net of its own credits. */
+async function listBills(
+  {connection}: Reader,
+  {partyId, partyType}: PartyBalance,
   billCount: number,
-): Promise<Omit<OpenBill, 'partyId' | 'partyType'>[]> {
-  const bills = db
-    .select({
-      billId: sql<string>`${ledgerEntryTable.billId}`.as('bill_id'),
-      entryId: ledgerEntryTable.id,
-      businessDate: ledgerEntryTable.businessDate,
-      dueDate: sql<string>`${ledgerEntryTable.dueDate}`.as('due_date'),
-      openAmount:
-        sql<Money>`(select sum(named.amount) from ledger_entry named where named.bill_id = ledger_entry.bill_id and +named.party_id = ledger_entry.party_id)`.as(
-          'open_amount',
-        ),
-    })
-    .from(ledgerEntryTable)
-    .where(
-      and(
-        eq(ledgerEntryTable.partyId, partyId),
-        isNotNull(ledgerEntryTable.dueDate),
-        isNotNull(ledgerEntryTable.billId),
-      ),
-    )
-    .orderBy(...NEWEST_FIRST)
-    .limit(billCount)
-    .as('bills');
-  return db
-    .select()
-    .from(bills)
-    .where(gt(bills.openAmount, 0))
-    .orderBy(desc(bills.businessDate), desc(bills.entryId));
+  newerBill: BillPosition,
+): Promise<OpenBill[]> {
+  const rows = (await connection.execute(
+    `select bill_id, id, business_date, due_date,
+            (select sum(named.amount) from ledger_entry named
+             where named.bill_id = bill.bill_id and named.party_id = bill.party_id)
+     from ledger_entry bill
+     where party_id = ? and (business_date, id) < (?, ?) and due_date is not null and bill_id is not null
+     order by business_date desc, id desc limit ?`,
+    [partyId, newerBill.businessDate, newerBill.entryId, billCount],
+  )) as [string, string, BusinessDate, BusinessDate, Money][];
+  return rows.map(([billId, entryId, businessDate, dueDate, openAmount]) => ({
+    billId,
+    partyId,
+    partyType,
+    entryId,
+    businessDate,
+    dueDate,
+    openAmount,
+  }));
 }
 
 /**
@@ -118,18 +117,25 @@ async function listOpenBills(
   party: PartyBalance,
   totalOpenAmount: Money,
 ): Promise<OpenBill[]> {
-  const {partyId, partyType} = party;
   const openBills = new Map<string, OpenBill>();
   let remainingAmount = totalOpenAmount;
-  for (const billCount of BILL_COUNT_BY_PASS) {
-    const bills =
-      remainingAmount > 0
-        ? await listUnsettledBills(reader, partyId, billCount)
-        : [];
+  let position: BillPosition | undefined = AFTER_ALL_BILLS;
+  for (
+    let billCount = FIRST_BILL_COUNT;
+    position && remainingAmount > 0;
+    billCount *= 2
+  ) {
+    const bills: OpenBill[] = await listBills(
+      reader,
+      party,
+      billCount,
+      position,
+    );
+    position = bills.at(billCount - 1);
     for (const bill of bills) {
       const openAmount = Math.min(bill.openAmount, remainingAmount);
       if (openAmount > 0 && !openBills.has(bill.billId)) {
-        openBills.set(bill.billId, {...bill, partyId, partyType, openAmount});
+        openBills.set(bill.billId, {...bill, openAmount});
         remainingAmount -= openAmount;
       }
     }
@@ -142,43 +148,71 @@ async function listOpenBills(
     : [...openBills.values()];
 }
 
+const insertBalances = prepareStatement((db, partyIds: Parameter<string[]>) =>
+  db
+    .insert(partyBalanceTable)
+    .select(
+      db
+        .select({
+          partyId: ledgerEntryTable.partyId,
+          partyType: ledgerEntryTable.partyType,
+          balance: sumOrZero(ledgerEntryTable.amount).as('balance'),
+        })
+        .from(ledgerEntryTable)
+        .where(isAnyOf(ledgerEntryTable.partyId, partyIds))
+        .groupBy(ledgerEntryTable.partyId),
+    )
+    .returning(),
+);
+
+const selectOpenBills = prepareStatement((db, partyIds: Parameter<string[]>) =>
+  db
+    .select()
+    .from(openBillTable)
+    .where(isAnyOf(openBillTable.partyId, partyIds)),
+);
+
+/** Writes only the rows that differ. An entry changes few of its party's open bills. */
+async function replaceOpenBills(
+  transaction: Transaction,
+  partyIds: string[],
+  bills: OpenBill[],
+): Promise<void> {
+  const changedBills = new Map(bills.map(bill => [bill.billId, bill]));
+  const outdatedIds: string[] = [];
+  for (const storedBill of await selectOpenBills(transaction, partyIds)) {
+    if (isEqual(storedBill, changedBills.get(storedBill.billId))) {
+      changedBills.delete(storedBill.billId);
+    } else {
+      outdatedIds.push(storedBill.billId);
+    }
+  }
+  await deleteRows(transaction, openBillTable.billId, outdatedIds);
+  await insertRows(
+    transaction,
+    openBillTable,
+    [...changedBills.values()],
+    'replace',
+  );
+}
+
 export const balanceCache: CacheDefinition = {
   name: 'balance',
   revision: 1,
   tables: [partyBalanceTable, openBillTable],
   keyColumns: [ledgerEntryTable.partyId, salesDraftTable.customerId],
   async refresh(transaction, partyIds) {
-    const {db} = transaction;
-    await db
-      .delete(partyBalanceTable)
-      .where(isAnyOf(partyBalanceTable.partyId, partyIds));
-    await db
-      .delete(openBillTable)
-      .where(isAnyOf(openBillTable.partyId, partyIds));
-    const parties = await db
-      .insert(partyBalanceTable)
-      .select(
-        db
-          .select({
-            partyId: ledgerEntryTable.partyId,
-            partyType: ledgerEntryTable.partyType,
-            balance: sumOrZero(ledgerEntryTable.amount).as('balance'),
-          })
-          .from(ledgerEntryTable)
-          .where(isAnyOf(ledgerEntryTable.partyId, partyIds))
-          .groupBy(ledgerEntryTable.partyId),
-      )
-      .returning();
+    await deleteRows(transaction, partyBalanceTable.partyId, partyIds);
+    const parties = await insertBalances(transaction, partyIds);
     const deposits = await sumWaitingDeposits(transaction, partyIds);
+    const billsByParty: OpenBill[][] = [];
     for (const party of parties) {
       const totalOpenAmount =
         party.balance + (deposits.get(party.partyId) ?? 0);
-      await insertRows(
-        transaction,
-        openBillTable,
+      billsByParty.push(
         await listOpenBills(transaction, party, totalOpenAmount),
-        'replace',
       );
     }
+    await replaceOpenBills(transaction, partyIds, billsByParty.flat());
   },
 };

@@ -1,31 +1,26 @@
 import {type SQL, and, between, eq, isNotNull, ne, or, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/sqlite-core';
 import {isAnyOf} from '../expressions';
+import {type Parameter, prepareStatement} from '../preparedStatement';
 import {
   dailyCashTable,
   ledgerEntryTable,
   similarPaymentTable,
 } from '../schema/ledger';
-import type {Transaction} from '../transaction';
 import type {CacheDefinition} from './definition';
+import {deleteRows} from './deleteRows';
 
 /** Payments that are more days apart than this are not similar. */
 const SIMILAR_DAY_COUNT = 2;
 
-async function refreshDailyCash(
-  {db}: Transaction,
-  dates: string[],
-): Promise<void> {
+const insertDailyCash = prepareStatement((db, dates: Parameter<string[]>) => {
   const {businessDate, cashAmount, kind, reversesId} = ledgerEntryTable;
   const paymentMethod = sql`coalesce(${ledgerEntryTable.paymentMethod}, 'other')`;
   const isOpening = sql`${kind} = 'openingCash'`;
   const isInflow = sql`(${cashAmount} > 0) = (${reversesId} is null)`;
   const sumCash = (condition: SQL): SQL =>
     sql`sum(iif(${condition}, ${cashAmount}, 0))`;
-  await db
-    .delete(dailyCashTable)
-    .where(isAnyOf(dailyCashTable.businessDate, dates));
-  await db.insert(dailyCashTable).select(
+  return db.insert(dailyCashTable).select(
     db
       .select({
         businessDate,
@@ -40,59 +35,63 @@ async function refreshDailyCash(
       .where(and(isAnyOf(businessDate, dates), ne(cashAmount, 0)))
       .groupBy(businessDate, paymentMethod),
   );
-}
+});
+
+const deleteSimilarPayments = prepareStatement(
+  (db, dates: Parameter<string[]>) =>
+    db
+      .delete(similarPaymentTable)
+      .where(
+        or(
+          isAnyOf(similarPaymentTable.earlierDate, dates),
+          isAnyOf(similarPaymentTable.laterDate, dates),
+        ),
+      ),
+);
 
 /** Only receipts and payments have a `deviceCode`, so no other entry is paired. */
-async function refreshSimilarPayments(
-  {db}: Transaction,
-  dates: string[],
-): Promise<void> {
-  const entry = ledgerEntryTable;
-  const other = alias(ledgerEntryTable, 'other');
-  const shiftDate = (dayCount: number): SQL =>
-    sql`date(${entry.businessDate}, ${`${dayCount} days`})`;
-  await db
-    .delete(similarPaymentTable)
-    .where(
-      or(
-        isAnyOf(similarPaymentTable.earlierDate, dates),
-        isAnyOf(similarPaymentTable.laterDate, dates),
-      ),
-    );
-  await db
-    .insert(similarPaymentTable)
-    .select(
-      db
-        .select({
-          firstEntryId: sql`min(${entry.id}, ${other.id})`.as('first_id'),
-          secondEntryId: sql`max(${entry.id}, ${other.id})`.as('second_id'),
-          earlierDate:
-            sql`min(${entry.businessDate}, ${other.businessDate})`.as(
-              'earlier_date',
+const insertSimilarPayments = prepareStatement(
+  (db, dates: Parameter<string[]>) => {
+    const entry = ledgerEntryTable;
+    const other = alias(ledgerEntryTable, 'other');
+    const shiftDate = (dayCount: number): SQL =>
+      sql`date(${entry.businessDate}, ${`${dayCount} days`})`;
+    return db
+      .insert(similarPaymentTable)
+      .select(
+        db
+          .select({
+            firstEntryId: sql`min(${entry.id}, ${other.id})`.as('first_id'),
+            secondEntryId: sql`max(${entry.id}, ${other.id})`.as('second_id'),
+            earlierDate:
+              sql`min(${entry.businessDate}, ${other.businessDate})`.as(
+                'earlier_date',
+              ),
+            laterDate:
+              sql`max(${entry.businessDate}, ${other.businessDate})`.as(
+                'later_date',
+              ),
+          })
+          .from(entry)
+          .crossJoin(other)
+          .where(
+            and(
+              isAnyOf(entry.businessDate, dates),
+              isNotNull(entry.deviceCode),
+              eq(other.partyId, entry.partyId),
+              between(
+                other.businessDate,
+                shiftDate(-SIMILAR_DAY_COUNT),
+                shiftDate(SIMILAR_DAY_COUNT),
+              ),
+              eq(other.amount, entry.amount),
+              ne(other.deviceCode, entry.deviceCode),
             ),
-          laterDate: sql`max(${entry.businessDate}, ${other.businessDate})`.as(
-            'later_date',
           ),
-        })
-        .from(entry)
-        .crossJoin(other)
-        .where(
-          and(
-            isAnyOf(entry.businessDate, dates),
-            isNotNull(entry.deviceCode),
-            eq(other.partyId, entry.partyId),
-            between(
-              other.businessDate,
-              shiftDate(-SIMILAR_DAY_COUNT),
-              shiftDate(SIMILAR_DAY_COUNT),
-            ),
-            eq(other.amount, entry.amount),
-            ne(other.deviceCode, entry.deviceCode),
-          ),
-        ),
-    )
-    .onConflictDoNothing();
-}
+      )
+      .onConflictDoNothing();
+  },
+);
 
 export const cashCache: CacheDefinition = {
   name: 'cash',
@@ -100,7 +99,9 @@ export const cashCache: CacheDefinition = {
   tables: [dailyCashTable, similarPaymentTable],
   keyColumns: [ledgerEntryTable.businessDate],
   async refresh(transaction, dates) {
-    await refreshDailyCash(transaction, dates);
-    await refreshSimilarPayments(transaction, dates);
+    await deleteRows(transaction, dailyCashTable.businessDate, dates);
+    await insertDailyCash(transaction, dates);
+    await deleteSimilarPayments(transaction, dates);
+    await insertSimilarPayments(transaction, dates);
   },
 };

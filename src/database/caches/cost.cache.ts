@@ -1,6 +1,5 @@
 // Batches and processing orders mark each other stale until no value changes. docs/cost.md gives the rules.
 import {and, sql} from 'drizzle-orm';
-import {splitIntoChunks} from '../../utils/collections';
 import {isAnyOf} from '../expressions';
 import {productTable} from '../schema/catalogue';
 import {
@@ -20,9 +19,6 @@ import {revalueBatches} from './costOfBatches';
 import {revalueProcessingOrders} from './costOfProcessing';
 import type {CacheDefinition} from './definition';
 import {processingProgressCache} from './processing.cache';
-
-/** Bounds the memory and the task length of a rebuild. */
-const KEYS_PER_CHUNK = 200;
 
 /** Lists the processing orders, deleted ones included, that any of `documentIds` is or belongs to. */
 async function listAffectedOrderIds(
@@ -75,11 +71,7 @@ const batchCostCache: CacheDefinition = {
     returnLineTable.batchId,
     outputCostTable.batchId,
   ],
-  async refresh(transaction, batchIds) {
-    for (const chunk of splitIntoChunks(batchIds, KEYS_PER_CHUNK)) {
-      await revalueBatches(transaction, chunk);
-    }
-  },
+  refresh: revalueBatches,
 };
 
 const processingCostCache: CacheDefinition = {
@@ -89,8 +81,8 @@ const processingCostCache: CacheDefinition = {
   keyColumns: [processingProgressTable.orderId, ledgerEntryTable.documentId],
   async refresh(transaction, documentIds) {
     const orderIds = await listAffectedOrderIds(transaction, documentIds);
-    for (const chunk of splitIntoChunks(orderIds, KEYS_PER_CHUNK)) {
-      await revalueProcessingOrders(transaction, chunk);
+    if (orderIds.length > 0) {
+      await revalueProcessingOrders(transaction, orderIds);
     }
   },
 };

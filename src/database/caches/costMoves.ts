@@ -73,7 +73,18 @@ export async function writeMoveValues(
 export async function deleteOrphanedValues(
   {connection}: Transaction,
   batchIds: string[],
+  existingMoves: StoredMove[],
 ): Promise<string[]> {
+  const [[valueCount]] = await connection.execute(
+    'select count(*) from move_value where batch_id in (select value from json_each(?))',
+    [JSON.stringify(batchIds)],
+  );
+  if (
+    valueCount ===
+    existingMoves.filter(move => move.storedValue !== null).length
+  ) {
+    return [];
+  }
   const rows = await connection.execute(
     `delete from move_value
     where batch_id in (select value from json_each(?))

@@ -1,6 +1,5 @@
 import type {Money} from '../../domain/numbers';
 import {insertRows} from '../bulkInsert';
-import {isAnyOf} from '../expressions';
 import {
   type StockLoss,
   batchCostTable,
@@ -15,23 +14,18 @@ import {
   listInputOrderIds,
   valueBatchSources,
 } from './costSources';
+import {deleteRows} from './deleteRows';
 
 /** Deletes the costs of the `batchIds` that no longer exist, and the losses of them all. */
 async function deleteOutdatedRows(
-  {db}: Transaction,
+  transaction: Transaction,
   batchIds: string[],
   batches: BatchSources[],
 ): Promise<void> {
   const existingIds = new Set(batches.map(batch => batch.batchId));
   const deletedIds = batchIds.filter(batchId => !existingIds.has(batchId));
-  if (deletedIds.length > 0) {
-    await db
-      .delete(batchCostTable)
-      .where(isAnyOf(batchCostTable.batchId, deletedIds));
-  }
-  await db
-    .delete(stockLossTable)
-    .where(isAnyOf(stockLossTable.sourceId, batchIds));
+  await deleteRows(transaction, batchCostTable.batchId, deletedIds);
+  await deleteRows(transaction, stockLossTable.sourceId, batchIds);
 }
 
 /** Writes the rows whose value changed, and marks the processing orders whose input that affects. */
@@ -39,8 +33,12 @@ export async function revalueBatches(
   transaction: Transaction,
   batchIds: string[],
 ): Promise<void> {
-  const staleOrderIds = await deleteOrphanedValues(transaction, batchIds);
   const batches = await listBatchSources(transaction, batchIds);
+  const staleOrderIds = await deleteOrphanedValues(
+    transaction,
+    batchIds,
+    batches.flatMap(batch => batch.moves),
+  );
   const changedValues: [string, Money][] = [];
   const changedCosts: (typeof batchCostTable.$inferSelect)[] = [];
   const losses: StockLoss[] = [];

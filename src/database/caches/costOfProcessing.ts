@@ -31,6 +31,7 @@ import {stockMoveTable} from '../schema/stock';
 import type {Reader, Transaction} from '../transaction';
 import {BATCH_COST_CACHE, listDownstreamBatches, markStale} from './costGraph';
 import {type OutputLine, getOutputLines} from './processing.cache';
+import {deleteRows} from './deleteRows';
 
 /** Everything that one processing order's cost depends on. */
 interface OrderSources {
@@ -197,19 +198,12 @@ export async function revalueProcessingOrders(
   transaction: Transaction,
   orderIds: string[],
 ): Promise<void> {
-  const {db} = transaction;
   const valuations = (await listOrderSources(transaction, orderIds)).map(
     valueOrder,
   );
-  await db
-    .delete(processingCostTable)
-    .where(isAnyOf(processingCostTable.orderId, orderIds));
-  await db
-    .delete(outputCostTable)
-    .where(isAnyOf(outputCostTable.orderId, orderIds));
-  await db
-    .delete(stockLossTable)
-    .where(isAnyOf(stockLossTable.sourceId, orderIds));
+  await deleteRows(transaction, processingCostTable.orderId, orderIds);
+  await deleteRows(transaction, outputCostTable.orderId, orderIds);
+  await deleteRows(transaction, stockLossTable.sourceId, orderIds);
   await insertRows(
     transaction,
     processingCostTable,

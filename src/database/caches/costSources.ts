@@ -14,6 +14,7 @@ import {
 import {sumQuantities} from '../../domain/stockAllocation';
 import {groupBy, removeDuplicates, sumBy} from '../../utils/collections';
 import {isAnyOf} from '../expressions';
+import {type Parameter, prepareStatement} from '../preparedStatement';
 import {productTable} from '../schema/catalogue';
 import {
   type OutputCost,
@@ -56,12 +57,8 @@ function groupByBatch<Row extends {batchId: string}>(
   return groupBy(rows, row => row.batchId);
 }
 
-export async function listBatchSources(
-  reader: Reader,
-  batchIds: string[],
-): Promise<BatchSources[]> {
-  const {db} = reader;
-  const batches = await db
+const selectBatches = prepareStatement((db, batchIds: Parameter<string[]>) =>
+  db
     .select({
       batchId: batchTable.id,
       productId: batchTable.productId,
@@ -76,20 +73,32 @@ export async function listBatchSources(
     .from(batchTable)
     .leftJoin(productTable, eq(productTable.id, batchTable.productId))
     .leftJoin(batchCostTable, eq(batchCostTable.batchId, batchTable.id))
-    .where(isAnyOf(batchTable.id, batchIds));
-  const moves = groupByBatch(await listStoredMoves(reader, batchIds));
-  const entries = groupByBatch(
-    await db
+    .where(isAnyOf(batchTable.id, batchIds)),
+);
+
+const selectCostEntries = prepareStatement(
+  (db, batchIds: Parameter<string[]>) =>
+    db
       .select()
       .from(costEntryTable)
       .where(isAnyOf(costEntryTable.batchId, batchIds)),
-  );
-  const outputs = groupByBatch(
-    await db
-      .select()
-      .from(outputCostTable)
-      .where(isAnyOf(outputCostTable.batchId, batchIds)),
-  );
+);
+
+const selectOutputs = prepareStatement((db, batchIds: Parameter<string[]>) =>
+  db
+    .select()
+    .from(outputCostTable)
+    .where(isAnyOf(outputCostTable.batchId, batchIds)),
+);
+
+export async function listBatchSources(
+  reader: Reader,
+  batchIds: string[],
+): Promise<BatchSources[]> {
+  const batches = await selectBatches(reader, batchIds);
+  const moves = groupByBatch(await listStoredMoves(reader, batchIds));
+  const entries = groupByBatch(await selectCostEntries(reader, batchIds));
+  const outputs = groupByBatch(await selectOutputs(reader, batchIds));
   const reachedBatches = groupByBatch(
     await listDownstreamBatches(
       reader,

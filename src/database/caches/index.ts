@@ -1,4 +1,4 @@
-import {eq, getTableName} from 'drizzle-orm';
+import {getTableName} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import {defineLocalValue} from '../localState';
 import {staleKeyTable} from '../schema/caches';
@@ -21,6 +21,9 @@ export const CACHES: CacheDefinition[] = [
   ...costCaches,
   ...analysisCaches,
 ];
+
+/** Bounds the memory and the task length of a rebuild. */
+const KEYS_PER_REFRESH = 50;
 
 const installedFingerprint = defineLocalValue('cacheFingerprint', '');
 
@@ -50,41 +53,55 @@ function buildTriggerStatements({
   );
 }
 
-async function findNextStaleCache({
-  db,
-}: Transaction): Promise<CacheDefinition | undefined> {
-  const staleCaches = await db
-    .selectDistinct({name: staleKeyTable.cacheName})
-    .from(staleKeyTable);
-  return CACHES.find(cache =>
-    staleCaches.some(({name}) => name === cache.name),
+/** Removes and returns some stale keys of the first of `CACHES` that has any. */
+async function takeStaleKeys({
+  connection,
+}: Transaction): Promise<{cache: CacheDefinition; keys: string[]} | undefined> {
+  const rows = await connection.execute(
+    `delete from stale_key where rowid in (
+       select rowid from stale_key
+       where cache_name = (
+         select (select cache_name from stale_key where cache_name = caches.value) as stale_name
+         from json_each(?) caches where stale_name is not null order by caches.key)
+       order by key limit ${KEYS_PER_REFRESH})
+     returning cache_name, key`,
+    [JSON.stringify(CACHES.map(cache => cache.name))],
   );
+  const cache = CACHES.find(({name}) => name === rows[0]?.[0]);
+  return cache && {cache, keys: rows.map(([, key]) => String(key))};
 }
 
 /** Recomputes the stale keys, including those that a recomputation marks in turn. */
 export async function refreshCaches(transaction: Transaction): Promise<void> {
-  for (
-    let cache = await findNextStaleCache(transaction);
-    cache;
-    cache = await findNextStaleCache(transaction)
-  ) {
-    const staleRows = await transaction.db
-      .delete(staleKeyTable)
-      .where(eq(staleKeyTable.cacheName, cache.name))
-      .returning({key: staleKeyTable.key});
-    await cache.refresh(
-      transaction,
-      staleRows.map(row => row.key),
-    );
+  let stale = await takeStaleKeys(transaction);
+  while (stale) {
+    await stale.cache.refresh(transaction, stale.keys);
+    stale = await takeStaleKeys(transaction);
   }
 }
 
+/** SQLite empties a table without triggers at once, instead of row by row. `rebuildCaches` must follow in `transaction`. */
+export async function dropCacheTriggers({
+  connection,
+}: Transaction): Promise<void> {
+  for (const [name] of await connection.execute(
+    "select name from sqlite_schema where type = 'trigger' and name glob 'cache_*'",
+  )) {
+    await connection.execute(`drop trigger ${name}`);
+  }
+}
+
+/** Recreates the triggers, and recomputes every key. */
 export async function rebuildCaches(transaction: Transaction): Promise<void> {
+  await dropCacheTriggers(transaction);
   for (const table of [
     ...CACHES.flatMap(cache => cache.tables),
     staleKeyTable,
   ]) {
     await transaction.db.delete(table);
+  }
+  for (const statement of keySources.flatMap(buildTriggerStatements)) {
+    await transaction.connection.execute(statement);
   }
   for (const {cacheName, table, column} of keySources) {
     await transaction.connection.execute(
@@ -94,7 +111,7 @@ export async function rebuildCaches(transaction: Transaction): Promise<void> {
   await refreshCaches(transaction);
 }
 
-/** Recreates the triggers and rebuilds the caches when the schema or a cache definition has changed. */
+/** Rebuilds the caches when the schema or a cache definition has changed. */
 export async function installCaches(
   transaction: Transaction,
   schemaVersion: number,
@@ -102,15 +119,6 @@ export async function installCaches(
   const fingerprint = JSON.stringify({schemaVersion, keySources});
   if ((await installedFingerprint.read(transaction)) === fingerprint) {
     return;
-  }
-  const {connection} = transaction;
-  for (const [name] of await connection.execute(
-    "select name from sqlite_schema where type = 'trigger' and name glob 'cache_*'",
-  )) {
-    await connection.execute(`drop trigger ${name}`);
-  }
-  for (const statement of keySources.flatMap(buildTriggerStatements)) {
-    await connection.execute(statement);
   }
   await rebuildCaches(transaction);
   await installedFingerprint.write(transaction, fingerprint);

@@ -10,6 +10,7 @@ import {
   receiptLineTable,
 } from '../schema/purchases';
 import type {CacheDefinition} from './definition';
+import {deleteRows} from './deleteRows';
 
 export const onOrderCache: CacheDefinition = {
   name: 'on_order',
@@ -18,9 +19,7 @@ export const onOrderCache: CacheDefinition = {
   keyColumns: [purchaseOrderTable.id, goodsReceiptTable.purchaseOrderId],
   async refresh(transaction, orderIds) {
     const {db} = transaction;
-    await db
-      .delete(onOrderLineTable)
-      .where(isAnyOf(onOrderLineTable.purchaseOrderId, orderIds));
+    await deleteRows(transaction, onOrderLineTable.purchaseOrderId, orderIds);
     const orders = await db
       .select({id: purchaseOrderTable.id, lines: purchaseOrderTable.lines})
       .from(purchaseOrderTable)

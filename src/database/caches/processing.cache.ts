@@ -13,6 +13,7 @@ import {
 import {goodsReturnTable, returnLineTable} from '../schema/returns';
 import type {Reader} from '../transaction';
 import type {CacheDefinition} from './definition';
+import {deleteRows} from './deleteRows';
 
 /** A lot of incoming goods, or with a negative quantity, a line of a processing return. */
 export interface OutputLine {
@@ -84,9 +85,7 @@ export const processingProgressCache: CacheDefinition = {
       .from(processingOrderTable)
       .where(isAnyOf(processingOrderTable.id, orderIds));
     const linesByOrder = await getOutputLines(transaction, orderIds);
-    await db
-      .delete(processingProgressTable)
-      .where(isAnyOf(processingProgressTable.orderId, orderIds));
+    await deleteRows(transaction, processingProgressTable.orderId, orderIds);
     await insertRows(
       transaction,
       processingProgressTable,

@@ -19,6 +19,11 @@ export const documentSalesTable = sqliteTable(
   },
   table => [
     index('document_sales_by_document').on(table.documentId),
+    index('document_sales_by_customer').on(
+      table.customerId,
+      table.businessDate,
+      table.netSales,
+    ),
     index('document_sales_by_business_date').on(
       table.businessDate,
       table.orderCount,
@@ -30,12 +35,29 @@ export const documentSalesTable = sqliteTable(
   ],
 );
 
+/** The sums of `document_sales` per day and salesperson. */
+export const dailySalesTable = sqliteTable(
+  'daily_sales',
+  {
+    businessDate: text().notNull(),
+    salespersonId: text(),
+    orderCount: integer().notNull(),
+    netSales: integer().notNull(),
+    /** What returns, and voids of earlier days' orders, took off `netSales`. */
+    reversedSales: integer().notNull(),
+    costOfSales: integer().notNull(),
+  },
+  table => [index('daily_sales_by_business_date').on(table.businessDate)],
+);
+
 /** `document_sales` per batch, after the order's discount and without its other charges. */
 export const productSalesTable = sqliteTable(
   'product_sales',
   {
     documentId: text().notNull(),
     businessDate: text().notNull(),
+    /** Set only on an order's own date, and null for a walk-in customer. */
+    customerId: text(),
     productId: text().notNull(),
     batchId: text().notNull(),
     /** In the product's unit. */
@@ -45,6 +67,11 @@ export const productSalesTable = sqliteTable(
   },
   table => [
     index('product_sales_by_document').on(table.documentId),
+    index('product_sales_by_customer').on(
+      table.customerId,
+      table.batchId,
+      table.businessDate,
+    ),
     index('product_sales_by_product').on(
       table.productId,
       table.businessDate,

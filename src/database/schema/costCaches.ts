@@ -30,6 +30,8 @@ export const moveValueTable = sqliteTable(
       table.businessDate,
       table.documentType,
       table.value,
+      table.productId,
+      table.quantity,
     ),
   ],
 );

@@ -44,13 +44,18 @@ export const ledgerEntryTable = sqliteTable(
     createdAt: integer().notNull(),
   },
   table => [
+    // With these two, a balance and its open bills are computed without reading the table.
     index('ledger_entry_by_party').on(
       table.partyId,
       table.businessDate,
       table.id,
       table.amount,
+      table.kind,
+      table.createdAt,
+      table.dueDate,
+      table.billId,
     ),
-    index('ledger_entry_by_bill').on(table.billId),
+    index('ledger_entry_by_bill').on(table.billId, table.partyId, table.amount),
     index('ledger_entry_by_document').on(table.documentId),
     index('ledger_entry_by_business_date').on(table.businessDate),
     index('ledger_entry_by_reversed_entry')

@@ -66,9 +66,21 @@ export const auditEntryTable = sqliteTable(
       table.occurredAt,
       table.sequence,
       table.userId,
-      table.entity,
-      table.status,
     ),
+    index('audit_entry_by_entity').on(
+      table.entity,
+      table.occurredAt,
+      table.sequence,
+    ),
+    index('audit_entry_by_entity_and_user').on(
+      table.entity,
+      table.userId,
+      table.occurredAt,
+      table.sequence,
+    ),
+    index('audit_entry_rejections_by_time')
+      .on(table.occurredAt, table.sequence)
+      .where(sql`status <> 200`),
     index('audit_entry_rejections')
       .on(table.userId, table.sequence)
       .where(sql`error is not null`),

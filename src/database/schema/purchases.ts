@@ -39,7 +39,13 @@ export const purchaseOrderTable = sqliteTable(
     createdAt: integer().notNull(),
   },
   table => [
-    index('purchase_order_by_business_date').on(table.businessDate, table.id),
+    index('purchase_order_by_business_date').on(
+      table.businessDate,
+      table.id,
+      table.state,
+      table.documentNumber,
+      table.supplierId,
+    ),
     index('purchase_order_by_supplier').on(
       table.supplierId,
       table.businessDate,
@@ -68,7 +74,13 @@ export const goodsReceiptTable = sqliteTable(
   },
   table => [
     index('goods_receipt_by_purchase_order').on(table.purchaseOrderId),
-    index('goods_receipt_by_business_date').on(table.businessDate, table.id),
+    index('goods_receipt_by_business_date').on(
+      table.businessDate,
+      table.id,
+      table.state,
+      table.documentNumber,
+      table.supplierId,
+    ),
   ],
 );
 export type GoodsReceipt = typeof goodsReceiptTable.$inferSelect;

@@ -90,10 +90,7 @@ export const salesLineTable = sqliteTable(
     netAmount: integer().notNull(),
     isSample: integer({mode: 'boolean'}).notNull().default(false),
   },
-  table => [
-    index('sales_line_by_order').on(table.orderId, table.productId),
-    index('sales_line_by_product').on(table.productId, table.orderId),
-  ],
+  table => [index('sales_line_by_order').on(table.orderId)],
 );
 export type SalesLine = typeof salesLineTable.$inferSelect;
 

@@ -42,7 +42,7 @@ export const statementTable = sqliteTable(
   },
   table => [
     index('statement_by_party').on(table.partyId, table.toDate),
-    index('statement_by_date').on(table.toDate),
+    index('statement_by_date').on(table.toDate, table.archived, table.partyId),
     index('statement_by_sign_state').on(table.signState, table.toDate),
   ],
 );

@@ -15,7 +15,14 @@ export const batchTable = sqliteTable(
     source: text({enum: ['purchase', 'processing', 'adjustment']}).notNull(),
     receivedDate: text().notNull(),
   },
-  table => [index('batch_by_product').on(table.productId, table.colour)],
+  table => [
+    index('batch_by_product').on(
+      table.productId,
+      table.colour,
+      table.batchNumber,
+      table.id,
+    ),
+  ],
 );
 export type Batch = typeof batchTable.$inferSelect;
 

@@ -1,6 +1,6 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import {isInDateRange, sumOrZero} from '../../database/expressions';
-import {documentSalesTable} from '../../database/schema/analysisCaches';
+import {dailySalesTable} from '../../database/schema/analysisCaches';
 import {
   type BusinessDate,
   type DateRange,
@@ -37,7 +37,7 @@ export interface SalesTrend {
   bars: {range: DateRange; netSales: Money}[];
 }
 
-const sales = documentSalesTable;
+const sales = dailySalesTable;
 
 export async function getSalesTotals(
   context: QueryContext,
@@ -48,7 +48,7 @@ export async function getSalesTotals(
   const [{costOfSales, ...totals}] = await context.db
     .select({
       netSales: sumOrZero(sales.netSales),
-      reversedSales: sumOrZero(sql`max(0, -${sales.netSales})`),
+      reversedSales: sumOrZero(sales.reversedSales),
       costOfSales: sumOrZero(sales.costOfSales),
       orderCount: sumOrZero(sales.orderCount),
     })

@@ -1,4 +1,4 @@
-import {desc, eq, gt} from 'drizzle-orm';
+import {and, desc, eq, gt} from 'drizzle-orm';
 import {isInDateRange, sumOrZero} from '../../database/expressions';
 import {documentSalesTable} from '../../database/schema/analysisCaches';
 import {customerTable} from '../../database/schema/parties';
@@ -20,25 +20,19 @@ export async function listTopCustomers(
   range: DateRange,
 ): Promise<TopCustomer[]> {
   requirePermission(context, 'sell');
-  const {db} = context;
-  const totals = db
-    .select({
-      customerId: documentSalesTable.customerId,
-      netSales: sumOrZero(documentSalesTable.netSales).as('total_sales'),
-    })
-    .from(documentSalesTable)
-    .where(isInDateRange(documentSalesTable.businessDate, range))
-    .groupBy(documentSalesTable.customerId)
-    .as('totals');
-  return db
-    .select({
-      id: customerTable.id,
-      name: customerTable.name,
-      netSales: totals.netSales,
-    })
-    .from(totals)
-    .innerJoin(customerTable, eq(customerTable.id, totals.customerId))
-    .where(gt(totals.netSales, 0))
-    .orderBy(desc(totals.netSales), customerTable.name)
+  const netSales = sumOrZero(documentSalesTable.netSales);
+  return context.db
+    .select({id: customerTable.id, name: customerTable.name, netSales})
+    .from(customerTable)
+    .crossJoin(documentSalesTable)
+    .where(
+      and(
+        eq(documentSalesTable.customerId, customerTable.id),
+        isInDateRange(documentSalesTable.businessDate, range),
+      ),
+    )
+    .groupBy(customerTable.id)
+    .having(gt(netSales, 0))
+    .orderBy(desc(netSales), customerTable.name)
     .limit(TOP_CUSTOMER_COUNT);
 }

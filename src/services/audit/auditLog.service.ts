@@ -89,7 +89,7 @@ export async function listAuditEntries(
       and(
         userId ? eq(auditEntryTable.userId, userId) : undefined,
         entities && inArray(auditEntryTable.entity, entities),
-        kind === 'rejected' ? ne(auditEntryTable.status, 200) : undefined,
+        kind === 'rejected' ? ne(auditEntryTable.status, sql`200`) : undefined,
         gt(auditEntryTable.occurredAt, afterInstant),
         lte(auditEntryTable.occurredAt, lastInstant),
       ),

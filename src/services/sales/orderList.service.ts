@@ -1,12 +1,9 @@
 import {type SQL, and, desc, eq, gte, isNull, lt, sql} from 'drizzle-orm';
 import {coalesceToZero, isInDateRange} from '../../database/expressions';
+import {productSalesTable} from '../../database/schema/analysisCaches';
 import {openBillTable} from '../../database/schema/caches';
 import {customerTable} from '../../database/schema/parties';
-import {
-  type SalesOrder,
-  salesLineTable,
-  salesOrderTable,
-} from '../../database/schema/sales';
+import {type SalesOrder, salesOrderTable} from '../../database/schema/sales';
 import type {Money} from '../../domain/numbers';
 import {type Period, resolvePeriod} from '../../domain/periods';
 import type {OrderState} from '../../domain/salesOrder';
@@ -52,6 +49,14 @@ const CONDITION_BY_STATE: Record<PostedOrderState, SQL | undefined> = {
   voided: eq(salesOrderTable.state, 'voided'),
 };
 
+function isSaleOf(productId: string): SQL | undefined {
+  return and(
+    eq(productSalesTable.productId, productId),
+    eq(productSalesTable.documentId, salesOrderTable.id),
+    eq(productSalesTable.businessDate, salesOrderTable.businessDate),
+  );
+}
+
 /** Lists the orders that match the filter, newest first. */
 export function listOrders(
   {db, today}: QueryContext,
@@ -66,8 +71,11 @@ export function listOrders(
     offset,
   }: OrderFilter & Page,
 ): Promise<OrderSummary[]> {
-  return db
-    .select({
+  // Either table has an index by date, so SQLite stops after one page.
+  const datedTable =
+    productId === undefined ? salesOrderTable : productSalesTable;
+  const query = db
+    .selectDistinct({
       order: salesOrderTable,
       customerName: customerTable.name,
       openAmount: coalesceToZero(openBillTable.openAmount),
@@ -98,12 +106,13 @@ export function listOrders(
         createdBy === undefined
           ? undefined
           : eq(salesOrderTable.createdBy, createdBy),
-        productId === undefined
-          ? undefined
-          : sql`${salesOrderTable.id} in (select ${salesLineTable.orderId} from ${salesLineTable} where ${salesLineTable.productId} = ${productId})`,
       ),
     )
-    .orderBy(desc(salesOrderTable.businessDate), desc(salesOrderTable.id))
+    .orderBy(desc(datedTable.businessDate), desc(salesOrderTable.id))
     .limit(limit)
-    .offset(offset);
+    .offset(offset)
+    .$dynamic();
+  return productId === undefined
+    ? query
+    : query.innerJoin(productSalesTable, isSaleOf(productId));
 }

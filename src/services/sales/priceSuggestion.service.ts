@@ -7,7 +7,7 @@ import {convertUnitPrice} from '../../domain/units';
 import {groupBy} from '../../utils/collections';
 import type {QueryContext} from '../context';
 import {attachStock} from '../stock/stockLevels.service';
-import {type PreviousSale, listPreviousSales} from './previousSales';
+import {type PreviousSale, listLastBatchSales} from './previousSales';
 
 /** A product's stock, with what one customer last bought of it. */
 export interface SaleableProduct extends ProductStock<Product> {
@@ -25,7 +25,7 @@ export async function listSaleableProducts(
   );
   const salesByProduct = groupBy(
     customerId && stocks.length > 0
-      ? await listPreviousSales(context, {customerId, productIds})
+      ? await listLastBatchSales(context, {customerId, productIds})
       : [],
     sale => sale.productId,
   );

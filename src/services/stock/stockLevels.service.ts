@@ -1,5 +1,9 @@
 import {and, eq, gt} from 'drizzle-orm';
 import {isAnyOf} from '../../database/expressions';
+import {
+  type Parameter,
+  prepareStatement,
+} from '../../database/preparedStatement';
 import {listRecordsById} from '../../database/records';
 import {batchStockTable, rollStockTable} from '../../database/schema/caches';
 import type {Product} from '../../database/schema/catalogue';
@@ -9,12 +13,8 @@ import type {ProductStock} from '../../domain/stockAllocation';
 import {groupBy, removeDuplicates} from '../../utils/collections';
 import type {QueryContext} from '../context';
 
-/** Pairs each of `products` with its batches and rolls in stock. */
-export async function attachStock(
-  {db}: QueryContext,
-  products: Product[],
-): Promise<ProductStock<Product>[]> {
-  const batches = await db
+const selectBatches = prepareStatement((db, productIds: Parameter<string[]>) =>
+  db
     .select({
       id: batchTable.id,
       productId: batchStockTable.productId,
@@ -25,14 +25,12 @@ export async function attachStock(
     })
     .from(batchStockTable)
     .innerJoin(batchTable, eq(batchTable.id, batchStockTable.batchId))
-    .where(
-      isAnyOf(
-        batchStockTable.productId,
-        products.map(product => product.id),
-      ),
-    )
-    .orderBy(batchTable.receivedDate, batchTable.id);
-  const rolls = await db
+    .where(isAnyOf(batchStockTable.productId, productIds))
+    .orderBy(batchTable.receivedDate, batchTable.id),
+);
+
+const selectRolls = prepareStatement((db, batchIds: Parameter<string[]>) =>
+  db
     .select({
       id: rollTable.id,
       batchId: rollStockTable.batchId,
@@ -43,14 +41,26 @@ export async function attachStock(
     .innerJoin(rollTable, eq(rollTable.id, rollStockTable.rollId))
     .where(
       and(
-        isAnyOf(
-          rollStockTable.batchId,
-          batches.map(batch => batch.id),
-        ),
+        isAnyOf(rollStockTable.batchId, batchIds),
         gt(rollStockTable.quantity, 0),
       ),
     )
-    .orderBy(rollTable.rollNumber);
+    .orderBy(rollTable.rollNumber),
+);
+
+/** Pairs each of `products` with its batches and rolls in stock. */
+export async function attachStock(
+  context: QueryContext,
+  products: Product[],
+): Promise<ProductStock<Product>[]> {
+  const batches = await selectBatches(
+    context,
+    products.map(product => product.id),
+  );
+  const rolls = await selectRolls(
+    context,
+    batches.map(batch => batch.id),
+  );
 
   const rollsByBatch = groupBy(rolls, roll => roll.batchId);
   const batchesByProduct = groupBy(batches, batch => batch.productId);
