@@ -3,6 +3,8 @@ import type {Product} from '../database/schema/catalogue';
 import type {Quantity} from '../domain/numbers';
 import {isInScope} from '../domain/stocktake';
 
+const MASK = '•••';
+
 /** Returns the function that tells whether a blind count hides a product's quantities from this user. */
 export function useStockHiding(): (
   product: Pick<Product, 'id' | 'category'>,
@@ -22,7 +24,13 @@ export function useStockText(): (
   return (product, quantity, options) => {
     const prefix = options?.isSigned && quantity > 0 ? '+' : '';
     return isStockHidden(product)
-      ? `••• ${formatUnit(product.unit)}`
+      ? `${MASK} ${formatUnit(product.unit)}`
       : prefix + formatQuantity(quantity, product.unit);
   };
+}
+
+/** Returns the function that masks a formatted stock value during any blind count: value ÷ cost is the quantity. */
+export function useStockValueMask(): (valueText: string) => string {
+  const {hiddenScopes} = useShop();
+  return valueText => (hiddenScopes.length > 0 ? MASK : valueText);
 }

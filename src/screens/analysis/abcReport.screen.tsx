@@ -13,6 +13,7 @@ import {
 import {useFormatter} from '../../context/shopContext';
 import {ABC_CLASSES} from '../../domain/abc';
 import {analysisApi} from '../../features/analysis/analysisApi';
+import {useStockValueMask} from '../../hooks/useStockText';
 import {
   type AbcReport,
   summarizeProducts,
@@ -25,6 +26,7 @@ const LIST_NAMES = [...ABC_CLASSES, 'idle'] as const;
 function AbcLists({range, products}: AbcReport): ReactElement {
   const {t} = useTranslation();
   const {formatMoney} = useFormatter();
+  const maskStockValue = useStockValueMask();
   const [listName, setListName] = useState<(typeof LIST_NAMES)[number]>(
     products[0].abcClass,
   );
@@ -57,7 +59,7 @@ function AbcLists({range, products}: AbcReport): ReactElement {
               />
               <DetailRow
                 label={t('analysis.abc.stockValue')}
-                value={formatMoney(stockValue)}
+                value={maskStockValue(formatMoney(stockValue))}
               />
               {turnoverDays !== null && (
                 <DetailRow

@@ -17,6 +17,7 @@ import type {DateRange} from '../../domain/dates';
 import type {Money} from '../../domain/numbers';
 import {type Period, resolvePeriod} from '../../domain/periods';
 import {costApi} from '../../features/cost/costApi';
+import {useStockValueMask} from '../../hooks/useStockText';
 import {financeApi} from '../../features/finance/financeApi';
 import type {ProfitSummary} from '../../services/cost/profitSummary.service';
 import {FINANCE_PERIODS} from './components/CashBook';
@@ -92,6 +93,7 @@ function ExpenseSection({
 function StockValueSection(): ReactElement {
   const {t} = useTranslation();
   const {formatAmount, formatMoney} = useFormatter();
+  const maskStockValue = useStockValueMask();
   const query = costApi.useGetStockValueQuery();
   return (
     <Section title={t('finance.profit.stock')}>
@@ -100,7 +102,7 @@ function StockValueSection(): ReactElement {
           <Card>
             <DetailRow
               label={t('finance.profit.inStock')}
-              value={formatAmount(inStock)}
+              value={maskStockValue(formatAmount(inStock))}
             />
             <DetailRow
               label={t('finance.profit.atProcessors')}
@@ -108,7 +110,7 @@ function StockValueSection(): ReactElement {
             />
             <DetailRow
               label={t('common.total')}
-              value={formatMoney(total)}
+              value={maskStockValue(formatMoney(total))}
               isTotal
             />
           </Card>

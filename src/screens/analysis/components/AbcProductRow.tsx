@@ -5,6 +5,7 @@ import {Badge, CardRow, type Tone} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import type {AbcClass} from '../../../domain/abc';
 import type {DateRange} from '../../../domain/dates';
+import {useStockValueMask} from '../../../hooks/useStockText';
 import type {AbcProduct} from '../../../services/analysis/abc.service';
 
 export const TONE_BY_ABC_CLASS: Record<AbcClass, Tone> = {
@@ -24,6 +25,7 @@ export function AbcProductRow({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const {formatMoney} = useFormatter();
+  const maskStockValue = useStockValueMask();
   const {
     id: productId,
     title,
@@ -35,7 +37,9 @@ export function AbcProductRow({
   return (
     <CardRow
       title={title}
-      subtitle={t('analysis.abc.stock', {amount: formatMoney(stockValue)})}
+      subtitle={t('analysis.abc.stock', {
+        amount: maskStockValue(formatMoney(stockValue)),
+      })}
       value={formatMoney(netSales)}
       statusTone={TONE_BY_ABC_CLASS[product.abcClass]}
       trailing={

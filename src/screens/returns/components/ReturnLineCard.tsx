@@ -49,7 +49,10 @@ function LineCard({
   const {key, unit} = line;
   const {amount, error} = previewTypedLine(sourceLine, line);
   const returnableQuantity = getReturnableQuantity(sourceLine, unit) ?? 0;
-  const maximumQuantity = isStockHidden(sourceLine.product)
+  // The rolls and the maximum of received goods are capped by the stock, and those of sold goods are not.
+  const isHidden =
+    sourceLine.quantityOnHand !== null && isStockHidden(sourceLine.product);
+  const maximumQuantity = isHidden
     ? returnableQuantity
     : getMaximumReturn(sourceLine, unit);
   const units = UNITS.filter(
@@ -125,7 +128,10 @@ function LineCard({
           rolls={line.rolls}
           pickableRolls={sourceLine.rolls.map(roll => ({
             ...roll,
-            caption: formatQuantity(roll.quantity, sourceLine.unit),
+            isHidden,
+            caption: isHidden
+              ? getStockText(sourceLine.product, roll.stockQuantity)
+              : formatQuantity(roll.quantity, sourceLine.unit),
           }))}
           onSave={rolls =>
             updateLine(
