@@ -9,6 +9,7 @@ import {setOpeningBalance} from '../../src/services/finance/openingBalance.servi
 import {createSupplier} from '../../src/services/parties/supplier.service';
 import {voidSalesOrder} from '../../src/services/sales/voidOrder.service';
 import {startStocktake} from '../../src/services/stocktakes/stocktake.service';
+import {addReceipt, setUpShop} from '../purchases/support';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
 import {addCustomer, addOrder, addProduct} from '../support/records';
 import {
@@ -121,6 +122,26 @@ describe('export permissions', () => {
     expect(Object.keys(headers)).toEqual(['stock']);
     expect(JSON.stringify(headers)).not.toMatch(/cost|price/i);
   });
+
+  it.each([
+    ['owner', true],
+    ['sales', false],
+    ['plant', false],
+  ])(
+    "shows the %s role a purchase's supplier, price or payment: %s",
+    async (role, expected) => {
+      await addReceipt(
+        await setUpShop(owner),
+        {price: 7.77},
+        {paidAmount: 77_700},
+      );
+      const phone = await createStaffPhone(owner, role);
+      const results = await Promise.allSettled(
+        EXPORT_KINDS.map(kind => exportSheets(phone, kind)),
+      );
+      expect(/Shengze|7\.?77/.test(JSON.stringify(results))).toBe(expected);
+    },
+  );
 
   it('hides the quantities, values and rolls that a blind count covers', async () => {
     await addProduct(owner, {category: 'Woven', openingStock: [NAVY_ROLLS]});

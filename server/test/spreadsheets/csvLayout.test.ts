@@ -87,6 +87,7 @@ describe('CSV layout', () => {
     '合计（大写）,玖佰元整,900',
     'Total balance due,,900',
     '制表人：张三,,',
+    '-----,-----,',
   ])('does not read %s as a customer', async line => {
     const preview = await previewCsv(`客户,电话,欠款\nLin,,900\n${line}`, {
       kind: 'customers',

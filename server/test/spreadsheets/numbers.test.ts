@@ -31,6 +31,13 @@ describe('number cells', () => {
     ]);
   });
 
+  it('reads a balance with a trailing minus as an advance', async () => {
+    const {rows} = await previewCsv('name,balance\nLin,300.25-', {
+      kind: 'customers',
+    });
+    expect(rows).toMatchObject([{openingBalance: -30025}]);
+  });
+
   it.each([
     ['price', '1,250', 'ambiguousNumber'],
     ['price', '1.250', 'ambiguousNumber'],

@@ -2,7 +2,12 @@ import {eq} from 'drizzle-orm';
 import type {Change} from '../../../models';
 import {buildCreation} from '../../database/changes';
 import type {Product} from '../../database/schema/catalogue';
-import {type Batch, batchTable, rollTable} from '../../database/schema/stock';
+import {
+  type Batch,
+  batchTable,
+  rollTable,
+  stockMoveTable,
+} from '../../database/schema/stock';
 import {calculateLineAmount} from '../../domain/numbers';
 import {groupBy} from '../../utils/collections';
 import {isStorableNumber} from '../../utils/decimal';
@@ -85,23 +90,15 @@ export async function createStockPlanner({
     await db.select().from(batchTable),
     batch => batch.productId,
   );
-  const openingRolls = await db
-    .select({batchId: rollTable.batchId, rollNumber: rollTable.rollNumber})
-    .from(rollTable)
-    .innerJoin(batchTable, eq(batchTable.id, rollTable.batchId))
+  // A part is an imported roll, or the cloth of a batch that is on no roll.
+  const importedParts = await db
+    .select({batchId: batchTable.id, rollNumber: rollTable.rollNumber})
+    .from(batchTable)
+    .innerJoin(stockMoveTable, eq(stockMoveTable.documentId, batchTable.id))
+    .leftJoin(rollTable, eq(rollTable.id, stockMoveTable.rollId))
     .where(eq(batchTable.source, 'adjustment'));
-  const rollsByBatch = groupBy(openingRolls, roll => roll.batchId);
+  const partsByBatch = groupBy(importedParts, part => part.batchId);
   const plannedBatchIds = new Set<string>();
-
-  /** A batch that was imported roll by roll takes further rolls, such as those of corrected rows. */
-  function isMissingRoll(batchId: string, rollNumber: number | null): boolean {
-    const rolls = rollsByBatch.get(batchId);
-    return (
-      rolls !== undefined &&
-      rollNumber !== null &&
-      rolls.every(roll => roll.rollNumber !== rollNumber)
-    );
-  }
 
   return (values, product) => {
     const batchKey = getBatchKey(values);
@@ -110,10 +107,10 @@ export async function createStockPlanner({
     const sameBatches = batches.filter(
       batch => batch.id === batchId || getBatchKey(batch) === batchKey,
     );
+    const parts = partsByBatch.get(batchId) ?? [];
     if (
-      sameBatches.some(
-        ({id}) => id !== batchId || !isMissingRoll(id, values.rollNumber),
-      )
+      sameBatches.some(({id}) => id !== batchId) ||
+      parts.some(part => part.rollNumber === values.rollNumber)
     ) {
       return {status: 'existing', existingName: product.name};
     }
@@ -124,9 +121,15 @@ export async function createStockPlanner({
     if (differingField) {
       return {...failure, code: 'differentProduct', field: differingField};
     }
+    // A batch that was imported roll by roll takes further rolls, such as those of corrected rows.
+    const isFurtherRoll =
+      values.rollNumber !== null &&
+      parts.some(part => part.rollNumber !== null);
     if (
-      sameBatches.length === 0 &&
-      batches.some(batch => isOverlapping(batch, values))
+      !isFurtherRoll &&
+      batches.some(
+        batch => batch.id === batchId || isOverlapping(batch, values),
+      )
     ) {
       return {...failure, code: 'overlappingStock', field: 'openingStock'};
     }

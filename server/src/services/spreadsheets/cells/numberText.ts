@@ -31,7 +31,7 @@ function parseDigits(digits: string, decimalMark: DecimalMark): number | null {
   return Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
 }
 
-/** Parses a number with an optional currency sign, grouping, accounting parentheses and suffix. */
+/** Parses a number with an optional currency sign, grouping, accounting parentheses or trailing minus, and suffix. */
 export function parseNumberText(text: string): NumberText | null {
   const normalizedText = text
     .normalize('NFKC')
@@ -39,7 +39,8 @@ export function parseNumberText(text: string): NumberText | null {
     .replaceAll('’', "'")
     .replace(CURRENCY_SIGN, ' ')
     .trim()
-    .replace(/^\((.*)\)$/, '-$1');
+    .replace(/^\((.*)\)$/, '-$1')
+    .replace(/^(.*\d)-$/, '-$1');
   const [, sign, digits, exponent = '', suffix = ''] =
     NUMBER_WITH_SUFFIX.exec(normalizedText) ?? [];
   if (!digits) {

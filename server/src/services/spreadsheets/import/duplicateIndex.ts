@@ -31,7 +31,7 @@ export class DuplicateIndex {
   }
 
   private addKey(field: FieldError['field'], keyParts: string[]): FieldError[] {
-    const key = keyParts.join('\n').toLowerCase();
+    const key = keyParts.join('\n').normalize('NFKC').toLowerCase();
     if (this.rowKeys.has(key)) {
       return [{field, code: 'duplicateRow'}];
     }

@@ -9,6 +9,7 @@ import {
 } from '../files/sheet.js';
 import {
   findMoneyMultiplier,
+  isSeparatorRow,
   isTotalsOrFooterRow,
   parseUnitsRow,
 } from './rowKinds.js';
@@ -63,6 +64,7 @@ export function findTable(
     if (
       (columnUnits && row === nextRow) ||
       isTotalsOrFooterRow(row) ||
+      isSeparatorRow(row) ||
       hasSameCells(row, headerRow)
     ) {
       skippedRowNumbers.push(row.rowNumber);

@@ -24,6 +24,13 @@ function isAmountOrUnit(text: string): boolean {
   return !hasLetter(text) || isUnitText(text) || parseNumberText(text) !== null;
 }
 
+/** Matches a row without a letter, a digit or an emoji, such as a rule of dashes. */
+export function isSeparatorRow({cells}: SheetRow): boolean {
+  return !cells.some(cell =>
+    /[\p{L}\p{N}\p{Extended_Pictographic}]/u.test(formatCell(cell)),
+  );
+}
+
 /** "Total" can also be a name, so it must be the row's first value and its only text. */
 export function isTotalsOrFooterRow({cells}: SheetRow): boolean {
   const texts = cells.filter(hasValue).map(formatCell);
