@@ -131,11 +131,9 @@ article {
   background: var(--raised);
   font-size: 13px;
 }
-small {
-  display: block;
-}
 mark {
-  padding: 2px 6px;
+  display: inline-block;
+  padding: 0 6px;
   border-radius: 6px;
 }
 
