@@ -21,7 +21,7 @@ const SHEET_STYLES = new Html(`
   @page { size: A4; }
   * { box-sizing: border-box; margin: 0; }
   body { font: 12px/1.4 -apple-system, Roboto, 'PingFang SC', 'Noto Sans CJK SC', sans-serif; overflow-wrap: anywhere; }
-  section { display: flex; break-inside: avoid; }
+  section { display: flex; padding: 0 1px; break-inside: avoid; }
   article { display: flex; align-items: center; width: ${100 / LABELS_PER_ROW}%; min-height: 38mm; padding: 2mm; border: 1px dashed silver; }
   svg { flex: none; width: 32mm; height: 32mm; }
   h1, h2 { font-size: 15px; }

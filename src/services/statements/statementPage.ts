@@ -22,14 +22,17 @@ export interface StatementPageInput extends StatementDetails {
 }
 
 const STYLES = new Html(`
+  @page { @bottom-center { content: counter(page) ' / ' counter(pages); font: 10px sans-serif; } }
   h2 { margin: 0 0 10px; font-size: 16px; }
   tbody { break-inside: avoid; }
   td:first-child { white-space: nowrap; }
   .entry td { font-weight: 600; }
-  .line td { padding-top: 3px; padding-bottom: 3px; font-size: 11px; }
+  .line td { padding-top: 0; padding-bottom: 4px; font-size: 11px; }
+  tbody tr:not(:last-child) td { border-bottom: 0; }
   .summary strong { font-size: 15px; }
+  .signatures > * { min-height: 104px; }
   .signatures img { display: block; height: 80px; }
-  .ending { break-inside: avoid; }
+  .ending { break-before: avoid; break-inside: avoid; }
   .hash { margin-top: 10px; font-size: 9px; }
 `);
 
@@ -138,6 +141,7 @@ function renderEnding(
       </div>
       <div>
         <p class="label">${t('statements.pdf.confirmation')}</p>
+        <p>${joinParts(content.partyName, formatPeriod(formatter, content))}</p>
         ${signatureUri && html`<img src="${signatureUri}" alt="" />`}
         <p>${signer}</p>
       </div>
