@@ -12,6 +12,8 @@ export interface LineList<Line> {
   getLineErrors(index: number): LineErrors<Line>;
   addLine(line: Line): void;
   updateLine(key: string, update: Partial<Line>): void;
+  /** Changes several lines in one form update, because each update copies all lines. */
+  updateLines(updatesByKey: Map<string, Partial<Line>>): void;
   removeLine(key: string): void;
 }
 
@@ -21,7 +23,7 @@ type ListError = FieldErrorSummary & {root?: FieldErrorSummary} & Record<
     Record<string, FieldErrorSummary> | undefined
   >;
 
-/** Edits the `lines` field of a document form. The three editing functions are stable, so that a line can be memoised. */
+/** Edits the `lines` field of a document form. The editing functions are stable, so that a line can be memoised. */
 export function useLineList<Line extends {key: string}>(form: {
   control: unknown;
   getValues(name: 'lines'): Line[];
@@ -33,6 +35,16 @@ export function useLineList<Line extends {key: string}>(form: {
     fieldState,
   } = useController({control: control as LineForm['control'], name: 'lines'});
   const error = fieldState.error as ListError | undefined;
+  const updateLines = useCallback(
+    (updatesByKey: Map<string, Partial<Line>>) =>
+      onChange(
+        getValues('lines').map(line => ({
+          ...line,
+          ...updatesByKey.get(line.key),
+        })),
+      ),
+    [getValues, onChange],
+  );
   return {
     lines: value as Line[],
     listError: getErrorText(error?.root ?? error),
@@ -48,14 +60,10 @@ export function useLineList<Line extends {key: string}>(form: {
       [getValues, onChange],
     ),
     updateLine: useCallback(
-      (key, update) =>
-        onChange(
-          getValues('lines').map(line =>
-            line.key === key ? {...line, ...update} : line,
-          ),
-        ),
-      [getValues, onChange],
+      (key, update) => updateLines(new Map([[key, update]])),
+      [updateLines],
     ),
+    updateLines,
     removeLine: useCallback(
       key => onChange(getValues('lines').filter(line => line.key !== key)),
       [getValues, onChange],

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -9,11 +9,7 @@ import {
 } from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import type {LineErrors, LineList} from '../../../hooks/useLineList';
-import {
-  type PurchasableProduct,
-  suggestPurchasePrice,
-} from '../../../services/purchases/purchasePrice.service';
-import {formatFieldValue} from '../../../utils/validation';
+import type {PurchasableProduct} from '../../../services/purchases/purchasePrice.service';
 import {
   type PurchaseLineValues,
   calculatePartialTotal,
@@ -49,19 +45,8 @@ function LineCard({
     formatUnitPrice,
     formatDate,
   } = useFormatter();
-  const {key, unit, unitPrice, isPriceTyped} = line;
+  const {key, unit, unitPrice} = line;
   const {lastPurchase} = stock;
-  const suggestedPrice = formatFieldValue(
-    suggestPurchasePrice(stock, unit),
-    scales.unitPrice,
-    scales.money,
-  );
-
-  useEffect(() => {
-    if (!isPriceTyped && unitPrice !== suggestedPrice) {
-      updateLine(key, {unitPrice: suggestedPrice});
-    }
-  }, [isPriceTyped, key, suggestedPrice, unitPrice, updateLine]);
 
   return (
     <StockLineCard

@@ -4,6 +4,8 @@ import {Button, FieldError, ProductPickerSheet} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 import {useLineList} from '../../../hooks/useLineList';
+import {useSuggestedPrices} from '../../../hooks/useSuggestedPrices';
+import {suggestPurchasePrice} from '../../../services/purchases/purchasePrice.service';
 import type {PurchaseForm, PurchaseLineValues} from '../purchase.validation';
 import {createLineValues} from '../purchaseValues';
 import {usePurchasableProducts} from '../usePurchasableProducts';
@@ -19,9 +21,14 @@ export function PurchaseLines({
   const {t} = useTranslation();
   const {scales} = useFormatter();
   const picker = useDisclosure();
+  const lineList = useLineList<PurchaseLineValues>(form);
   const {lines, listError, getLineErrors, addLine, updateLine, removeLine} =
-    useLineList<PurchaseLineValues>(form);
+    lineList;
   const stocks = usePurchasableProducts(form, lines);
+  useSuggestedPrices(lineList, scales, ({productId, unit}) => {
+    const stock = stocks.get(productId);
+    return stock && suggestPurchasePrice(stock, unit);
+  });
   return (
     <>
       {lines.map((line, index) => {

@@ -3,6 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Button, FieldError} from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
 import {useLineList} from '../../../hooks/useLineList';
+import {useSuggestedPrices} from '../../../hooks/useSuggestedPrices';
+import {suggestPurchasePrice} from '../../../services/purchases/purchasePrice.service';
 import type {PurchaseLineDetails} from '../../../services/purchases/purchaseDetails.service';
 import {getProductTitle, joinParts} from '../../../utils/text';
 import type {PurchaseForm, PurchaseLineValues} from '../purchase.validation';
@@ -20,9 +22,14 @@ export function ReceiptLines({
 }): ReactElement {
   const {t} = useTranslation();
   const {scales, formatQuantity} = useFormatter();
+  const lineList = useLineList<PurchaseLineValues>(form);
   const {lines, listError, getLineErrors, addLine, updateLine, removeLine} =
-    useLineList<PurchaseLineValues>(form);
+    lineList;
   const stocks = usePurchasableProducts(form, orderedLines);
+  useSuggestedPrices(lineList, scales, ({productId, unit}) => {
+    const stock = stocks.get(productId);
+    return stock && suggestPurchasePrice(stock, unit);
+  });
   return (
     <>
       {orderedLines.map(orderedLine => {

@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
@@ -14,12 +14,8 @@ import {
   calculateSalesLineAmount,
 } from '../../../domain/salesOrder';
 import type {LineErrors, LineList} from '../../../hooks/useLineList';
-import {
-  type SaleableProduct,
-  suggestUnitPrice,
-} from '../../../services/sales/priceSuggestion.service';
+import type {SaleableProduct} from '../../../services/sales/priceSuggestion.service';
 import {joinParts} from '../../../utils/text';
-import {formatFieldValue} from '../../../utils/validation';
 import type {LineStock} from '../hooks/useOrderStock';
 import {
   type OrderLineValues,
@@ -95,19 +91,8 @@ function OrderLineEditor({
   removeLine,
 }: OrderLineCardProps): ReactElement {
   const {t} = useTranslation();
-  const {scales, currencySymbol, formatUnit} = useFormatter();
-  const {key, unit, unitPrice, isPriceTyped, doubtfulFields} = line;
-  const suggestedPrice = formatFieldValue(
-    suggestUnitPrice(stock, unit),
-    scales.unitPrice,
-    scales.money,
-  );
-
-  useEffect(() => {
-    if (!isPriceTyped && unitPrice !== suggestedPrice) {
-      updateLine(key, {unitPrice: suggestedPrice});
-    }
-  }, [isPriceTyped, key, suggestedPrice, unitPrice, updateLine]);
+  const {currencySymbol, formatUnit} = useFormatter();
+  const {key, unit, unitPrice, doubtfulFields} = line;
 
   const editLine = (update: Partial<OrderLineValues>): void =>
     updateLine(key, {

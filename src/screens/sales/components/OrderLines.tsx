@@ -10,6 +10,8 @@ import {useShop} from '../../../context/shopContext';
 import {SALES_MODES, type SalesMode} from '../../../domain/enums';
 import {chooseLineUnit, getModeUnit} from '../../../domain/salesOrder';
 import {useLineList} from '../../../hooks/useLineList';
+import {useSuggestedPrices} from '../../../hooks/useSuggestedPrices';
+import {suggestUnitPrice} from '../../../services/sales/priceSuggestion.service';
 import {joinParts} from '../../../utils/text';
 import type {OrderForm} from '../hooks/useOrderForm';
 import {useOrderStock} from '../hooks/useOrderStock';
@@ -21,20 +23,28 @@ export function OrderLines({form}: {form: OrderForm}): ReactElement {
   const {t} = useTranslation();
   const {shop, formatter} = useShop();
   const [modeField] = useField({control: form.control, name: 'mode'});
-  const {lines, listError, getLineErrors, updateLine, removeLine} =
-    useLineList<OrderLineValues>(form);
+  const lineList = useLineList<OrderLineValues>(form);
+  const {lines, listError, getLineErrors, updateLine, removeLine} = lineList;
   const {stockByLineKey, isLoaded} = useOrderStock(form);
+  useSuggestedPrices(lineList, formatter.scales, ({key, unit}) => {
+    const stock = stockByLineKey.get(key)?.stock;
+    return stock && suggestUnitPrice(stock, unit);
+  });
 
   /** A line with a typed quantity or price keeps its unit, because those figures are in it. */
   function chooseMode(mode: SalesMode): void {
     modeField.onChange(mode);
     form.setValue('isModeChosen', true);
+    const updatesByKey = new Map<string, Partial<OrderLineValues>>();
     for (const {key, quantity, isPriceTyped} of lines) {
       const product = stockByLineKey.get(key)?.stock.product;
       if (product && quantity === '' && !isPriceTyped) {
-        updateLine(key, {unit: chooseLineUnit(product, mode, shop.lengthUnit)});
+        updatesByKey.set(key, {
+          unit: chooseLineUnit(product, mode, shop.lengthUnit),
+        });
       }
     }
+    lineList.updateLines(updatesByKey);
   }
 
   return (
