@@ -54,6 +54,14 @@ it('alerts the owner', async () => {
   ]);
 });
 
+it('alerts only the salesperson after the approval', async () => {
+  await approveDraft();
+  expect([
+    await sales.runQuery(listAlerts),
+    await owner.runQuery(listAlerts),
+  ]).toEqual([[{kind: 'approvedDrafts', count: 1}], []]);
+});
+
 it('refuses the order before the approval', async () => {
   await expect(sales.runCommand(postSalesOrder, input)).rejects.toMatchObject({
     code: 'approvalRequired',

@@ -6,7 +6,10 @@ import type {Messages} from '../i18n/messages';
 import type {QueryContext} from './context';
 import {countSimilarPayments} from './finance/similarPayments.service';
 import {countDueReminders} from './reminders/reminder.service';
-import {countPendingApprovals} from './sales/draftList.service';
+import {
+  countApprovedDrafts,
+  countPendingApprovals,
+} from './sales/draftList.service';
 import {countDisputedStatements} from './statements/statementList.service';
 
 export type AlertKind = keyof Messages['settings']['alerts']['kinds'];
@@ -32,6 +35,11 @@ const ALERT_SOURCES: AlertSource[] = [
     kind: 'pendingApprovals',
     permission: 'manageCredit',
     countRecords: countPendingApprovals,
+  },
+  {
+    kind: 'approvedDrafts',
+    permission: 'sell',
+    countRecords: countApprovedDrafts,
   },
   {kind: 'dueReminders', permission: 'sell', countRecords: countDueReminders},
   {

@@ -61,6 +61,7 @@ export const settings = {
     kinds: {
       rejectedChanges: 'Changes that were not accepted',
       pendingApprovals: 'Orders waiting for approval',
+      approvedDrafts: 'Approved orders, ready to sell',
       dueReminders: 'Payments to chase',
       disputedStatements: 'Disputed statements',
       similarPayments: 'Payments that look alike',

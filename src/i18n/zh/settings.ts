@@ -61,6 +61,7 @@ export const settings: Translation<typeof english> = {
     kinds: {
       rejectedChanges: '未被接受的改动',
       pendingApprovals: '待审批的销售单',
+      approvedDrafts: '已批准、待开单的销售单',
       dueReminders: '待催收的货款',
       disputedStatements: '有异议的对账单',
       similarPayments: '疑似重复的收付款',

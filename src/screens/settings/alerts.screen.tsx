@@ -35,6 +35,11 @@ export function AlertsScreen({
       tone: 'accent',
       onPress: () => navigate('Drafts'),
     },
+    approvedDrafts: {
+      icon: 'checkmark-circle-outline',
+      tone: 'success',
+      onPress: () => navigate('Drafts'),
+    },
     dueReminders: {
       icon: 'alarm-outline',
       tone: 'warning',

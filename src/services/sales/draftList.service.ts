@@ -1,4 +1,4 @@
-import {and, desc, eq, isNull} from 'drizzle-orm';
+import {and, desc, eq, isNull, ne} from 'drizzle-orm';
 import {findRecord, listRecordsById} from '../../database/records';
 import {customerTable} from '../../database/schema/parties';
 import {type SalesDraft, salesDraftTable} from '../../database/schema/sales';
@@ -48,6 +48,21 @@ export function countPendingApprovals({db}: QueryContext): Promise<number> {
       IS_OPEN,
       eq(salesDraftTable.needsApproval, true),
       isNull(salesDraftTable.approvedBy),
+    ),
+  );
+}
+
+/** Counts the user's open drafts that someone else has approved. */
+export function countApprovedDrafts({
+  db,
+  session,
+}: QueryContext): Promise<number> {
+  return db.$count(
+    salesDraftTable,
+    and(
+      IS_OPEN,
+      eq(salesDraftTable.createdBy, session.userId),
+      ne(salesDraftTable.approvedBy, session.userId),
     ),
   );
 }
