@@ -5,6 +5,13 @@ export function joinParts(
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Puts each non-empty element of `lines` on a line of its own. */
+export function joinLines(
+  ...lines: (string | null | undefined | false)[]
+): string {
+  return lines.filter(Boolean).join('\n');
+}
+
 /** Folds letter case and character width. */
 export function normalizeText(text: string): string {
   return text.normalize('NFKC').toLowerCase().trim();

@@ -1,4 +1,7 @@
-import {refundAdvance} from '../../services/finance/advance.service';
+import {
+  getPartyCredit,
+  refundAdvance,
+} from '../../services/finance/advance.service';
 import {
   getAgeing,
   getOverdueSummary,
@@ -52,6 +55,7 @@ export const financeApi = localApi.injectEndpoints({
     getEntryDetails: defineQuery(build, getEntryDetails),
     getOverdueSummary: defineQuery(build, getOverdueSummary),
     getPartyAccount: defineQuery(build, getPartyAccount),
+    getPartyCredit: defineQuery(build, getPartyCredit),
     listExpenseTotals: defineQuery(build, listExpenseTotals),
     listOpeningCash: defineQuery(build, listOpeningCash),
     listPayableBills: defineQuery(build, listPayableBills),

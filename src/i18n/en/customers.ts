@@ -18,6 +18,7 @@ export const customers = {
   owes: 'Owes {{amount}}',
   inCredit: '{{amount}} in credit',
   settled: 'Owes nothing',
+  afterDeposit: 'After a deposit of {{deposit}}',
   limit: 'limit {{amount}}',
   profile: 'Customer',
   balance: 'Owes you',

@@ -87,6 +87,7 @@ export const finance = {
     settled: 'Settled',
     overdue: '{{amount}} overdue',
     deposit: 'Counts {{amount}} of deposits that wait for their orders.',
+    balanceAfterDeposit: '{{balance}} after a deposit of {{deposit}}',
     statement: 'Statement',
     openBills: 'Open bills',
     moreBills: 'Show more ({{count}})',

@@ -21,6 +21,7 @@ export const customers: Translation<typeof english> = {
   owes: '欠款 {{amount}}',
   inCredit: '预收 {{amount}}',
   settled: '无欠款',
+  afterDeposit: '已计入定金 {{deposit}}',
   limit: '额度 {{amount}}',
   profile: '客户详情',
   balance: '当前欠款',

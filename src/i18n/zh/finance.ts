@@ -86,6 +86,7 @@ export const finance: Translation<typeof english> = {
     settled: '已结清',
     overdue: '逾期 {{amount}}',
     deposit: '已计入待发货订单的定金 {{amount}}。',
+    balanceAfterDeposit: '扣除定金 {{deposit}} 后为 {{balance}}',
     statement: '对账单',
     openBills: '未结账单',
     moreBills: '显示更多（{{count}}）',

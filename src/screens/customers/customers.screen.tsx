@@ -11,6 +11,7 @@ import {
 } from '../../components';
 import {useFormatter} from '../../context/shopContext';
 import {customersApi} from '../../features/customers/customersApi';
+import {joinLines} from '../../utils/text';
 import {
   CustomerFilterChips,
   type CustomerGroup,
@@ -64,7 +65,13 @@ export function CustomersScreen({
         renderItem={customer => (
           <CardRow
             title={customer.name}
-            subtitle={customer.phone}
+            subtitle={joinLines(
+              customer.phone,
+              customer.deposit > 0 &&
+                t('customers.afterDeposit', {
+                  deposit: formatMoney(customer.deposit),
+                }),
+            )}
             value={formatMoney(customer.balance)}
             trailing={
               <View className="flex-row flex-wrap justify-end gap-1">

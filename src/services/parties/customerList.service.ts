@@ -1,8 +1,10 @@
 import {and, eq, getTableColumns} from 'drizzle-orm';
+import {sumWaitingDeposits} from '../../database/caches/balance.cache';
 import {coalesceToZero, matchesSearch} from '../../database/expressions';
 import {customerSegmentTable} from '../../database/schema/analysisCaches';
 import {partyBalanceTable} from '../../database/schema/caches';
 import {customerTable} from '../../database/schema/parties';
+import type {Money} from '../../domain/numbers';
 import type {RfmSegment} from '../../domain/rfm';
 import type {Page, QueryContext} from '../context';
 import type {CustomerWithBalance} from './customer.service';
@@ -13,14 +15,18 @@ export interface CustomerFilter {
   segment?: RfmSegment;
 }
 
-/** `segment` is null for a customer who is not ranked. */
-export type ListedCustomer = CustomerWithBalance & {segment: RfmSegment | null};
+export interface ListedCustomer extends CustomerWithBalance {
+  /** Null for a customer who is not ranked. */
+  segment: RfmSegment | null;
+  /** Paid towards open drafts, and already subtracted from `balance`. */
+  deposit: Money;
+}
 
-export function listCustomers(
-  {db}: QueryContext,
+export async function listCustomers(
+  context: QueryContext,
   {search, archived, segment, limit, offset}: CustomerFilter & Page,
 ): Promise<ListedCustomer[]> {
-  return db
+  const customers = await context.db
     .select({
       ...getTableColumns(customerTable),
       balance: coalesceToZero(partyBalanceTable.balance),
@@ -45,4 +51,12 @@ export function listCustomers(
     .orderBy(customerTable.name)
     .limit(limit)
     .offset(offset);
+  const deposits = await sumWaitingDeposits(
+    context,
+    customers.map(({id}) => id),
+  );
+  return customers.map(customer => ({
+    ...customer,
+    deposit: deposits.get(customer.id) ?? 0,
+  }));
 }

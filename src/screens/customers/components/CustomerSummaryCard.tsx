@@ -9,6 +9,7 @@ import {
   ProgressBar,
 } from '../../../components';
 import {useFormatter} from '../../../context/shopContext';
+import {financeApi} from '../../../features/finance/financeApi';
 import type {CustomerWithBalance} from '../../../services/parties/customer.service';
 import {RatingBadge} from './RatingBadge';
 
@@ -28,6 +29,8 @@ export function CustomerSummaryCard({
     dueDays,
     archived,
   } = customer;
+  const deposit =
+    financeApi.useGetPartyCreditQuery(customer.id).data?.deposit ?? 0;
   return (
     <Card>
       <View className="flex-row items-start gap-2">
@@ -44,6 +47,11 @@ export function CustomerSummaryCard({
         <AppText variant="display" tone={balance < 0 ? 'success' : 'default'}>
           {formatMoney(Math.abs(balance))}
         </AppText>
+        {deposit > 0 && (
+          <AppText variant="caption">
+            {t('customers.afterDeposit', {deposit: formatMoney(deposit)})}
+          </AppText>
+        )}
       </View>
       {creditLimit !== null && creditLimit > 0 && (
         <ProgressBar

@@ -12,6 +12,7 @@ import {useFormatter} from '../../../context/shopContext';
 import type {PartyType} from '../../../domain/enums';
 import {financeApi} from '../../../features/finance/financeApi';
 import type {AccountSummary} from '../../../services/finance/partyAccounts.service';
+import {joinLines} from '../../../utils/text';
 import {useLedgerText} from '../useLedgerText';
 import {PaymentSheet} from './PaymentSheet';
 
@@ -41,6 +42,14 @@ function AccountRow({
   const {partyId, name, balance, openAmount, overdueAmount, earliestDueDate} =
     account;
   const due = earliestDueDate ? describeDueDate(earliestDueDate) : undefined;
+  // A deposit waits for its draft, so it lowers the balance and not the open bills.
+  const deposit = openAmount - balance;
+  const depositText =
+    deposit > 0 &&
+    t('finance.ledger.balanceAfterDeposit', {
+      balance: formatMoney(balance),
+      deposit: formatMoney(deposit),
+    });
   return (
     <SwipeableRow
       actions={[
@@ -54,12 +63,13 @@ function AccountRow({
       <CardRow
         title={name}
         subtitle={
-          due?.text ??
-          t(
-            balance < 0
-              ? `finance.${partyType}.advance`
-              : 'finance.ledger.settled',
-          )
+          due
+            ? joinLines(due.text, depositText)
+            : t(
+                balance < 0
+                  ? `finance.${partyType}.advance`
+                  : 'finance.ledger.settled',
+              )
         }
         statusTone={due?.tone ?? 'neutral'}
         value={formatMoney(due ? openAmount : balance)}

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Badge, CardRow, ColourSwatch} from '../../../components';
 import {useStockText} from '../../../hooks/useStockText';
 import type {CountResult} from '../../../services/stocktakes/variance.service';
-import {getProductTitle, joinParts} from '../../../utils/text';
+import {getProductTitle, joinLines, joinParts} from '../../../utils/text';
 
 export function CountResultRow({
   product,
@@ -23,7 +23,7 @@ export function CountResultRow({
       isCompact
       leading={<ColourSwatch colour={batch.colour} />}
       title={getProductTitle(product)}
-      subtitle={[
+      subtitle={joinLines(
         joinParts(
           batch.colour,
           batch.batchNumber,
@@ -35,9 +35,7 @@ export function CountResultRow({
         t('stocktakes.counted', {
           quantity: getStockText(product, countedQuantity),
         }),
-      ]
-        .join('\n')
-        .trim()}
+      )}
       value={
         variance === 0
           ? t('stocktakes.same')
