@@ -1,5 +1,5 @@
 import {randomInt} from 'node:crypto';
-import {screen} from '@testing-library/react-native';
+import {fireEventAsync, screen} from '@testing-library/react-native';
 import {signUpPhone} from '../../dev/headlessPhone';
 import {
   fillField,
@@ -36,6 +36,39 @@ it('shows a taken login beside its field', async () => {
   await fillField('Password', account.password);
   await pressText('Create shop');
   expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
+});
+
+it('signs in from the keyboard', async () => {
+  const {account} = await createOwnerPhone();
+  await launchApp();
+  await fillField('Phone number or e-mail', account.login);
+  await fillField('Password', account.password);
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
+it('hides the error toast when the corrected form is submitted', async () => {
+  await launchApp();
+  await pressText('Sign in');
+  await screen.findByText('Check the fields marked in red.');
+  await submitSignIn(createAccount());
+  expect(screen.queryByText('Check the fields marked in red.')).toBeNull();
+});
+
+it('asks before Back discards a half-typed new shop', async () => {
+  await launchApp();
+  await pressText('New here? Create a shop');
+  await fillField('Shop name', 'Jinfeng');
+  await pressLabel('Back');
+  expect(
+    await screen.findByText('Discard what you entered?'),
+  ).toBeOnTheScreen();
+});
+
+it('offers a new shop the import of its lists', async () => {
+  await openAppAs(await createOwnerPhone());
+  await pressText('Import your lists from Excel');
+  expect(await screen.findByText('Choose Excel or CSV file')).toBeOnTheScreen();
 });
 
 it('accepts an e-mail address in any letter case', async () => {

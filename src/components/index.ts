@@ -31,6 +31,7 @@ export * from './forms/PaymentMethodField';
 export * from './forms/SelectInput';
 export * from './layout/Card';
 export * from './layout/FieldRow';
+export * from './layout/HeaderBar';
 export * from './layout/Screen';
 export * from './layout/Section';
 export * from './layout/Sheet';

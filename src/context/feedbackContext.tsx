@@ -27,6 +27,7 @@ export type OpenConfirmation = Confirmation & {
 
 interface Feedback {
   showToast(text: string, tone?: ToastMessage['tone']): void;
+  hideToast(): void;
   /** Resolves to whether the user confirmed. */
   askConfirmation(confirmation: Confirmation): Promise<boolean>;
 }
@@ -69,6 +70,7 @@ export function FeedbackProvider({children}: PropsWithChildren): ReactElement {
   const feedback = useMemo<Feedback>(
     () => ({
       showToast: (text, tone = 'success') => setToast({text, tone}),
+      hideToast: () => setToast(null),
       askConfirmation: question =>
         new Promise(resolve =>
           setConfirmation({

@@ -56,7 +56,7 @@ export function useValidatedForm<
   errorFields,
 }: FormOptions<Values, Output>): ValidatedForm<Values, Output> {
   const {t} = useTranslation();
-  const {showToast} = useFeedback();
+  const {showToast, hideToast} = useFeedback();
   const getErrorText = useErrorText();
   const form = useForm<Values, unknown, Output>({
     resolver: valibotResolver(schema),
@@ -71,6 +71,8 @@ export function useValidatedForm<
       return;
     }
     submittedJson.current = json;
+    // The error toast of an earlier attempt no longer applies.
+    hideToast();
     try {
       if (
         (await onSubmit(

@@ -6,7 +6,7 @@ import type {FormSubmission} from '../../hooks/useValidatedForm';
 import {Button} from '../controls/Button';
 import {ScrollBody} from '../layout/Screen';
 
-interface FormBodyProps {
+export interface FormBodyProps {
   form: FormSubmission & {formState: {isDirty: boolean}};
   submitLabel?: string;
   /** Replaces the submit button, as with a `TotalBar`. */

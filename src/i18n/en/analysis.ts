@@ -1,7 +1,8 @@
 export const analysis = {
   setup: {
     title: 'Welcome to your shop',
-    message: 'Three steps, and your first sale is in the books.',
+    message: 'A few steps, and your first sale is in the books.',
+    import: 'Import your lists from Excel',
     product: 'Add your first product',
     productHint: 'With its price and opening stock',
     customer: 'Add a customer',

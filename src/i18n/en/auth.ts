@@ -8,7 +8,7 @@ export const auth = {
   signIn: 'Sign in',
   createShop: 'Create shop',
   goToCreateShop: 'New here? Create a shop',
-  goToSignIn: 'I already have an account',
+  newShop: 'New shop',
   yourName: 'Your name',
   shopName: 'Shop name',
   restoring: {

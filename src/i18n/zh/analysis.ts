@@ -4,7 +4,8 @@ import type {Translation} from '../messages';
 export const analysis: Translation<typeof english> = {
   setup: {
     title: '欢迎来到你的店铺',
-    message: '三步就能记下第一笔销售。',
+    message: '几步就能记下第一笔销售。',
+    import: '从 Excel 导入现有资料',
     product: '添加第一个产品',
     productHint: '填上售价和期初库存',
     customer: '添加一位客户',

@@ -11,7 +11,7 @@ export const auth: Translation<typeof english> = {
   signIn: '登录',
   createShop: '创建店铺',
   goToCreateShop: '第一次用？开个新店',
-  goToSignIn: '我已有账号',
+  newShop: '新店铺',
   yourName: '你的姓名',
   shopName: '店铺名称',
   restoring: {

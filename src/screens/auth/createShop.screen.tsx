@@ -1,22 +1,19 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScreenProps} from '../../../models/navigation';
-import {Button, CurrencyInput, TextField, useField} from '../../components';
+import {CurrencyInput, TextField, useField} from '../../components';
 import {useRuntime} from '../../context/runtimeContext';
 import {authApi} from '../../features/auth/authApi';
 import {useCommand} from '../../hooks/useCommand';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {createShopSchema} from './auth.validation';
-import {AuthLayout} from './components/AuthLayout';
+import {AuthForm} from './components/AuthForm';
 import {LoginField, PasswordField} from './components/credentialFields';
 
-export function CreateShopScreen({
-  navigation,
-}: ScreenProps<'CreateShop'>): ReactElement {
+export function CreateShopScreen(): ReactElement {
   const {t} = useTranslation();
   const {deviceLocale} = useRuntime().dependencies;
   const signUp = useCommand(authApi.endpoints.signUp);
-  const {control, submission} = useValidatedForm({
+  const form = useValidatedForm({
     schema: createShopSchema,
     defaultValues: {
       shopName: '',
@@ -30,23 +27,13 @@ export function CreateShopScreen({
     onSubmit: ({shopName, currency, timeZone, ...account}) =>
       signUp({...account, shop: {name: shopName, currency, timeZone}}),
   });
+  const {control} = form;
   const [currencyField] = useField({control, name: 'currency'});
   return (
-    <AuthLayout
-      footer={
-        <Button
-          label={t('auth.createShop')}
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
-      links={
-        <Button
-          variant="link"
-          label={t('auth.goToSignIn')}
-          onPress={navigation.goBack}
-        />
-      }>
+    <AuthForm
+      form={form}
+      title={t('auth.newShop')}
+      submitLabel={t('auth.createShop')}>
       <TextField
         control={control}
         name="shopName"
@@ -69,6 +56,6 @@ export function CreateShopScreen({
         label={t('settings.timeZone')}
         autoCorrect={false}
       />
-    </AuthLayout>
+    </AuthForm>
   );
 }

@@ -1,41 +1,28 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScreenProps} from '../../../models/navigation';
-import {Button, TextField} from '../../components';
+import {TextField} from '../../components';
 import {authApi} from '../../features/auth/authApi';
 import {useCommand} from '../../hooks/useCommand';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {joinShopSchema} from './auth.validation';
-import {AuthLayout} from './components/AuthLayout';
+import {AuthForm} from './components/AuthForm';
 import {LoginField, PasswordField} from './components/credentialFields';
 
-export function JoinShopScreen({
-  navigation,
-}: ScreenProps<'JoinShop'>): ReactElement {
+export function JoinShopScreen(): ReactElement {
   const {t} = useTranslation();
   const signUp = useCommand(authApi.endpoints.signUp);
-  const {control, submission} = useValidatedForm({
+  const form = useValidatedForm({
     schema: joinShopSchema,
     defaultValues: {inviteCode: '', name: '', login: '', password: ''},
     errorFields: {invalidLogin: 'login'},
     onSubmit: request => signUp(request),
   });
+  const {control} = form;
   return (
-    <AuthLayout
-      footer={
-        <Button
-          label={t('staff.join.submit')}
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
-      links={
-        <Button
-          variant="link"
-          label={t('auth.goToSignIn')}
-          onPress={navigation.goBack}
-        />
-      }>
+    <AuthForm
+      form={form}
+      title={t('staff.join.link')}
+      submitLabel={t('staff.join.submit')}>
       <TextField
         control={control}
         name="inviteCode"
@@ -53,6 +40,6 @@ export function JoinShopScreen({
         autoCapitalize="words"
       />
       <PasswordField control={control} name="password" isNew />
-    </AuthLayout>
+    </AuthForm>
   );
 }

@@ -10,11 +10,10 @@ import {useCommand} from '../../hooks/useCommand';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {normalizeText} from '../../utils/text';
 import {resetPasswordSchema} from './auth.validation';
-import {AuthLayout} from './components/AuthLayout';
+import {AuthForm} from './components/AuthForm';
 import {LoginField, PasswordField} from './components/credentialFields';
 
 export function ResetPasswordScreen({
-  navigation,
   route,
 }: ScreenProps<'ResetPassword'>): ReactElement {
   const {t} = useTranslation();
@@ -22,12 +21,13 @@ export function ResetPasswordScreen({
   const {showToast} = useFeedback();
   const requestResetEmail = useCommand(accountApi.endpoints.requestResetEmail);
   const resetPassword = useCommand(accountApi.endpoints.resetPassword);
-  const {control, submission, getValues, setError} = useValidatedForm({
+  const form = useValidatedForm({
     schema: resetPasswordSchema,
     defaultValues: {login: route.params.login, code: '', newPassword: ''},
     errorFields: {invalidLogin: 'login'},
     onSubmit: request => resetPassword(request),
   });
+  const {control, getValues, setError} = form;
   const sendEmail = useAction(async () => {
     const login = getValues('login');
     if (normalizeText(login).includes('@')) {
@@ -38,21 +38,10 @@ export function ResetPasswordScreen({
     }
   });
   return (
-    <AuthLayout
-      footer={
-        <Button
-          label={t('staff.reset.submit')}
-          onPress={submission.run}
-          isBusy={submission.isRunning}
-        />
-      }
-      links={
-        <Button
-          variant="link"
-          label={t('common.back')}
-          onPress={navigation.goBack}
-        />
-      }>
+    <AuthForm
+      form={form}
+      title={t('staff.reset.link')}
+      submitLabel={t('staff.reset.submit')}>
       <LoginField control={control} name="login" />
       <Button
         variant="secondary"
@@ -76,6 +65,6 @@ export function ResetPasswordScreen({
         label={t('staff.account.newPassword')}
         isNew
       />
-    </AuthLayout>
+    </AuthForm>
   );
 }

@@ -20,7 +20,7 @@ export function SignInScreen({
   const {t} = useTranslation();
   const signIn = useCommand(authApi.endpoints.signIn);
   const [inactiveCredentials, setInactiveCredentials] = useState<Credentials>();
-  const {control, submission, getValues, reset} = useValidatedForm({
+  const {control, submission, getValues, reset, setFocus} = useValidatedForm({
     schema: signInSchema,
     defaultValues: {login: '', password: ''},
     errorFields: {
@@ -73,8 +73,19 @@ export function SignInScreen({
           </FieldRow>
         </>
       }>
-      <LoginField control={control} name="login" />
-      <PasswordField control={control} name="password" />
+      <LoginField
+        control={control}
+        name="login"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        enterKeyHint="done"
+        onSubmitEditing={() => submission.run()}
+      />
       {inactiveCredentials && (
         <DeleteInactiveAccountButton
           credentials={inactiveCredentials}

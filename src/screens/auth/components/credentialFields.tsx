@@ -1,16 +1,26 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {type FieldBinding, TextField} from '../../../components';
+import {
+  type FieldBinding,
+  type InputProps,
+  TextField,
+} from '../../../components';
 import {useDisclosure} from '../../../hooks/useDisclosure';
 
+type CredentialFieldProps<Values extends FieldValues, Output> = FieldBinding<
+  Values,
+  Output
+> &
+  Pick<InputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>;
+
 export function LoginField<Values extends FieldValues, Output>(
-  binding: FieldBinding<Values, Output>,
+  props: CredentialFieldProps<Values, Output>,
 ): ReactElement {
   const {t} = useTranslation();
   return (
     <TextField
-      {...binding}
+      {...props}
       label={t('auth.login')}
       keyboardType="email-address"
       autoComplete="username"
@@ -23,8 +33,8 @@ export function LoginField<Values extends FieldValues, Output>(
 export function PasswordField<Values extends FieldValues, Output>({
   label,
   isNew,
-  ...binding
-}: FieldBinding<Values, Output> & {
+  ...props
+}: CredentialFieldProps<Values, Output> & {
   label?: string;
   isNew?: boolean;
 }): ReactElement {
@@ -32,7 +42,7 @@ export function PasswordField<Values extends FieldValues, Output>({
   const visibility = useDisclosure();
   return (
     <TextField
-      {...binding}
+      {...props}
       label={label ?? t('auth.password')}
       hint={isNew ? t('auth.passwordHint') : undefined}
       secureTextEntry={!visibility.isOpen}

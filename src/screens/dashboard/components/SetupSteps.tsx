@@ -1,8 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, IconTile, Row, RowGroup} from '../../../components';
-import {usePermittedItems} from '../../../context/shopContext';
+import {View} from 'react-native';
+import {Button, EmptyState, IconTile, Row, RowGroup} from '../../../components';
+import {usePermission, usePermittedItems} from '../../../context/shopContext';
 import type {SetupProgress} from '../../../services/shop/setup.service';
 
 const STEPS = [
@@ -37,6 +38,7 @@ export function SetupSteps({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const canImport = usePermission('manageShop');
   return (
     <>
       <EmptyState
@@ -62,6 +64,16 @@ export function SetupSteps({
           />
         ))}
       </RowGroup>
+      {canImport && (
+        <View className="items-start">
+          <Button
+            variant="link"
+            icon="download-outline"
+            label={t('analysis.setup.import')}
+            onPress={() => navigation.navigate('Import')}
+          />
+        </View>
+      )}
     </>
   );
 }
