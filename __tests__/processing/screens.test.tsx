@@ -21,8 +21,8 @@ async function openOrder(phone) {
 
 async function typeOrder(quantity) {
   await openProcessingList();
-  await pressLabel('New order');
-  await pressText('Choose a supplier');
+  await pressLabel('New processing');
+  await pressText('Choose a processor');
   await pressText('Dyer');
   await pressText('Dyeing');
   await pressText('Add product');

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {toMoney} from '../../dev/inputs';
+import {buildRollList, toMoney} from '../../dev/inputs';
 import {createKeyValueStorage} from '../../src/database/keyValueStorage';
 import {saveSalesDraft} from '../../src/services/sales/draft.service';
 import {
@@ -144,6 +144,19 @@ it('takes twenty roll lengths in one field on the decimal pad', async () => {
   expect(input).toHaveProp('keyboardType', 'decimal-pad');
   await pressText('Done');
   expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('2000');
+});
+
+it('picks all rolls in stock with one tap', async () => {
+  await openShop({
+    product: {
+      openingStock: [{colour: '', ...buildRollList([98.5, 102.3, 100])}],
+    },
+  });
+  await typeOrder({quantity: ''});
+  await pressText('Rolls');
+  await pressText('Select all');
+  await pressText('Done');
+  expect(await screen.findByLabelText('Quantity')).toHaveDisplayValue('300.8');
 });
 
 it('rounds off in two taps, and takes the rest from a walk-in without typing', async () => {

@@ -1,5 +1,11 @@
 import {type ReactElement, type Ref, useState} from 'react';
-import {TextInput, type TextInputProps, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {
+  TextInput,
+  type TextInputProps,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import {useRuntime} from '../../context/runtimeContext';
 import {useTheme} from '../../context/themeContext';
 import {Button, type ButtonProps} from '../controls/Button';
@@ -17,6 +23,8 @@ export interface InputProps
   suffix?: string;
   /** A shortcut inside the field, such as "Full amount". */
   action?: ButtonProps | false;
+  /** Says so while the field is empty. */
+  isOptional?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -30,8 +38,10 @@ export function Input({
   onBlur,
   suffix,
   action,
+  isOptional,
   ...inputProps
 }: InputProps): ReactElement {
+  const {t} = useTranslation();
   const {palette} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorder = isFocused ? 'border-accent' : 'border-border';
@@ -42,9 +52,10 @@ export function Input({
       error={error}
       isLabelHidden={isLabelHidden}>
       <View
-        className={`flex-row items-center gap-1 rounded-xl border pr-2.5 ${error ? 'border-dangerText' : validBorder} ${isLabelHidden ? 'bg-background' : 'bg-surface'}`}>
+        className={`flex-row flex-wrap items-center justify-end gap-x-1 rounded-xl border pr-2.5 ${error ? 'border-dangerText' : validBorder} ${isLabelHidden ? 'bg-background' : 'bg-surface'}`}>
         <TextInput
           aria-label={label}
+          placeholder={isOptional ? t('common.optional') : undefined}
           placeholderTextColor={palette.muted}
           {...inputProps}
           onChangeText={onChange}
@@ -55,8 +66,10 @@ export function Input({
           }}
           className={`min-w-0 flex-1 py-2 pl-3.5 text-[16px] font-medium text-foreground ${isLabelHidden ? 'min-h-12' : 'min-h-14'}`}
         />
-        {suffix ? <AppText variant="caption">{suffix}</AppText> : null}
-        {action && <Button variant="link" {...action} />}
+        <View className="flex-row items-center gap-1">
+          {suffix ? <AppText variant="caption">{suffix}</AppText> : null}
+          {action && <Button variant="link" {...action} />}
+        </View>
       </View>
     </FieldFrame>
   );
@@ -68,16 +81,26 @@ export function useDecimalMarkConversion(): (text: string) => string {
   return text => text.replaceAll(decimalSeparator, '.');
 }
 
-/** An `Input` that opens the decimal pad. Its value is the typed text. */
+const DIGIT_WIDTH = 9.2;
+const INPUT_PADDING = 12;
+/** The inner width of the narrowest field: a line's price on a 360 px screen. */
+const MAX_RESERVED_WIDTH = 112;
+
+/** An `Input` that opens the decimal pad. Its value is the typed text. A long number moves the suffix and action to a second line. */
 export function NumberInput({
   onChange,
   ...inputProps
 }: InputProps): ReactElement {
   const convertDecimalMark = useDecimalMarkConversion();
+  const {fontScale} = useWindowDimensions();
+  const textWidth = inputProps.value.length * DIGIT_WIDTH * fontScale;
   return (
     <Input
       keyboardType="decimal-pad"
       selectTextOnFocus
+      style={{
+        minWidth: Math.min(INPUT_PADDING + textWidth, MAX_RESERVED_WIDTH),
+      }}
       {...inputProps}
       onChange={text => onChange(convertDecimalMark(text))}
     />

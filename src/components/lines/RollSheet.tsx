@@ -20,7 +20,7 @@ import {FieldRow} from '../layout/FieldRow';
 import {Section} from '../layout/Section';
 import {Sheet} from '../layout/Sheet';
 import {parsePartialDecimal} from './stockLine.validation';
-import {type PickableRoll, StockRollRow} from './StockRollRow';
+import {type PickableRoll, StockRollRow, formatWholeRoll} from './StockRollRow';
 
 interface RollSheetProps {
   unit: Unit;
@@ -100,6 +100,18 @@ export function RollSheet({
     onEntryChange?.(nextEntry);
   }
 
+  function pickAllRolls(): void {
+    changeEntry({
+      ...entry,
+      pickedTexts: Object.fromEntries(
+        pickableRolls.map(roll => [
+          roll.id,
+          pickedTexts[roll.id] ?? formatWholeRoll(roll),
+        ]),
+      ),
+    });
+  }
+
   function appendText(suffix: string): void {
     changeEntry({...entry, typedText: typedText.trimEnd() + suffix});
     inputRef.current?.focus();
@@ -158,7 +170,15 @@ export function RollSheet({
         }
       />
       {pickableRolls.length > 0 && (
-        <Section title={t('lines.rollsInStock')}>
+        <Section
+          title={t('lines.rollsInStock')}
+          action={
+            <Button
+              variant="link"
+              label={t('common.selectAll')}
+              onPress={pickAllRolls}
+            />
+          }>
           <RowGroup>
             {pickableRolls.map(roll => (
               <StockRollRow

@@ -22,6 +22,11 @@ interface StockRollRowProps {
   onChange(value: string | undefined): void;
 }
 
+/** Returns the text that the quantity of a picked `roll` starts with. */
+export function formatWholeRoll(roll: PickableRoll): string {
+  return formatFieldValue(roll.isHidden ? null : roll.quantity, QUANTITY_SCALE);
+}
+
 /** Picks a whole roll. Typing a smaller quantity cuts it. */
 export function StockRollRow({
   roll,
@@ -36,16 +41,7 @@ export function StockRollRow({
       <Pressable
         role="checkbox"
         aria-checked={isPicked}
-        onPress={() =>
-          onChange(
-            isPicked
-              ? undefined
-              : formatFieldValue(
-                  roll.isHidden ? null : roll.quantity,
-                  QUANTITY_SCALE,
-                ),
-          )
-        }
+        onPress={() => onChange(isPicked ? undefined : formatWholeRoll(roll))}
         className="min-h-14 flex-1 flex-row items-center gap-3 active:opacity-70">
         <Icon
           name={isPicked ? 'checkbox' : 'square-outline'}

@@ -6,6 +6,9 @@ import {Icon} from '../display/Icon';
 import {TONE_COLORS, type Tone} from '../display/tones';
 import {Card} from '../layout/Card';
 
+/** Cuts only a long note. A title is never cut, because its code or batch number comes last. */
+const MAX_SUBTITLE_LINES = 8;
+
 export interface RowProps {
   title: string;
   subtitle?: string;
@@ -48,11 +51,9 @@ export function Row({
       )}
       {leading}
       <View className="flex-1 gap-0.5">
-        <AppText variant={variant} numberOfLines={2}>
-          {title}
-        </AppText>
+        <AppText variant={variant}>{title}</AppText>
         {subtitle ? (
-          <AppText variant="caption" numberOfLines={3}>
+          <AppText variant="caption" numberOfLines={MAX_SUBTITLE_LINES}>
             {subtitle}
           </AppText>
         ) : null}

@@ -10,6 +10,8 @@ import {PartyPickerSheet} from './PartyPickerSheet';
 interface PartyInputProps {
   partyType: PartyType;
   label?: string;
+  /** Replaces the placeholder and the picker's title. */
+  prompt?: string;
   /** The party's id, or an empty string. */
   value: string;
   onChange(partyId: string): void;
@@ -20,6 +22,7 @@ interface PartyInputProps {
 export function PartyInput({
   partyType,
   label,
+  prompt,
   value,
   onChange,
   error,
@@ -35,13 +38,14 @@ export function PartyInput({
         label={label ?? t(`common.pickers.${partyType}.label`)}
         icon={partyType === 'customer' ? 'person-outline' : 'business-outline'}
         text={name}
-        placeholder={t(`common.pickers.${partyType}.choose`)}
+        placeholder={prompt ?? t(`common.pickers.${partyType}.choose`)}
         error={error}
         onPress={picker.open}
       />
       {picker.isOpen && (
         <PartyPickerSheet
           partyType={partyType}
+          title={prompt}
           onPick={onChange}
           onClose={picker.close}
         />

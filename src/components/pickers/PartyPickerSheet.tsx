@@ -15,6 +15,7 @@ import {CardRow} from '../lists/Row';
 
 interface PartyPickerSheetProps {
   partyType: PartyType;
+  title?: string;
   /** A choice above the list, such as "Walk-in". */
   extraChoice?: ReactNode;
   onPick(partyId: string): void;
@@ -24,6 +25,7 @@ interface PartyPickerSheetProps {
 /** Searches the customers or suppliers, recent choices first, and can create one from the typed name. */
 export function PartyPickerSheet({
   partyType,
+  title,
   extraChoice,
   onPick,
   onClose,
@@ -58,14 +60,18 @@ export function PartyPickerSheet({
 
   return (
     <Sheet
-      title={t(`common.pickers.${partyType}.choose`)}
+      title={title ?? t(`common.pickers.${partyType}.choose`)}
       isFullHeight
       onClose={onClose}>
       <PagedList
         query={query}
         controls={
           <SearchBar
-            placeholder={t('common.pickers.partySearch')}
+            placeholder={t(
+              canManage
+                ? 'common.pickers.partySearchOrCreate'
+                : 'common.pickers.partySearch',
+            )}
             value={search}
             onChange={setSearch}
           />

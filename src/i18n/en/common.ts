@@ -32,6 +32,8 @@ export const common = {
   total: 'Total',
   history: 'History',
   notSet: 'Not set',
+  optional: 'Optional',
+  selectAll: 'Select all',
   paymentMethod: 'Payment method',
   newEntry: 'New entry',
   checkFields: 'Check the fields marked in red.',
@@ -123,6 +125,7 @@ export const common = {
     },
     product: {choose: 'Choose a product'},
     partySearch: 'Name or phone',
+    partySearchOrCreate: 'Search, or type a new name',
   },
   errors: {
     unexpected:

@@ -1,7 +1,7 @@
 export const processing = {
   title: 'Processing',
-  new: 'New order',
-  edit: 'Edit order',
+  new: 'New processing',
+  edit: 'Edit processing',
   search: 'Processor, product or number',
   empty: 'No processing orders yet',
   emptyHint:
@@ -63,6 +63,7 @@ export const processing = {
   },
   form: {
     processor: 'Processor',
+    chooseProcessor: 'Choose a processor',
     process: 'Process',
     inputs: 'Cloth to send',
     outputProduct: 'Comes back as',

@@ -18,7 +18,6 @@ export const restock = {
   leadTime_other: 'Delivers in {{count}} days',
   assumedLeadTime_one: 'Assuming {{count}} day to deliver',
   assumedLeadTime_other: 'Assuming {{count}} days to deliver',
-  selectAll: 'Select all',
   selectionHint: 'Tick what you want to order',
   selected: '{{selectedCount}} selected',
   supplierChanged: 'An order has one supplier. Now selecting for {{name}}.',

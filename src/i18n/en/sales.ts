@@ -2,7 +2,7 @@ export const sales = {
   new: 'New order',
   search: 'Customer or order number',
   empty: 'No orders yet',
-  emptyHint: 'Your first order takes a few taps.',
+  emptyHint: 'Tap + to write your first order.',
   modes: {woven: 'Woven', knit: 'Knit', garment: 'Garment'},
   states: {
     draft: 'Draft',

@@ -34,7 +34,8 @@ export const statements = {
     generate_one: 'Generate {{count}} statement',
     generate_other: 'Generate {{count}} statements',
     done: 'Everyone has a statement for this month.',
-    nobody: 'Nobody had a balance or activity. Choose another month.',
+    nobody:
+      'Nobody had a balance or activity in that month. The current month is listed from its last day. Until then, make a single statement in Statements.',
     view: 'View statements',
   },
   signature: {

@@ -35,6 +35,8 @@ export const common: Translation<typeof english> = {
   total: '合计',
   history: '记录',
   notSet: '未设置',
+  optional: '选填',
+  selectAll: '全选',
   paymentMethod: '结算方式',
   newEntry: '新建',
   checkFields: '请检查标红的内容。',
@@ -123,6 +125,7 @@ export const common: Translation<typeof english> = {
     },
     product: {choose: '选择产品'},
     partySearch: '名称或电话',
+    partySearchOrCreate: '搜索，或输入新名称',
   },
   errors: {
     unexpected: '出错了，数据没有改动。请重试。',

@@ -63,6 +63,7 @@ export const processing: Translation<typeof english> = {
   },
   form: {
     processor: '加工厂',
+    chooseProcessor: '选择加工厂',
     process: '工序',
     inputs: '待发原料',
     outputProduct: '加工成品',

@@ -18,7 +18,6 @@ export const restock: Translation<typeof english> = {
   noSupplier: '没有采购记录',
   leadTime_other: '交期 {{count}} 天',
   assumedLeadTime_other: '交期按 {{count}} 天估算',
-  selectAll: '全选',
   selectionHint: '勾选要补的货',
   selected: '已选 {{selectedCount}} 项',
   supplierChanged: '一张采购单只能有一个供应商，已改选{{name}}的货。',

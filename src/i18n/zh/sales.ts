@@ -5,7 +5,7 @@ export const sales: Translation<typeof english> = {
   new: '销售开单',
   search: '客户或单号',
   empty: '还没有销售单',
-  emptyHint: '点几下就能开出第一张单。',
+  emptyHint: '点 + 开出第一张单。',
   modes: {woven: '梭织', knit: '针织', garment: '成衣'},
   states: {
     draft: '草稿',

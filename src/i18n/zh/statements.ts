@@ -36,7 +36,8 @@ export const statements: Translation<typeof english> = {
     existing: '已生成',
     generate_other: '生成 {{count}} 份对账单',
     done: '该月的对账单已全部生成。',
-    nobody: '该月没有余额，也没有往来。请换一个月份。',
+    nobody:
+      '该月没有余额，也没有往来。本月要到月底最后一天才能月结，在此之前可到“对账单”里单独出单。',
     view: '查看对账单',
   },
   signature: {

@@ -68,6 +68,7 @@ export function AdjustmentFormScreen({
           control={control}
           name="note"
           label={t('common.note')}
+          isOptional
           multiline
         />
         <DateField

@@ -59,21 +59,29 @@ function CustomerForm({customer}: {customer?: Customer}): ReactElement {
         control={control}
         name="phone"
         label={t('common.phone')}
+        isOptional
         keyboardType="phone-pad"
       />
       <TextField
         control={control}
         name="email"
         label={t('customers.email')}
+        isOptional
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <TextField control={control} name="address" label={t('common.address')} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('common.address')}
+        isOptional
+      />
       <TextField
         control={control}
         name="note"
         label={t('common.note')}
+        isOptional
         multiline
       />
       <Section title={t('customers.terms')}>
@@ -83,6 +91,7 @@ function CustomerForm({customer}: {customer?: Customer}): ReactElement {
               control={control}
               name="creditLimit"
               label={t('customers.creditLimit')}
+              isOptional
               hint={t('customers.creditLimitHint')}
               suffix={currencySymbol}
             />

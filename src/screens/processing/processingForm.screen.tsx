@@ -90,6 +90,7 @@ function OrderForm({details, onSaved}: OrderFormProps): ReactElement {
         <PartyInput
           partyType="supplier"
           label={t('processing.form.processor')}
+          prompt={t('processing.form.chooseProcessor')}
           {...processorField}
         />
       )}
@@ -115,6 +116,7 @@ function OrderForm({details, onSaved}: OrderFormProps): ReactElement {
         control={control}
         name="note"
         label={t('common.note')}
+        isOptional
         multiline
       />
       {!isSent && (

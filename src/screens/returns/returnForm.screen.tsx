@@ -128,6 +128,7 @@ function ReturnForm({source}: {source: ReturnSource}): ReactElement {
         control={control}
         name="note"
         label={t('common.reason')}
+        isOptional
         multiline
       />
     </FormBody>

@@ -98,18 +98,21 @@ export function ShopDetailsScreen({
           control={control}
           name="phone"
           label={t('common.phone')}
+          isOptional
           keyboardType="phone-pad"
         />
         <TextField
           control={control}
           name="address"
           label={t('common.address')}
+          isOptional
         />
         <AccentInput {...accentField} />
         <TextField
           control={control}
           name="billTerms"
           label={t('staff.shop.billTerms')}
+          isOptional
           hint={t('staff.shop.billTermsHint')}
           multiline
         />

@@ -61,13 +61,20 @@ function SupplierForm({supplier}: {supplier?: Supplier}): ReactElement {
         control={control}
         name="phone"
         label={t('common.phone')}
+        isOptional
         keyboardType="phone-pad"
       />
-      <TextField control={control} name="address" label={t('common.address')} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('common.address')}
+        isOptional
+      />
       <TextField
         control={control}
         name="note"
         label={t('common.note')}
+        isOptional
         multiline
       />
       <Section title={t('purchases.suppliers.terms')}>

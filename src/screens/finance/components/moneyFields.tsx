@@ -70,6 +70,7 @@ export function DateAndNoteFields<
         control={control}
         name={'note' as FieldPath<Values>}
         label={t('common.note')}
+        isOptional
       />
     </Collapsible>
   );

@@ -108,7 +108,12 @@ export function ExtraSheet({
         name="businessDate"
         label={t('common.date')}
       />
-      <TextField control={control} name="note" label={t('common.note')} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('common.note')}
+        isOptional
+      />
     </FormSheet>
   );
 }

@@ -118,7 +118,12 @@ export function IncomingGoodsSheet({
         label={t('common.date')}
         minimumDate={order.businessDate}
       />
-      <TextField control={form.control} name="note" label={t('common.note')} />
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('common.note')}
+        isOptional
+      />
     </FormSheet>
   );
 }

@@ -45,6 +45,7 @@ export function MainProductFields({
           control={control}
           name="category"
           label={t('products.category')}
+          isOptional
         />
       </FieldRow>
       {categories.length > 0 && (
@@ -66,12 +67,14 @@ export function MainProductFields({
           control={control}
           name="listPrice"
           label={t('products.listPrice')}
+          isOptional
           suffix={priceSuffix}
         />
         <NumberField
           control={control}
           name="cost"
           label={t('products.cost')}
+          isOptional
           suffix={priceSuffix}
         />
       </FieldRow>
@@ -79,6 +82,7 @@ export function MainProductFields({
         control={control}
         name="colours"
         label={t('products.colours')}
+        isOptional
         hint={t('products.coloursHint')}
       />
     </>
@@ -101,18 +105,21 @@ export function SpecificationFields({
         control={control}
         name="composition"
         label={t('products.composition')}
+        isOptional
       />
       <FieldRow>
         <NumberField
           control={control}
           name="widthCm"
           label={t('products.width')}
+          isOptional
           suffix={t('products.centimetres')}
         />
         <NumberField
           control={control}
           name="gsm"
           label={t('products.gsm')}
+          isOptional
           suffix={t('products.gramsPerSquareMetre')}
         />
       </FieldRow>
@@ -120,6 +127,7 @@ export function SpecificationFields({
         control={control}
         name="reorderPoint"
         label={t('products.reorderPoint')}
+        isOptional
         hint={t('products.reorderPointHint')}
         suffix={formatUnit(unit)}
       />
@@ -134,11 +142,13 @@ export function SpecificationFields({
             control={control}
             name="yarnCount"
             label={t('products.yarnCount')}
+            isOptional
           />
           <TextField
             control={control}
             name="density"
             label={t('products.density')}
+            isOptional
           />
         </FieldRow>
         <BarcodeField control={control} setValue={setValue} />

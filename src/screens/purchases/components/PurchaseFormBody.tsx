@@ -131,6 +131,7 @@ export function PurchaseFormBody({
         control={control}
         name="note"
         label={t('common.note')}
+        isOptional
         multiline
       />
     </FormBody>

@@ -33,7 +33,7 @@ function SupplierHeading({
       </View>
       <Button
         variant="link"
-        label={t('restock.selectAll')}
+        label={t('common.selectAll')}
         onPress={onSelectAll}
       />
     </View>

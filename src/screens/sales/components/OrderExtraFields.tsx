@@ -46,6 +46,7 @@ export function OrderExtraFields({
         control={control}
         name="note"
         label={t('common.note')}
+        isOptional
         multiline
       />
     </Collapsible>

@@ -31,6 +31,7 @@ export function BarcodeField({
         control={control}
         name="barcode"
         label={t('products.barcode')}
+        isOptional
         autoCapitalize="none"
         autoCorrect={false}
         action={{label: t('common.scan'), onPress: sheet.open}}

@@ -89,9 +89,7 @@ export function CountCard({
       <View className="flex-row items-center gap-2.5">
         {leading}
         <View className="flex-1 gap-0.5">
-          <AppText variant="strong" numberOfLines={2}>
-            {title}
-          </AppText>
+          <AppText variant="strong">{title}</AppText>
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
           {!isBlind && (
             <AppText variant="caption" tone="default">
