@@ -18,7 +18,8 @@ const INSERT_PRODUCT_SALES = `${WITH_DOCUMENTS},
     union all
     select move.document_id, null, move.business_date, move.product_id, move.batch_id, 0, 0, -value
     from stock_move move cross join move_value
-    where move.document_id in document and move_id = move.id and move.document_type in ('salesOrder', 'salesReturn')
+    where move.document_id in document and move.document_type in ('salesOrder', 'salesReturn')
+      and move_value.batch_id = move.batch_id and move_id = move.id
   )
   insert into product_sales (document_id, customer_id, business_date, product_id, batch_id, quantity, net_sales, cost_of_sales)
   select document_id, max(customer_id), business_date, product_id, batch_id, sum(quantity), sum(net_sales), sum(cost_of_sales)

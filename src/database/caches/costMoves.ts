@@ -1,7 +1,11 @@
 // Reads and writes move values as raw rows: a rebuild handles every stock move of the shop.
+import {sql} from 'drizzle-orm';
 import type {DocumentType} from '../../domain/enums';
 import type {Money, Quantity} from '../../domain/numbers';
 import type {Reader, Transaction} from '../transaction';
+
+/** Joins `move_value` to `stock_move` by its primary key. */
+export const IS_VALUE_OF_MOVE = sql`move_value.batch_id = stock_move.batch_id and move_value.move_id = stock_move.id`;
 
 export interface StoredMove {
   id: string;
@@ -25,7 +29,7 @@ export async function listStoredMoves(
       coalesce(return_line.source_line_id, move.line_id, move.document_id), move_value.value
     from stock_move move
     left join return_line on move.document_type = 'salesReturn' and return_line.id = move.line_id
-    left join move_value on move_value.move_id = move.id
+    left join move_value on move_value.batch_id = move.batch_id and move_value.move_id = move.id
     where move.batch_id in (select value from json_each(?))
     order by move.batch_id, move.occurred_at, move.id`,
     [JSON.stringify(batchIds)],

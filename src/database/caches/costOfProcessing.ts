@@ -30,6 +30,7 @@ import {
 import {stockMoveTable} from '../schema/stock';
 import type {Reader, Transaction} from '../transaction';
 import {BATCH_COST_CACHE, listDownstreamBatches, markStale} from './costGraph';
+import {IS_VALUE_OF_MOVE} from './costMoves';
 import {type OutputLine, getOutputLines} from './processing.cache';
 import {deleteRows} from './deleteRows';
 
@@ -70,7 +71,7 @@ async function listOrderSources(
       value: sql<Money>`-sum(${moveValueTable.value})`,
     })
     .from(stockMoveTable)
-    .innerJoin(moveValueTable, eq(moveValueTable.moveId, stockMoveTable.id))
+    .innerJoin(moveValueTable, IS_VALUE_OF_MOVE)
     .innerJoin(
       batchCostTable,
       eq(batchCostTable.batchId, stockMoveTable.batchId),

@@ -206,5 +206,17 @@ export const MIGRATIONS: string[][] = [
     "ALTER TABLE `product_sales` ADD `customer_id` text;",
     "CREATE INDEX `product_sales_by_customer` ON `product_sales` (`customer_id`,`batch_id`,`business_date`);",
     "CREATE INDEX `document_sales_by_customer` ON `document_sales` (`customer_id`,`business_date`,`net_sales`);"
+  ],
+  [
+    "PRAGMA foreign_keys=OFF;",
+    "CREATE TABLE `__new_move_value` (\n\t`move_id` text NOT NULL,\n\t`batch_id` text NOT NULL,\n\t`product_id` text NOT NULL,\n\t`document_type` text NOT NULL,\n\t`document_id` text NOT NULL,\n\t`line_id` text,\n\t`business_date` text NOT NULL,\n\t`quantity` integer NOT NULL,\n\t`value` integer NOT NULL,\n\tPRIMARY KEY(`batch_id`, `move_id`)\n);",
+    "INSERT INTO `__new_move_value`(\"move_id\", \"batch_id\", \"product_id\", \"document_type\", \"document_id\", \"line_id\", \"business_date\", \"quantity\", \"value\") SELECT \"move_id\", \"batch_id\", \"product_id\", \"document_type\", \"document_id\", \"line_id\", \"business_date\", \"quantity\", \"value\" FROM `move_value`;",
+    "DROP TABLE `move_value`;",
+    "ALTER TABLE `__new_move_value` RENAME TO `move_value`;",
+    "PRAGMA foreign_keys=ON;",
+    "CREATE INDEX `move_value_by_business_date` ON `move_value` (`business_date`,`document_type`,`value`,`product_id`,`quantity`);",
+    "DROP INDEX `audit_entry_by_entity_and_user`;",
+    "DROP INDEX `audit_entry_by_entity`;",
+    "CREATE INDEX `audit_entry_by_entity` ON `audit_entry` (`entity`,`occurred_at`,`sequence`,`user_id`);"
   ]
 ];

@@ -13,7 +13,7 @@ import {DOCUMENT_TYPES} from '../../domain/enums';
 export const moveValueTable = sqliteTable(
   'move_value',
   {
-    moveId: text().primaryKey(),
+    moveId: text().notNull(),
     batchId: text().notNull(),
     productId: text().notNull(),
     documentType: text({enum: DOCUMENT_TYPES}).notNull(),
@@ -25,7 +25,8 @@ export const moveValueTable = sqliteTable(
     value: integer().notNull(),
   },
   table => [
-    index('move_value_by_batch').on(table.batchId),
+    // A batch is valued as a whole, so its keys are adjacent.
+    primaryKey({columns: [table.batchId, table.moveId]}),
     index('move_value_by_business_date').on(
       table.businessDate,
       table.documentType,

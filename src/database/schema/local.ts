@@ -71,13 +71,9 @@ export const auditEntryTable = sqliteTable(
       table.entity,
       table.occurredAt,
       table.sequence,
-    ),
-    index('audit_entry_by_entity_and_user').on(
-      table.entity,
       table.userId,
-      table.occurredAt,
-      table.sequence,
     ),
+
     index('audit_entry_rejections_by_time')
       .on(table.occurredAt, table.sequence)
       .where(sql`status <> 200`),

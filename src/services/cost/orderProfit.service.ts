@@ -1,4 +1,5 @@
 import {eq} from 'drizzle-orm';
+import {IS_VALUE_OF_MOVE} from '../../database/caches/costMoves';
 import {isAnyOf} from '../../database/expressions';
 import {getRecord} from '../../database/records';
 import {batchCostTable, moveValueTable} from '../../database/schema/costCaches';
@@ -34,7 +35,7 @@ export async function getOrderProfit(
   const moves = await db
     .select({value: moveValueTable.value, basis: batchCostTable.basis})
     .from(stockMoveTable)
-    .innerJoin(moveValueTable, eq(moveValueTable.moveId, stockMoveTable.id))
+    .innerJoin(moveValueTable, IS_VALUE_OF_MOVE)
     .innerJoin(
       batchCostTable,
       eq(batchCostTable.batchId, stockMoveTable.batchId),

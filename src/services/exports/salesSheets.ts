@@ -17,7 +17,8 @@ import {
 } from './sheetQuery';
 
 const COST_OF_SALES = `(select -coalesce(sum(value), 0) from stock_move move cross join move_value
-  where move.document_id = line.document_id and move.line_id = line.line_id and move_id = move.id
+  where move.document_id = line.document_id and move.line_id = line.line_id
+    and move_value.batch_id = move.batch_id and move_id = move.id
     and (move.reverses_id is not null) = (line.type = 'void'))`;
 
 /** Selects the lines and other charges of orders: positive on the order's date, or negative on the date of its void. */

@@ -109,7 +109,7 @@ export function buildStockMovesQuery(options: SheetOptions): SheetQuery {
       quantity: selectQuantity('coalesce(mask.text, line.quantity)'),
       unit: selectLabel('product.unit', messages.common.units),
       stockValue: selectMoney(
-        'coalesce(mask.text, (select value from move_value where move_id = line.id))',
+        'coalesce(mask.text, (select value from move_value where batch_id = line.batch_id and move_id = line.id))',
         'viewCost',
       ),
     },

@@ -1,10 +1,5 @@
-import {eq} from 'drizzle-orm';
-import {sumOrZero} from '../../database/expressions';
-import {lastPurchaseTable} from '../../database/schema/analysisCaches';
-import {batchStockTable} from '../../database/schema/caches';
-import {type Product, productTable} from '../../database/schema/catalogue';
-import {type Supplier, supplierTable} from '../../database/schema/parties';
-import {batchTable} from '../../database/schema/stock';
+import type {Product} from '../../database/schema/catalogue';
+import type {Supplier} from '../../database/schema/parties';
 import type {BusinessDate} from '../../domain/dates';
 import type {Quantity} from '../../domain/numbers';
 import {
@@ -41,6 +36,17 @@ interface ColourQuantity {
   quantity: Quantity;
 }
 
+type SourceRow = [
+  id: string,
+  name: string,
+  code: string,
+  unit: Product['unit'],
+  category: string,
+  supplierId: string | null,
+  supplierName: string,
+  leadTimeDays: number,
+];
+
 type SaleRow = [
   productId: string,
   colour: string,
@@ -61,34 +67,51 @@ function sumByItemId(rows: ColourQuantity[]): Map<string, Quantity> {
   return totals;
 }
 
-function listColourStocks({db}: QueryContext): Promise<ColourQuantity[]> {
-  const {productId, colour} = batchTable;
-  return db
-    .select({productId, colour, quantity: sumOrZero(batchStockTable.quantity)})
-    .from(batchStockTable)
-    .crossJoin(batchTable)
-    .where(eq(batchTable.id, batchStockTable.batchId))
-    .groupBy(productId, colour);
+async function listColourStocks({
+  connection,
+}: QueryContext): Promise<ColourQuantity[]> {
+  const rows = (await connection.execute(
+    `select batch.product_id, colour, sum(quantity) from batch_stock cross join batch
+     where batch.id = batch_id group by batch.product_id, colour`,
+  )) as [string, string, Quantity][];
+  return rows.map(([productId, colour, quantity]) => ({
+    productId,
+    colour,
+    quantity,
+  }));
 }
 
+/** Thousands of rows are too slow through the query builder. */
 async function getActiveProductSources({
-  db,
+  connection,
 }: QueryContext): Promise<Map<string, ProductSource>> {
-  const {id, name, code, unit, category} = productTable;
-  const sources = await db
-    .select({
-      product: {id, name, code, unit, category},
-      supplier: {
-        id: supplierTable.id,
-        name: supplierTable.name,
-        leadTimeDays: supplierTable.leadTimeDays,
-      },
-    })
-    .from(productTable)
-    .leftJoin(lastPurchaseTable, eq(lastPurchaseTable.productId, id))
-    .leftJoin(supplierTable, eq(supplierTable.id, lastPurchaseTable.supplierId))
-    .where(eq(productTable.archived, false));
-  return new Map(sources.map(source => [source.product.id, source]));
+  const rows = (await connection.execute(
+    `select product.id, product.name, code, unit, category, supplier.id, supplier.name, lead_time_days
+     from product left join last_purchase on product_id = product.id left join supplier on supplier.id = supplier_id
+     where not product.archived`,
+  )) as SourceRow[];
+  return new Map(
+    rows.map(
+      ([
+        id,
+        name,
+        code,
+        unit,
+        category,
+        supplierId,
+        supplierName,
+        leadTimeDays,
+      ]) => [
+        id,
+        {
+          product: {id, name, code, unit, category},
+          supplier: supplierId
+            ? {id: supplierId, name: supplierName, leadTimeDays}
+            : null,
+        },
+      ],
+    ),
+  );
 }
 
 async function listRecentSales({

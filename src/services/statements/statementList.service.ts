@@ -66,8 +66,9 @@ export async function listStatements(
         eq(statementTable.archived, false),
         signState ? matchesSignState(signState, now) : undefined,
         or(
-          matchesSearch('customer', partyId, search),
-          matchesSearch('supplier', partyId, search),
+          // The unary plus keeps SQLite on the date index instead of sorting every statement of the matching parties.
+          matchesSearch('customer', sql`+${partyId}`, search),
+          matchesSearch('supplier', sql`+${partyId}`, search),
         ),
       ),
     )
