@@ -1,7 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from '@playwright/test';
 import {MESSAGES} from '../src/i18n/messages';
-import {fillField, openPreview, pressControl, signIn} from './support/preview';
+import {
+  fillField,
+  getVisibleText,
+  openPreview,
+  pressControl,
+  signIn,
+} from './support/preview';
 
 const {analysis, auth, common, lines} = MESSAGES.en;
 
@@ -24,10 +30,6 @@ async function createShop(page, {login, password}) {
   await pressControl(page, analysis.setup.customer);
   await fillField(page, common.name, 'Lin');
   await pressControl(page, common.save);
-}
-
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({visible: true}).first();
 }
 
 test("a new shop's first sale, made offline, survives a reload and reaches a second profile", async ({

@@ -31,6 +31,10 @@ export function fillField(page, label, text) {
     .fill(text);
 }
 
+export function getVisibleText(page, text) {
+  return page.getByText(text).filter({visible: true}).first();
+}
+
 export function openPreview(page) {
   return page.goto(getPreviewUrl(process.env.TEST_SERVER_URL));
 }
