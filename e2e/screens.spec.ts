@@ -26,11 +26,24 @@ function listOverflowingTexts() {
     .map(element => element.textContent);
 }
 
+/** Lists the numbers of which a field hides a digit, and the multi-line texts that end in an ellipsis. */
+function listClippedTexts() {
+  const numbers = [...document.querySelectorAll('input[inputmode=decimal]')]
+    .filter(input => input.scrollWidth > input.clientWidth + 1)
+    .map(input => input.value);
+  const texts = [...document.querySelectorAll('[dir=auto][style*=line-clamp]')]
+    .filter(element => element.scrollHeight > element.clientHeight + 4)
+    .map(element => element.textContent);
+  return [...numbers, ...texts];
+}
+
 const TOURS = [
   ['owner', 'en'],
   ['owner', 'zh'],
   ['sales', 'en'],
   ['plant', 'zh'],
+  ['signedOut', 'en'],
+  ['signedOut', 'zh'],
 ];
 
 for (const [role, language] of TOURS) {
@@ -44,6 +57,7 @@ for (const [role, language] of TOURS) {
           UNTRANSLATED_PATTERN,
         );
         expect(await page.evaluate(listOverflowingTexts)).toEqual([]);
+        expect(await page.evaluate(listClippedTexts)).toEqual([]);
       },
     });
   });

@@ -15,7 +15,7 @@ const VARIANTS = [
 
 for (const {language, ...pageOptions} of VARIANTS) {
   const variantName = `${language}-${pageOptions.colorScheme}`;
-  for (const role of ROLES) {
+  for (const role of [...ROLES, 'signedOut']) {
     test.describe(`${variantName}-${role}`, () => {
       defineTour({
         stops: TOUR_STOPS.filter(stop => stop.roles[0] === role),

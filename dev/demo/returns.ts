@@ -83,23 +83,31 @@ async function seedSalesReturn({
   });
 }
 
-async function seedPurchaseReturn({
+/** One roll of the latest delivery, and one of the latest processing order. */
+async function seedSupplierReturns({
   owner,
+  plant,
   getPastDate,
 }: DemoShop): Promise<void> {
-  const [{kind, id: sourceId}] = await owner.runQuery(listReturnSources, {
-    kind: 'purchase' as const,
-    search: '',
-    limit: 1,
-    offset: 0,
-  });
-  await returnFirstRoll(owner, {
-    kind,
-    sourceId,
-    refundMethod: 'offset',
-    businessDate: getPastDate(3),
-    note: 'Needle lines',
-  });
+  const returns = [
+    {phone: owner, kind: 'purchase', ageDays: 3, note: 'Needle lines'},
+    {phone: plant, kind: 'processing', ageDays: 1, note: 'Uneven dyeing'},
+  ] as const;
+  for (const {phone, kind, ageDays, note} of returns) {
+    const [{id: sourceId}] = await phone.runQuery(listReturnSources, {
+      kind,
+      search: '',
+      limit: 1,
+      offset: 0,
+    });
+    await returnFirstRoll(phone, {
+      kind,
+      sourceId,
+      refundMethod: 'offset',
+      businessDate: getPastDate(ageDays),
+      note,
+    });
+  }
 }
 
-export const returnsSteps: DemoStep[] = [seedSalesReturn, seedPurchaseReturn];
+export const returnsSteps: DemoStep[] = [seedSalesReturn, seedSupplierReturns];

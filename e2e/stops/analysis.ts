@@ -38,11 +38,13 @@ function listLinkSteps(messages, route) {
 export const analysisStops: TourStop[] = [
   {
     name: 'dashboard',
+    route: 'Dashboard',
     roles: ['owner', 'sales'],
     getSteps: messages => [messages.common.tabs.Dashboard],
   },
   {
     name: 'dashboard-end',
+    route: 'Dashboard',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.analysis.trend.intervals.month,
@@ -52,6 +54,7 @@ export const analysisStops: TourStop[] = [
   },
   {
     name: 'dashboard-salesperson',
+    route: 'Dashboard',
     roles: ['sales'],
     getSteps: messages => [
       messages.common.periods.today,
@@ -60,21 +63,25 @@ export const analysisStops: TourStop[] = [
   },
   {
     name: 'dashboard-plant',
+    route: 'Dashboard',
     roles: ['plant'],
     getSteps: messages => [messages.common.tabs.Dashboard],
   },
   {
     name: 'analysis-profit',
+    route: 'ProfitAnalysis',
     roles: ['owner'],
     getSteps: messages => [messages.analysis.grossProfit],
   },
   {
     name: 'analysis-abc',
+    route: 'AbcReport',
     roles: ['owner'],
     getSteps: messages => listLinkSteps(messages, 'AbcReport'),
   },
   {
     name: 'analysis-customer-value',
+    route: 'CustomerProfile',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       ...listLinkSteps(messages, 'Customers'),
@@ -87,16 +94,30 @@ export const analysisStops: TourStop[] = [
   },
   {
     name: 'restock',
+    route: 'Restock',
     roles: ['owner'],
     getSteps: messages => listLinkSteps(messages, 'Restock'),
   },
   {
     name: 'restock-price-index',
+    route: 'PriceIndex',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       serveSamplePrices,
       ...listLinkSteps(messages, 'PriceIndex'),
       tapChart('Twill'),
     ],
+  },
+  {
+    name: 'dashboard-orders',
+    route: 'OrderList',
+    roles: ['owner', 'sales'],
+    getSteps: () => ['Lin'],
+  },
+  {
+    name: 'dashboard-low-stock',
+    route: 'FilteredStock',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: messages => [messages.analysis.lowStock.all],
   },
 ];

@@ -3,6 +3,7 @@ import type {TourStop} from '../support/tour';
 export const customersStops: TourStop[] = [
   {
     name: 'customers',
+    route: 'Customers',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -11,6 +12,7 @@ export const customersStops: TourStop[] = [
   },
   {
     name: 'customers-profile',
+    route: 'CustomerProfile',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -20,6 +22,7 @@ export const customersStops: TourStop[] = [
   },
   {
     name: 'customers-new',
+    route: 'CustomerForm',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.More,

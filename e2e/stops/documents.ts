@@ -4,9 +4,10 @@ import type {TourStop} from '../support/tour';
 const SELLERS: TourStop['roles'] = ['owner', 'sales'];
 
 const openBill = ({common}) => [common.tabs.Sales, /^S-A/, common.share];
-const openPrinter = messages => [
-  ...openBill(messages),
-  messages.documents.printer.title,
+const openPrinter = ({common, settings}) => [
+  common.tabs.More,
+  settings.links.Settings,
+  settings.links.Printer,
 ];
 
 async function scanCode(page, code) {
@@ -15,9 +16,15 @@ async function scanCode(page, code) {
 }
 
 export const documentsStops: TourStop[] = [
-  {name: 'documents-bill', roles: SELLERS, getSteps: openBill},
+  {
+    name: 'documents-bill',
+    route: 'DocumentPreview',
+    roles: SELLERS,
+    getSteps: openBill,
+  },
   {
     name: 'documents-delivery-note',
+    route: 'DocumentPreview',
     roles: SELLERS,
     getSteps: messages => [
       ...openBill(messages),
@@ -28,6 +35,7 @@ export const documentsStops: TourStop[] = [
   },
   {
     name: 'documents-processing-order',
+    route: 'DocumentPreview',
     roles: ['owner', 'plant'],
     getSteps: ({common, settings, processing}) => [
       common.tabs.More,
@@ -36,9 +44,15 @@ export const documentsStops: TourStop[] = [
       common.print,
     ],
   },
-  {name: 'documents-printer', roles: SELLERS, getSteps: openPrinter},
+  {
+    name: 'documents-printer',
+    route: 'Printer',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: openPrinter,
+  },
   {
     name: 'documents-printer-search',
+    route: 'Printer',
     roles: SELLERS,
     getSteps: messages => [
       ...openPrinter(messages),
@@ -47,6 +61,7 @@ export const documentsStops: TourStop[] = [
   },
   {
     name: 'documents-labels',
+    route: 'Labels',
     roles: ['owner', 'sales', 'plant'],
     getSteps: ({common, stock}) => [
       common.tabs.Stock,
@@ -56,6 +71,7 @@ export const documentsStops: TourStop[] = [
   },
   {
     name: 'documents-scan',
+    route: 'Stock',
     roles: ['owner', 'sales', 'plant'],
     getSteps: ({common, errors}) => [
       common.tabs.Stock,
@@ -66,6 +82,7 @@ export const documentsStops: TourStop[] = [
   },
   {
     name: 'documents-scanned-line',
+    route: 'OrderForm',
     roles: SELLERS,
     getSteps: ({common, sales}) => [
       common.tabs.Sales,

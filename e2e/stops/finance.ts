@@ -10,11 +10,13 @@ const openCashBook = messages => [
 export const financeStops: TourStop[] = [
   {
     name: 'finance-receivables',
+    route: 'Finance',
     roles: ['owner', 'sales'],
     getSteps: messages => [messages.common.tabs.Finance],
   },
   {
     name: 'finance-payables',
+    route: 'Finance',
     roles: ['owner'],
     getSteps: messages => [
       messages.common.tabs.Finance,
@@ -23,6 +25,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-overdue',
+    route: 'OverdueReceivables',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.Finance,
@@ -31,12 +34,19 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-cash-book',
+    route: 'Finance',
     roles: ['owner', 'sales'],
     getSteps: openCashBook,
   },
-  {name: 'finance-ledger', roles: ['owner', 'sales'], getSteps: openLedger},
+  {
+    name: 'finance-ledger',
+    route: 'PartyLedger',
+    roles: ['owner', 'sales'],
+    getSteps: openLedger,
+  },
   {
     name: 'finance-ledger-entries',
+    route: 'PartyLedger',
     roles: ['owner'],
     getSteps: messages => [
       ...openLedger(messages),
@@ -46,6 +56,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-payment',
+    route: 'PartyLedger',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       ...openLedger(messages),
@@ -55,6 +66,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-write-off',
+    route: 'PartyLedger',
     roles: ['owner'],
     getSteps: messages => [
       ...openLedger(messages),
@@ -63,6 +75,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-opening-balance',
+    route: 'PartyLedger',
     roles: ['owner'],
     getSteps: messages => [
       ...openLedger(messages),
@@ -71,6 +84,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-expense',
+    route: 'Finance',
     roles: ['owner'],
     getSteps: messages => [
       ...openCashBook(messages),
@@ -80,6 +94,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-opening-cash',
+    route: 'Finance',
     roles: ['owner'],
     getSteps: messages => [
       ...openCashBook(messages),
@@ -89,6 +104,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-entry',
+    route: 'LedgerEntry',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       ...openCashBook(messages),
@@ -97,6 +113,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-profit',
+    route: 'ProfitSummary',
     roles: ['owner'],
     getSteps: messages => [
       ...openCashBook(messages),
@@ -105,6 +122,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-similar-payments',
+    route: 'SimilarPayments',
     roles: ['owner'],
     getSteps: ({settings: {alerts}}) => [
       alerts.title,
@@ -113,6 +131,7 @@ export const financeStops: TourStop[] = [
   },
   {
     name: 'finance-reminders',
+    route: 'Reminders',
     roles: ['owner', 'sales'],
     getSteps: ({settings: {alerts}}) => [
       alerts.title,

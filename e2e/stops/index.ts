@@ -1,4 +1,5 @@
 import {analysisStops} from './analysis';
+import {authStops} from './auth';
 import {customersStops} from './customers';
 import {documentsStops} from './documents';
 import {financeStops} from './finance';
@@ -18,6 +19,7 @@ import {syncStops} from './sync';
 /** Every screen of the demo shop. */
 export const TOUR_STOPS = [
   ...analysisStops,
+  ...authStops,
   ...customersStops,
   ...documentsStops,
   ...financeStops,

@@ -4,6 +4,7 @@ import type {TourStop} from '../support/tour';
 export const productsStops: TourStop[] = [
   {
     name: 'products',
+    route: 'Products',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -12,6 +13,7 @@ export const productsStops: TourStop[] = [
   },
   {
     name: 'products-new',
+    route: 'ProductForm',
     roles: ['owner'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -22,6 +24,7 @@ export const productsStops: TourStop[] = [
   },
   {
     name: 'products-edit',
+    route: 'ProductForm',
     roles: ['owner'],
     getSteps: messages => [
       messages.common.tabs.More,

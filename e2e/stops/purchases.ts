@@ -16,18 +16,22 @@ const openReceipt = messages => [
   /^G-/,
 ];
 
-const STEPS_BY_NAME = {
-  'purchases-suppliers': openSuppliers,
-  'purchases-supplier-form': messages => [
+function defineStop(name, route, getSteps): TourStop {
+  return {name, route, roles: ['owner'], getSteps};
+}
+
+export const purchasesStops: TourStop[] = [
+  defineStop('purchases-suppliers', 'Suppliers', openSuppliers),
+  defineStop('purchases-supplier-form', 'SupplierForm', messages => [
     ...openSuppliers(messages),
     messages.purchases.suppliers.new,
-  ],
-  'purchases-supplier-profile': messages => [
+  ]),
+  defineStop('purchases-supplier-profile', 'SupplierProfile', messages => [
     ...openSuppliers(messages),
     'Shengze Weaving',
-  ],
-  purchases: openPurchases,
-  'purchases-form': messages => [
+  ]),
+  defineStop('purchases', 'Purchases', openPurchases),
+  defineStop('purchases-form', 'PurchaseForm', messages => [
     ...openSuppliers(messages),
     'Shengze Weaving',
     messages.purchases.new,
@@ -35,35 +39,34 @@ const STEPS_BY_NAME = {
     messages.lines.addProduct,
     'French terry 2602',
     page => fillField(page, messages.common.quantity, '250'),
-  ],
-  'purchases-edit': messages => [
+  ]),
+  defineStop('purchases-edit', 'PurchaseEdit', messages => [
     ...openPurchases(messages),
     'Shengze Weaving',
     messages.common.edit,
-  ],
-  'purchases-detail': messages => [...openPurchases(messages), '张槎针织'],
-  'purchases-receipt-form': messages => [
+  ]),
+  defineStop('purchases-detail', 'PurchaseDetail', messages => [
+    ...openPurchases(messages),
+    '张槎针织',
+  ]),
+  defineStop('purchases-receipt-form', 'ReceiptForm', messages => [
     ...openPurchases(messages),
     '张槎针织',
     messages.purchases.receipt.new,
-  ],
-  'purchases-receipt': openReceipt,
-  'purchases-receipt-history': messages => [
+  ]),
+  defineStop('purchases-receipt', 'ReceiptDetail', openReceipt),
+  defineStop('purchases-receipt-history', 'ReceiptDetail', messages => [
     ...openReceipt(messages),
     page => page.getByText(messages.purchases.receipt.trace).waitFor(),
     scrollToEnd,
-  ],
-  'purchases-correction': messages => [
+  ]),
+  defineStop('purchases-correction', 'ReceiptDetail', messages => [
     ...openReceipt(messages),
     messages.purchases.correction.title,
     page => fillField(page, messages.purchases.correction.unitPrice, '9'),
-  ],
-  'purchases-void': messages => [
+  ]),
+  defineStop('purchases-void', 'ReceiptDetail', messages => [
     ...openReceipt(messages),
     messages.purchases.receipt.void,
-  ],
-};
-
-export const purchasesStops: TourStop[] = Object.entries(STEPS_BY_NAME).map(
-  ([name, getSteps]) => ({name, roles: ['owner'], getSteps}),
-);
+  ]),
+];

@@ -3,6 +3,7 @@ import type {TourStop} from '../support/tour';
 export const recognitionStops: TourStop[] = [
   {
     name: 'recognition-voice',
+    route: 'OrderForm',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -12,6 +13,7 @@ export const recognitionStops: TourStop[] = [
   },
   {
     name: 'recognition-label',
+    route: 'ProductForm',
     roles: ['owner'],
     getSteps: messages => [
       messages.common.tabs.More,

@@ -7,14 +7,21 @@ const openReturns = messages => [
 ];
 
 export const returnsStops: TourStop[] = [
-  {name: 'returns', roles: ['owner', 'sales', 'plant'], getSteps: openReturns},
+  {
+    name: 'returns',
+    route: 'Returns',
+    roles: ['owner', 'sales', 'plant'],
+    getSteps: openReturns,
+  },
   {
     name: 'returns-sources',
+    route: 'ReturnSources',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [...openReturns(messages), messages.returns.new],
   },
   {
     name: 'returns-form',
+    route: 'ReturnForm',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [
       ...openReturns(messages),
@@ -25,21 +32,30 @@ export const returnsStops: TourStop[] = [
   },
   {
     name: 'returns-detail',
+    route: 'ReturnDetail',
     roles: ['owner', 'sales'],
     getSteps: messages => [...openReturns(messages), 'Wang'],
   },
   {
     name: 'returns-pending',
+    route: 'ReturnDetail',
     roles: ['owner'],
     getSteps: messages => [...openReturns(messages), '张槎针织'],
   },
   {
     name: 'returns-payout',
+    route: 'ReturnDetail',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       ...openReturns(messages),
       'Wang',
       messages.returns.payout.customer,
     ],
+  },
+  {
+    name: 'returns-processing',
+    route: 'ReturnDetail',
+    roles: ['plant'],
+    getSteps: messages => [...openReturns(messages), /R-A3-00001/],
   },
 ];

@@ -17,11 +17,13 @@ function listOrderSteps(messages, quantity) {
 export const salesStops: TourStop[] = [
   {
     name: 'sales',
+    route: 'Sales',
     roles: SELLERS,
     getSteps: messages => [messages.common.tabs.Sales],
   },
   {
     name: 'sales-filters',
+    route: 'Sales',
     roles: SELLERS,
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -31,11 +33,13 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-detail',
+    route: 'OrderDetail',
     roles: SELLERS,
     getSteps: messages => [messages.common.tabs.Sales, /^S-A/],
   },
   {
     name: 'sales-detail-history',
+    route: 'OrderDetail',
     roles: SELLERS,
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -46,6 +50,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-void',
+    route: 'OrderDetail',
     roles: ['owner'],
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -55,6 +60,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-product-picker',
+    route: 'OrderForm',
     roles: SELLERS,
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -64,11 +70,23 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-form',
+    route: 'OrderForm',
     roles: SELLERS,
     getSteps: messages => listOrderSteps(messages, '60'),
   },
   {
+    name: 'sales-form-large-figures',
+    route: 'OrderForm',
+    roles: SELLERS,
+    getSteps: messages => [
+      ...listOrderSteps(messages, '456789.25'),
+      page => fillField(page, messages.sales.discount, '123456.78'),
+      page => fillField(page, messages.sales.paidNow, '12345678.90'),
+    ],
+  },
+  {
     name: 'sales-form-deductions',
+    route: 'OrderForm',
     roles: SELLERS,
     getSteps: messages => [
       ...listOrderSteps(messages, '60'),
@@ -78,6 +96,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-rolls',
+    route: 'OrderForm',
     roles: SELLERS,
     getSteps: messages => [
       ...listOrderSteps(messages, '30'),
@@ -86,6 +105,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-drafts',
+    route: 'Drafts',
     roles: SELLERS,
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -94,6 +114,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-approval',
+    route: 'DraftDetail',
     roles: SELLERS,
     getSteps: messages => [
       messages.common.tabs.Sales,
@@ -103,6 +124,7 @@ export const salesStops: TourStop[] = [
   },
   {
     name: 'sales-calculator',
+    route: 'Calculator',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [
       messages.common.tabs.More,

@@ -3,11 +3,13 @@ import type {TourStop} from '../support/tour';
 export const settingsStops: TourStop[] = [
   {
     name: 'more',
+    route: 'More',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [messages.common.tabs.More],
   },
   {
     name: 'settings',
+    route: 'Settings',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -16,6 +18,7 @@ export const settingsStops: TourStop[] = [
   },
   {
     name: 'alerts',
+    route: 'Alerts',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [messages.settings.alerts.title],
   },

@@ -37,10 +37,21 @@ function openFile(messages, buffer = STOCK_CSV) {
 }
 
 export const spreadsheetsStops: TourStop[] = [
-  {name: 'spreadsheets-import', roles: ['owner'], getSteps: openImport},
-  {name: 'spreadsheets-import-errors', roles: ['owner'], getSteps: openFile},
+  {
+    name: 'spreadsheets-import',
+    route: 'Import',
+    roles: ['owner'],
+    getSteps: openImport,
+  },
+  {
+    name: 'spreadsheets-import-errors',
+    route: 'Import',
+    roles: ['owner'],
+    getSteps: openFile,
+  },
   {
     name: 'spreadsheets-import-ready',
+    route: 'Import',
     roles: ['owner'],
     getSteps: messages => [
       ...openFile(messages),
@@ -49,6 +60,7 @@ export const spreadsheetsStops: TourStop[] = [
   },
   {
     name: 'spreadsheets-import-mapping',
+    route: 'Import',
     roles: ['owner'],
     getSteps: messages => [
       ...openFile(messages),
@@ -57,16 +69,19 @@ export const spreadsheetsStops: TourStop[] = [
   },
   {
     name: 'spreadsheets-import-encoding',
+    route: 'Import',
     roles: ['owner'],
     getSteps: messages => openFile(messages, LEGACY_CSV),
   },
   {
     name: 'spreadsheets-export',
+    route: 'Export',
     roles: ['owner', 'sales', 'plant'],
     getSteps: openExport,
   },
   {
     name: 'spreadsheets-export-sales',
+    route: 'Export',
     roles: ['sales', 'owner'],
     getSteps: messages => [
       ...openExport(messages),

@@ -12,11 +12,13 @@ function openSetting(messages, link) {
 export const staffStops: TourStop[] = [
   {
     name: 'staff',
+    route: 'Staff',
     roles: ['owner'],
     getSteps: messages => openSetting(messages, 'Staff'),
   },
   {
     name: 'staff-invite',
+    route: 'Staff',
     roles: ['owner'],
     getSteps: messages => [
       ...openSetting(messages, 'Staff'),
@@ -26,16 +28,19 @@ export const staffStops: TourStop[] = [
   },
   {
     name: 'staff-member',
+    route: 'Staff',
     roles: ['owner'],
     getSteps: messages => [...openSetting(messages, 'Staff'), 'Jun'],
   },
   {
     name: 'staff-account',
+    route: 'Account',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => openSetting(messages, 'Account'),
   },
   {
     name: 'staff-account-deletion',
+    route: 'Account',
     roles: ['owner'],
     getSteps: messages => [
       ...openSetting(messages, 'Account'),
@@ -44,6 +49,7 @@ export const staffStops: TourStop[] = [
   },
   {
     name: 'staff-shop-details',
+    route: 'ShopDetails',
     roles: ['owner'],
     getSteps: messages => openSetting(messages, 'ShopDetails'),
   },

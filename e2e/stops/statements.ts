@@ -1,9 +1,10 @@
 import {scrollToEnd} from '../support/preview';
 import type {TourStop} from '../support/tour';
 
-function defineStop(name, getSteps = _messages => []): TourStop {
+function defineStop(name, route, getSteps = _messages => []): TourStop {
   return {
     name,
+    route,
     roles: ['owner', 'sales'],
     getSteps: messages => [
       messages.common.tabs.More,
@@ -14,27 +15,27 @@ function defineStop(name, getSteps = _messages => []): TourStop {
 }
 
 export const statementsStops: TourStop[] = [
-  defineStop('statements'),
-  defineStop('statements-form', ({common, statements}) => [
+  defineStop('statements', 'Statements'),
+  defineStop('statements-form', 'StatementForm', ({common, statements}) => [
     common.newEntry,
     statements.new.customer,
   ]),
-  defineStop('statements-monthly', ({common, finance}) => [
+  defineStop('statements-monthly', 'MonthlyStatements', ({common, finance}) => [
     common.newEntry,
     finance.monthlyStatements,
   ]),
-  defineStop('statements-detail', () => ['Lin']),
-  defineStop('statements-entries', ({statements}) => [
+  defineStop('statements-detail', 'StatementDetail', () => ['Lin']),
+  defineStop('statements-entries', 'StatementDetail', ({statements}) => [
     'Lin',
     page => page.getByText(statements.sharePdf).waitFor(),
     scrollToEnd,
   ]),
-  defineStop('statements-period', ({statements}) => [
+  defineStop('statements-period', 'StatementDetail', ({statements}) => [
     'Lin',
     statements.editPeriod,
   ]),
-  defineStop('statements-requested', () => [/^Everbright/]),
-  defineStop('statements-signed', () => [
+  defineStop('statements-requested', 'StatementDetail', () => [/^Everbright/]),
+  defineStop('statements-signed', 'StatementDetail', () => [
     'Hongda Garments',
     page => page.getByLabel('Wang Jianguo').waitFor(),
   ]),

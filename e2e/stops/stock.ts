@@ -17,11 +17,13 @@ const openStocktakes = messages => [
 export const stockStops: TourStop[] = [
   {
     name: 'stock',
+    route: 'Stock',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [messages.common.tabs.Stock],
   },
   {
     name: 'stock-at-processor',
+    route: 'Stock',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       messages.common.tabs.Stock,
@@ -30,26 +32,37 @@ export const stockStops: TourStop[] = [
   },
   {
     name: 'stock-history',
+    route: 'StockHistory',
     roles: ['owner', 'sales', 'plant'],
     getSteps: openHistory,
   },
   {
     name: 'stock-batch',
+    route: 'StockHistory',
     roles: ['owner', 'sales', 'plant'],
     getSteps: openBatch,
   },
   {
+    name: 'stock-trace',
+    route: 'BatchTrace',
+    roles: ['sales'],
+    getSteps: messages => [...openBatch(messages), messages.stock.trace],
+  },
+  {
     name: 'stock-adjustments',
+    route: 'Adjustments',
     roles: ['owner', 'plant'],
     getSteps: openAdjustments,
   },
   {
     name: 'stock-adjustment-detail',
+    route: 'AdjustmentDetail',
     roles: ['owner', 'plant'],
     getSteps: messages => [...openAdjustments(messages), '春亚纺 190T'],
   },
   {
     name: 'stock-adjustment-form',
+    route: 'AdjustmentForm',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       ...openBatch(messages),
@@ -57,9 +70,15 @@ export const stockStops: TourStop[] = [
       messages.audit.choices.adjustmentType.correction,
     ],
   },
-  {name: 'stocktakes', roles: ['owner', 'plant'], getSteps: openStocktakes},
+  {
+    name: 'stocktakes',
+    route: 'Stocktakes',
+    roles: ['owner', 'plant'],
+    getSteps: openStocktakes,
+  },
   {
     name: 'stocktakes-new',
+    route: 'Stocktakes',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       ...openStocktakes(messages),
@@ -69,6 +88,7 @@ export const stockStops: TourStop[] = [
   },
   {
     name: 'stocktakes-count',
+    route: 'Stocktake',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       ...openStocktakes(messages),
@@ -77,6 +97,7 @@ export const stockStops: TourStop[] = [
   },
   {
     name: 'stocktakes-rolls',
+    route: 'Stocktake',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       ...openStocktakes(messages),
@@ -86,6 +107,7 @@ export const stockStops: TourStop[] = [
   },
   {
     name: 'stocktakes-review',
+    route: 'Stocktake',
     roles: ['owner', 'plant'],
     getSteps: messages => [
       ...openStocktakes(messages),

@@ -7,6 +7,13 @@ const openSetting = (messages, route) => [
   messages.settings.links[route],
 ];
 
+const openRejectedChanges = ({common, settings: {alerts}}) => [
+  common.back,
+  common.tabs.Dashboard,
+  alerts.title,
+  alerts.kinds.rejectedChanges,
+];
+
 /** Answers the next push in the browser, so the demo shop does not change. */
 function rejectNextPush(page) {
   return page.route(
@@ -33,11 +40,13 @@ function rejectNextPush(page) {
 export const syncStops: TourStop[] = [
   {
     name: 'sync-audit-log',
+    route: 'AuditLog',
     roles: ['owner'],
     getSteps: messages => openSetting(messages, 'AuditLog'),
   },
   {
     name: 'sync-audit-sale',
+    route: 'AuditLog',
     roles: ['owner'],
     getSteps: messages => [
       ...openSetting(messages, 'AuditLog'),
@@ -48,6 +57,7 @@ export const syncStops: TourStop[] = [
   },
   {
     name: 'sync-audit-accept',
+    route: 'AuditLog',
     roles: ['owner'],
     getSteps: messages => [
       ...openSetting(messages, 'AuditLog'),
@@ -58,6 +68,7 @@ export const syncStops: TourStop[] = [
   },
   {
     name: 'sync-backup',
+    route: 'Backup',
     roles: ['owner', 'sales', 'plant'],
     getSteps: messages => [
       ...openSetting(messages, 'Backup'),
@@ -67,6 +78,7 @@ export const syncStops: TourStop[] = [
   },
   {
     name: 'sync-rejected-changes',
+    route: 'RejectedChanges',
     roles: ['owner', 'sales'],
     getSteps: messages => [
       rejectNextPush,
@@ -75,10 +87,23 @@ export const syncStops: TourStop[] = [
       messages.customers.new,
       page => fillField(page, messages.common.name, 'Yongxin Uniforms'),
       messages.common.save,
-      messages.common.back,
-      messages.common.tabs.Dashboard,
-      new RegExp(`^${messages.settings.alerts.title}`),
-      messages.settings.alerts.kinds.rejectedChanges,
+      ...openRejectedChanges(messages),
+    ],
+  },
+  {
+    name: 'sync-rejected-adjustment',
+    route: 'RejectedChanges',
+    roles: ['plant'],
+    getSteps: messages => [
+      rejectNextPush,
+      messages.common.newEntry,
+      messages.analysis.mainActions.AdjustmentForm,
+      messages.lines.addProduct,
+      'Twill 8012',
+      page => fillField(page, messages.common.quantity, '2'),
+      messages.common.save,
+      page => page.getByText(messages.stock.adjustments.isFinal).waitFor(),
+      ...openRejectedChanges(messages),
     ],
   },
 ];

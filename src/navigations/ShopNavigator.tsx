@@ -19,7 +19,7 @@ import {listScreens} from './stackDefinition';
 import {StackNavigator} from './StackNavigator';
 import {Tabs} from './Tabs';
 
-const SCREENS = listScreens({
+export const SCREENS = listScreens({
   Tabs: {component: Tabs},
   ...analysisStack,
   ...customersStack,

@@ -18,7 +18,7 @@ interface TabDefinition extends ScreenDefinition {
   icon: 'home' | 'receipt' | 'layers' | 'wallet' | 'grid';
 }
 
-const TABS: TabDefinition[] = [
+export const TABS: TabDefinition[] = [
   {name: 'Dashboard', icon: 'home', component: DashboardScreen},
   {name: 'Sales', icon: 'receipt', component: SalesScreen, permission: 'sell'},
   {name: 'Stock', icon: 'layers', component: StockScreen},
