@@ -5,8 +5,8 @@ import {type Demand, estimateDemand} from './demand.js';
 const HORIZON_DAYS = 14;
 const SAFETY_DAYS = 7.5;
 /** The order interval of an item that sells its smallest daily sale per day and has no lead time. */
-const BASE_ORDER_INTERVAL_DAYS = 21;
-const INTERVAL_DAYS_PER_LEAD_DAY = 1.5;
+const BASE_ORDER_INTERVAL_DAYS = 14;
+const INTERVAL_DAYS_PER_LEAD_DAY = 2.5;
 const SALES_VOLUME_EXPONENT = -0.42;
 const MIN_ORDER_INTERVAL_DAYS = 6;
 const MAX_ORDER_INTERVAL_DAYS = 60;
