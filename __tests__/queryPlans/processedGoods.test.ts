@@ -12,11 +12,8 @@ import {
   sendOrder,
 } from '../processing/dyeingShop';
 import {addOrder} from '../support/records';
-import {ALL_TIME} from './balanceSheet';
-
-/** `move`, `input` and `lot` are the aliases that the cost caches use. */
-const LARGE_TABLE_SCAN =
-  /^SCAN (stock_move|move|input|move_value|batch|batch_cost|cost_entry|ledger_entry|incoming_goods|lot|processing_\w+|output_cost)\b/;
+import {ALL_TIME} from '../bookkeeping/balanceSheet';
+import {listLargeTableScans} from './explainedShop';
 
 let records;
 beforeAll(async () => {
@@ -63,5 +60,5 @@ it.each([
     return listExecutedPlanSteps(context);
   });
 
-  expect(steps.filter(step => LARGE_TABLE_SCAN.test(step))).toEqual([]);
+  expect(listLargeTableScans(steps)).toEqual([]);
 });
