@@ -1,4 +1,4 @@
-import {getTableName} from 'drizzle-orm';
+import {getTableColumns, getTableName} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 import {defineLocalValue} from '../localState';
 import {staleKeyTable} from '../schema/caches';
@@ -33,6 +33,11 @@ const keySources = CACHES.flatMap(cache =>
     revision: cache.revision,
     table: getTableName(column.table),
     column: toSnakeCase(column.name),
+    // A lock writes only `version`, which no cache reads.
+    dataColumns: Object.keys(getTableColumns(column.table))
+      .filter(field => field !== 'version')
+      .map(field => `"${toSnakeCase(field)}"`)
+      .join(),
   })),
 );
 
@@ -40,6 +45,7 @@ function buildTriggerStatements({
   cacheName,
   table,
   column,
+  dataColumns,
 }: (typeof keySources)[number]): string[] {
   const markStale = (row: string): string =>
     `insert into stale_key select '${cacheName}', ${row}.${column} where ${row}.${column} is not null on conflict do nothing;`;
@@ -49,7 +55,7 @@ function buildTriggerStatements({
     delete: ['old'],
   }).map(
     ([event, rows]) =>
-      `create trigger cache_${cacheName}_${table}_${column}_${event} after ${event} on ${table} begin ${rows.map(markStale).join(' ')} end`,
+      `create trigger cache_${cacheName}_${table}_${column}_${event} after ${event === 'update' ? `update of ${dataColumns}` : event} on ${table} begin ${rows.map(markStale).join(' ')} end`,
   );
 }
 
