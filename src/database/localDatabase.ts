@@ -8,9 +8,9 @@ import type {Reader, Transaction} from './transaction';
 
 type CommitListener = (writtenTables: string[]) => void;
 
-/** A page cache of up to 64 MB instead of 2 MB, and a checkpoint after 16 MB of log instead of 4 MB. */
+/** A page cache of up to 32 MB instead of 2 MB, and a checkpoint after 16 MB of log instead of 4 MB. */
 export const CONNECTION_PRAGMAS = [
-  'pragma cache_size = -64000',
+  'pragma cache_size = -32000',
   'pragma wal_autocheckpoint = 4000',
 ];
 

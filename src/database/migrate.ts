@@ -1,5 +1,6 @@
 import {AppError} from '../domain/errors';
 import type {SqliteConnection} from '../platform/sqlite';
+import {createDeferredIndexes} from './deferredIndexes';
 import {MIGRATIONS} from './migrations/statements.generated';
 
 /** Applies the migrations after `user_version`, inside the caller's transaction. Returns the schema version. */
@@ -12,6 +13,7 @@ export async function migrateSchema(
     throw new AppError('appOutdated');
   }
   if (appliedCount < MIGRATIONS.length) {
+    await createDeferredIndexes(connection);
     for (const statement of MIGRATIONS.slice(appliedCount).flat()) {
       await connection.execute(statement);
     }

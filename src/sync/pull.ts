@@ -1,5 +1,6 @@
 import type {ApiResponse} from '../../models';
 import {refreshCaches} from '../database/caches';
+import {deferIndexes} from '../database/deferredIndexes';
 import type {Transaction} from '../database/transaction';
 import {applyServerRecords} from './applyServerRecords';
 import {type ClockSample, correctClock} from './clock';
@@ -32,9 +33,11 @@ async function storePage(
   await applyServerRecords(transaction, page.records, state);
   await pullState.write(transaction, nextState);
   await correctClock(transaction, page);
-  // No screen reads the caches during a restore, so they are computed once, with the last page.
+  // No screen reads during a restore, so the indexes and the caches are built once, with the last page.
   if (nextState.isComplete) {
     await refreshCaches(transaction);
+  } else {
+    await deferIndexes(transaction.connection);
   }
   return nextState;
 }

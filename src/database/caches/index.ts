@@ -1,5 +1,6 @@
 import {getTableColumns, getTableName} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
+import {createDeferredIndexes} from '../deferredIndexes';
 import {defineLocalValue} from '../localState';
 import {staleKeyTable} from '../schema/caches';
 import type {Transaction} from '../transaction';
@@ -79,6 +80,7 @@ async function takeStaleKeys({
 
 /** Recomputes the stale keys, including those that a recomputation marks in turn. */
 export async function refreshCaches(transaction: Transaction): Promise<void> {
+  await createDeferredIndexes(transaction.connection);
   let stale = await takeStaleKeys(transaction);
   while (stale) {
     await stale.cache.refresh(transaction, stale.keys);
