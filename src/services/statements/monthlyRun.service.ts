@@ -1,6 +1,6 @@
-import {and, eq, gte, isNotNull, lte, sql} from 'drizzle-orm';
+import {and, eq, gte, isNotNull, sql} from 'drizzle-orm';
 import {entityTables} from '../../database/entities';
-import {ledgerEntryTable} from '../../database/schema/ledger';
+import {partyBalanceTable} from '../../database/schema/caches';
 import {statementTable} from '../../database/schema/statements';
 import {type DateRange, addDays} from '../../domain/dates';
 import type {PartyType} from '../../domain/enums';
@@ -25,7 +25,8 @@ async function listEligiblePartyIds(
 ): Promise<string[]> {
   const {partyType, fromDate, toDate} = input;
   const partyTable = entityTables[partyType];
-  const {partyId, businessDate, amount} = ledgerEntryTable;
+  const {partyId, balance} = partyBalanceTable;
+  const fromEntries = sql`from ledger_entry entry where entry.party_id = ${partyId}`;
   const isRecentCutoff = and(
     eq(statementTable.partyId, partyId),
     gte(statementTable.toDate, addDays(fromDate, -1)),
@@ -35,7 +36,8 @@ async function listEligiblePartyIds(
     .select({
       id: partyTable.id,
       hasBalanceOrActivity:
-        sql`sum(${amount}) != 0 or max(${businessDate}) >= ${fromDate}`.mapWith(
+        sql`exists (select 1 ${fromEntries} and business_date between ${fromDate} and ${toDate})
+          or ${balance} != (select coalesce(sum(amount), 0) ${fromEntries} and business_date > ${toDate})`.mapWith(
           Boolean,
         ),
       hasRecentCutoff:
@@ -44,9 +46,9 @@ async function listEligiblePartyIds(
         ),
     })
     .from(partyTable)
-    .innerJoin(ledgerEntryTable, eq(partyId, partyTable.id))
-    .where(lte(businessDate, toDate))
-    .groupBy(partyTable.id);
+    .innerJoin(partyBalanceTable, eq(partyId, partyTable.id))
+    .where(sql`exists (select 1 ${fromEntries} and business_date <= ${toDate})`)
+    .orderBy(partyTable.id);
   const partyIds: string[] = [];
   for (const {id, hasBalanceOrActivity, hasRecentCutoff} of parties) {
     // A backdated payment can settle a frozen balance, and must still reach a statement.

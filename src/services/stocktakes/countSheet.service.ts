@@ -161,18 +161,15 @@ export async function getCountProgress(
     })
     .from(stocktakeLineTable)
     .where(isCountedIn(stocktakeId));
+  const scopeCondition = buildScopeCondition(stocktake);
   const [uncounted] = await context.db
     .select({batchCount: count()})
-    .from(productTable)
-    .innerJoin(batchStockTable, eq(batchStockTable.productId, productTable.id))
+    .from(batchStockTable)
     .where(
       and(
-        buildScopeCondition(stocktake),
-        isUncounted(
-          batchStockTable.batchId,
-          stocktakeId,
-          counted.lastCountedAt,
-        ),
+        scopeCondition &&
+          sql`product_id in (select id from product where ${scopeCondition})`,
+        sql`batch_id not in (select batch_id from stocktake_line where ${isCountedIn(stocktakeId)})`,
       ),
     );
   return {
