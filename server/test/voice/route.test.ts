@@ -105,6 +105,7 @@ describe('a recording', () => {
     ['poplinForChen.m4a', 'Chen', 'Poplin', 'White', 200000, 'yd', 85000, null],
     ['rollList.m4a', 'Wang', 'Jersey', 'Black', 76200, 'kg', 320000, null],
     ['correction.m4a', 'Chen', 'Satin', 'Red', 60000, 'm', 150000, 50000],
+    ['roundQuantity.m4a', 'Wang', 'Satin', 'Red', 80000, 'm', null, null],
     ['noPrice.wav', 'Lin', 'Twill', 'Navy', 50000, 'm', null, null],
   ])(
     'gives the order in %s',
@@ -149,6 +150,12 @@ describe('a recording', () => {
       customerId: null,
       lines: [{productId: shop.ids.Twill, quantity: 30000}],
     });
+  });
+
+  it('leaves an unknown product blank', async () => {
+    const {draft} = await recognizeRecording(shop, 'unknownProduct.m4a');
+
+    expect(draft.lines).toMatchObject([{productId: null, quantity: 30000}]);
   });
 
   it('recognises a customer who was added after the previous recording', async () => {

@@ -1,38 +1,71 @@
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
-import createSoundSwallower, {type Decoder, type Segment} from 'soundswallower';
+import createSoundSwallower, {
+  type Config,
+  type Decoder,
+  type Segment,
+} from 'soundswallower';
 import type {MonoAudio} from '../audio/decodeAudio.js';
 import {estimatePitch} from '../audio/estimatePitch.js';
+import {compileDictionary, compileGrammar} from './compileGrammar.js';
+import {LANGUAGE_WEIGHT} from './phrases.js';
+import type {Vocabulary} from './vocabulary.js';
 
-const DECODER_CONFIG = {
-  hmm: fileURLToPath(
-    new URL('model/en-us', import.meta.resolve('soundswallower')),
-  ),
-  loglevel: 'FATAL',
-  // Scores every acoustic state, so that word scores do not depend on the grammar.
-  compallsen: true,
-  bestpath: false,
-  // Search width: the beams for states, phones and words, and the number of active models in a frame.
-  beam: 1e-44,
-  pbeam: 1e-38,
-  wbeam: 1e-24,
-  maxhmmpf: 2000,
-  // Penalties for inserting a word, a pause and a noise.
-  wip: 0.2,
-  silprob: 0.05,
-  fillprob: 1e-12,
+export interface AcousticModel {
+  directoryUrl: URL;
+  /** The upper edge of the band that the model was trained on. */
+  upperFrequencyHz: number;
+}
+
+const WIDEBAND_MODEL: AcousticModel = {
+  directoryUrl: new URL('../../../../assets/speech-model', import.meta.url),
+  upperFrequencyHz: 6800,
 };
 
-/** The band that the acoustic model was trained on. */
+/** SoundSwallower's own model, which includes the pronunciation dictionary. */
+export const TELEPHONE_MODEL: AcousticModel = {
+  directoryUrl: new URL('model/en-us', import.meta.resolve('soundswallower')),
+  upperFrequencyHz: 3700,
+};
+
+const SEARCH_CONFIG = {
+  bestpath: false,
+  // The grammar lists its own pauses and pronunciations.
+  fsgusefiller: false,
+  fsgusealtpron: false,
+  // Frames per second, and Gaussians scored per state.
+  frate: 85,
+  topn: 8,
+  // Search width: the beams for states, phones and words, and the number of active models in a frame.
+  beam: 1e-42,
+  pbeam: 1e-30,
+  wbeam: 1e-36,
+  maxhmmpf: 3000,
+  lw: LANGUAGE_WEIGHT,
+  // The penalty for inserting a word or a pause.
+  wip: 0.5,
+};
+
+const WIDEBAND_SAMPLE_RATE = 16_000;
 const LOWER_FREQUENCY_HZ = 130;
-const UPPER_FREQUENCY_HZ = 3700;
 const HIGH_PITCH_HZ = 160;
-const HIGH_PITCH_WARP_FACTOR = 1.13;
+const HIGH_PITCH_WARP_FACTOR = 1.12;
+const LOW_PITCH_WARP_FACTOR = 0.95;
+
+export function selectModel({sampleRate}: MonoAudio): AcousticModel {
+  return sampleRate < WIDEBAND_SAMPLE_RATE ? TELEPHONE_MODEL : WIDEBAND_MODEL;
+}
 
 /**
  * Each decoder has its own WebAssembly instance, so that discarding it also discards leaked or corrupted memory. The
  * instance installs an `uncaughtException` listener, which would keep it from being garbage-collected.
  */
-export async function createDecoder(): Promise<Decoder> {
+export async function createDecoder(
+  model: AcousticModel,
+  config: Config = {},
+): Promise<Decoder> {
   const listenerCount = process.listenerCount('uncaughtException');
   const instance = await createSoundSwallower();
   for (const listener of process
@@ -40,9 +73,34 @@ export async function createDecoder(): Promise<Decoder> {
     .slice(listenerCount)) {
     process.off('uncaughtException', listener);
   }
-  const decoder: Decoder = new instance.Decoder(DECODER_CONFIG);
+  const decoder: Decoder = new instance.Decoder({
+    hmm: fileURLToPath(model.directoryUrl),
+    loglevel: 'FATAL',
+    ...config,
+  });
   await decoder.initialize();
   return decoder;
+}
+
+/** The decoder reads a finite-state grammar only from a file. */
+export async function createOrderDecoder(
+  model: AcousticModel,
+  vocabulary: Vocabulary,
+): Promise<Decoder> {
+  const directory = await mkdtemp(join(tmpdir(), 'weftbook-grammar-'));
+  const dictionaryPath = join(directory, 'order.dict');
+  const grammarPath = join(directory, 'order.fsg');
+  try {
+    await writeFile(dictionaryPath, compileDictionary(vocabulary));
+    await writeFile(grammarPath, compileGrammar(vocabulary));
+    return await createDecoder(model, {
+      ...SEARCH_CONFIG,
+      dict: dictionaryPath,
+      fsg: grammarPath,
+    });
+  } finally {
+    await rm(directory, {recursive: true});
+  }
 }
 
 /** A high voice comes from a short vocal tract with higher formants, so the filter bank is stretched to match. */
@@ -50,14 +108,15 @@ async function adaptToSpeaker(
   decoder: Decoder,
   audio: MonoAudio,
 ): Promise<void> {
-  const maxWarpFactor = audio.sampleRate / 2 / UPPER_FREQUENCY_HZ;
+  const {upperFrequencyHz} = selectModel(audio);
+  const maxWarpFactor = audio.sampleRate / 2 / upperFrequencyHz;
   const warpFactor =
     estimatePitch(audio) > HIGH_PITCH_HZ
       ? Math.min(HIGH_PITCH_WARP_FACTOR, maxWarpFactor)
-      : 1;
+      : LOW_PITCH_WARP_FACTOR;
   decoder.set_config('samprate', audio.sampleRate);
   decoder.set_config('lowerf', LOWER_FREQUENCY_HZ * warpFactor);
-  decoder.set_config('upperf', UPPER_FREQUENCY_HZ * warpFactor);
+  decoder.set_config('upperf', upperFrequencyHz * warpFactor);
   decoder.set_config('warp_params', String(warpFactor));
   await decoder.reinitialize_audio();
 }

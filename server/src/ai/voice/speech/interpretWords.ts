@@ -8,17 +8,20 @@ import {UNRECOGNIZED_TEXT, tokenizeText} from '../tokens.js';
 import type {RecognizedWord} from './speechRecognizer.js';
 import type {WordClass} from './vocabularyEntries.js';
 
-const DOUBTFUL_WORD_SCORE = -0.6;
-const CLEAR_SENTENCE_SCORE = -0.45;
-const MIN_SENTENCE_SCORE = -0.58;
+const DOUBTFUL_WORD_SCORE = -0.42;
+/** Stricter, because a name that the shop lacks often resembles one that it has. */
+const DOUBTFUL_CUSTOMER_SCORE = -0.35;
+const CLEAR_SENTENCE_SCORE = -0.31;
+const MIN_SENTENCE_SCORE = -0.42;
 const MAX_UNRECOGNIZED_SHARE = 0.4;
 /** A name that scores this far below the mean of its sentence is taken for a name that the shop lacks. */
 const MAX_SCORE_DEFICITS: Partial<Record<WordClass, number>> = {
-  customer: 0.2,
-  product: 0.28,
+  customer: 0.26,
+  product: 0.33,
 };
 const NUMBER_CLASSES: WordClass[] = [
   'number',
+  'priceNumber',
   'multiplier',
   'remainder',
   'fraction',
@@ -56,21 +59,27 @@ function punctuateNumber(
   index: number,
   words: RecognizedWord[],
 ): RecognizedWord {
-  const nextWord = words[index + 1];
+  const [nextClass, followingClass] = words
+    .slice(index + 1, index + 3)
+    .map(({wordClass}) => wordClass);
   const precedesNumber =
-    nextWord?.wordClass === 'number' && nextWord.followsPause;
+    nextClass === 'pause' &&
+    (followingClass === 'number' || followingClass === 'multiplicand');
   return precedesNumber && NUMBER_CLASSES.includes(word.wordClass)
     ? {...word, text: `${word.text},`}
     : word;
 }
 
 /** "Fifteen" and "fifty eight" are always doubtful, because they differ so little from "fifty". */
-function isDoubtful({score, hasSoundalike, text}: RecognizedWord): boolean {
-  return (
-    score < DOUBTFUL_WORD_SCORE ||
-    hasSoundalike ||
-    /(?:teen|ty eight),?$/.test(text)
-  );
+function isDoubtful({
+  score,
+  hasSoundalike,
+  text,
+  wordClass,
+}: RecognizedWord): boolean {
+  const minScore =
+    wordClass === 'customer' ? DOUBTFUL_CUSTOMER_SCORE : DOUBTFUL_WORD_SCORE;
+  return score < minScore || hasSoundalike || /(?:teen|ty eight),?$/.test(text);
 }
 
 /** The grammar turns any speech into words of an order, so the worse they fit, the more complete the order must be. */
@@ -107,13 +116,15 @@ export function interpretWords(
   decodedWords: RecognizedWord[],
   catalogueIndex: CatalogueIndex,
 ): VoiceOrderResponse {
-  const screenedWords = rejectUnlikelyNames(decodedWords);
-  const words = screenedWords
-    .filter(
-      (word, index) =>
-        !(isUnrecognized(word) && isUnrecognized(screenedWords[index - 1])),
-    )
-    .map(punctuateNumber);
+  const screenedWords = rejectUnlikelyNames(
+    decodedWords
+      .map(punctuateNumber)
+      .filter(word => word.wordClass !== 'pause'),
+  );
+  const words = screenedWords.filter(
+    (word, index) =>
+      !(isUnrecognized(word) && isUnrecognized(screenedWords[index - 1])),
+  );
   const tokens = words.flatMap(word =>
     tokenizeText(word.text, isDoubtful(word)),
   );

@@ -3,7 +3,7 @@ import type {Decoder} from 'soundswallower';
 import {convertToPinyin} from '../catalogue/nameKeys.js';
 import {TENS} from '../numbers/numberWords.js';
 import {isChinese} from '../tokens.js';
-import {convertIpaToPhones, parsePhoneTable} from './phones.js';
+import {SILENCE_PHONE, convertIpaToPhones, parsePhoneTable} from './phones.js';
 import {convertPinyinToPhones} from './pinyinPhones.js';
 
 // The ES module build of phonemize imports JSON without an import attribute, which Node rejects.
@@ -20,6 +20,14 @@ const EXTRA_PRONUNCIATIONS = parsePhoneTable(
    charmeuse=SH AA R M UW Z, kilo=K IY L OW, kilos=K IH L OW Z, forty=F AO R D IY, eighty=EY D IY,
    ninety=N AY N D IY, meters=M EH T ER Z, at=AH T, point=P AO IH N T`,
 );
+
+/** Many speakers sound the silent last letter of a French word, such as "tricot". Returns null for other words. */
+function restoreFinalConsonant(word: string, phones: string): string | null {
+  const endsInVowel = / [AEIOU][^R]$/.test(phones);
+  return endsInVowel && /[st]$/.test(word)
+    ? `${phones} ${word.slice(-1).toUpperCase()}`
+    : null;
+}
 
 /** Derives pronunciations, as space-separated phones, for the words of a catalogue. */
 export class Lexicon {
@@ -54,6 +62,11 @@ export class Lexicon {
   }
 
   private derivePronunciations(word: string): (string | null)[] {
+    if (word.endsWith(',')) {
+      return this.getWordPronunciations(word.slice(0, -1)).map(
+        phones => `${phones} ${SILENCE_PHONE}`,
+      );
+    }
     if (isChinese(word)) {
       return [convertPinyinToPhones(convertToPinyin(word))];
     }
@@ -65,12 +78,12 @@ export class Lexicon {
     const isAbbreviation =
       !isInDictionary && /^[b-df-hj-np-tv-xz]{2,4}$/.test(word);
     return [
-      ...(isInDictionary
-        ? dictionaryEntries
-        : [convertIpaToPhones(toIPA(word))]),
+      ...dictionaryEntries,
+      ...dictionaryEntries.map(phones => restoreFinalConsonant(word, phones)),
       ...(isAbbreviation ? this.listPronunciations([...word]) : []),
       isMonosyllable || !isInDictionary ? convertPinyinToPhones(word) : null,
       EXTRA_PRONUNCIATIONS.get(word) ?? null,
+      convertIpaToPhones(toIPA(word)),
       // Some accents end "fifty" with a lax vowel, which would otherwise be heard as "fifty eight".
       TENS.includes(word)
         ? this.decoder.lookup_word(word).replace(/IY$/, 'IH')

@@ -17,6 +17,12 @@ const IPA_PATTERN = new RegExp([...PHONES_BY_IPA.keys()].join('|'), 'g');
 /** The ARPAbet phones of the acoustic model. */
 export const PHONES = [...new Set(PHONES_BY_IPA.values())];
 
+export const SILENCE_PHONE = 'SIL';
+
+export function isVowel(phone: string): boolean {
+  return /^[AEIOU]/.test(phone);
+}
+
 export function convertIpaToPhones(ipa: string): string {
   return (ipa.match(IPA_PATTERN) ?? [])
     .map(symbol => PHONES_BY_IPA.get(symbol))

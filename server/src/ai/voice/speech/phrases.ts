@@ -11,6 +11,17 @@ export const FREQUENCIES = [
 export type Frequency = (typeof FREQUENCIES)[number];
 export type PhrasesByFrequency = Partial<Record<Frequency, string[]>>;
 
+/** Scales log-probabilities up to the acoustic scores, which count every frame as independent. */
+export const LANGUAGE_WEIGHT = 6.5;
+
+/** A cost is a negative log-probability times `LANGUAGE_WEIGHT`. */
+export const COSTS: Record<Frequency, number> = {
+  common: 0,
+  occasional: 7,
+  uncommon: 21,
+  rare: 41,
+};
+
 function combinePhrases(prefixes: string[], suffixes: string[]): string[] {
   return prefixes.flatMap(prefix =>
     suffixes.map(suffix => `${prefix} ${suffix}`),
@@ -30,15 +41,17 @@ const CORRECTIONS = [
   'sorry',
 ];
 
-// At equal frequency, the "m" of "thirty metres" would turn it into "thirteen metres".
+// Quantities tend to be round numbers, and prices do not.
 const BELOW_HUNDRED = {
   common: [...ONES, ...TEENS.slice(0, 3), ...TENS],
   occasional: [...TEENS.slice(3), ...combinePhrases(TENS, ONES)],
 };
 
-/** The phrases that every shop shares, by grammar rule. They have the dictionary's American spelling. */
+/** The phrases that every shop shares, by word class, in the dictionary's American spelling. A comma is a pause. */
 export const FIXED_PHRASES = {
-  number: {...BELOW_HUNDRED, uncommon: ['a hundred', 'a thousand']},
+  number: BELOW_HUNDRED,
+  priceNumber: {common: Object.values(BELOW_HUNDRED).flat()},
+  multiplicand: {common: [...ONES, 'a'], occasional: TEENS},
   remainder: BELOW_HUNDRED,
   cents: {
     common: TENS,
@@ -112,11 +125,12 @@ export const FIXED_PHRASES = {
     uncommon: ['takes', 'bought', 'ordered', 'would like'],
   },
   correction: {
-    common: [...CORRECTIONS, ...combinePhrases(['no'], CORRECTIONS)],
+    common: [...CORRECTIONS, ...combinePhrases(['no', 'no,'], CORRECTIONS)],
     uncommon: ['no', 'no wait'],
   },
   codeMarker: {common: ['code', 'item', 'article']},
   colourMarker: {common: ['color', 'color number', 'shade']},
+  colourPreposition: {common: ['in']},
   digit: {common: DIGITS, uncommon: ['oh']},
   conjunction: {common: ['and'], uncommon: ['plus', 'also']},
   closing: {common: ['please', 'thanks', 'thank you', 'cash']},

@@ -1,8 +1,14 @@
 import type {Decoder} from 'soundswallower';
 import type {MonoAudio} from '../audio/decodeAudio.js';
 import type {Catalogue} from '../catalogue/catalogue.js';
-import {createDecoder, decodeSegments} from './decoder.js';
-import {buildGrammar} from './grammar.js';
+import {
+  type AcousticModel,
+  TELEPHONE_MODEL,
+  createDecoder,
+  createOrderDecoder,
+  decodeSegments,
+  selectModel,
+} from './decoder.js';
 import {Lexicon} from './lexicon.js';
 import {getPhoneDistance} from './phones.js';
 import {type Vocabulary, buildVocabulary} from './vocabulary.js';
@@ -10,7 +16,7 @@ import type {VocabularyEntry} from './vocabularyEntries.js';
 
 export interface RecognizedWord extends VocabularyEntry {
   durationSeconds: number;
-  /** Acoustic log-probability per second. 0 is a perfect fit. */
+  /** Log-probability per second, relative to the best state in each frame. 0 is a perfect fit. */
   score: number;
   /** Whether the word is a customer's name, and another customer's name sounds nearly the same. */
   hasSoundalike: boolean;
@@ -21,25 +27,21 @@ const MIN_PROBABILITY = 0.0005;
 
 /** Decodes English speech against one catalogue. Its methods block, so it belongs in a worker thread. */
 export class SpeechRecognizer {
-  private constructor(
-    private readonly decoder: Decoder,
-    private readonly vocabulary: Vocabulary,
-  ) {}
+  private readonly decoders = new Map<AcousticModel, Decoder>();
+
+  private constructor(private readonly vocabulary: Vocabulary) {}
 
   static async createForCatalogue(
     catalogue: Catalogue,
   ): Promise<SpeechRecognizer> {
-    const decoder = await createDecoder();
-    const vocabulary = buildVocabulary(catalogue, new Lexicon(decoder));
-    for (const [word, {phones}] of vocabulary) {
-      decoder.add_words([word, phones]);
-    }
-    decoder.set_grammar(buildGrammar(vocabulary));
-    return new SpeechRecognizer(decoder, vocabulary);
+    const lexicon = new Lexicon(await createDecoder(TELEPHONE_MODEL));
+    return new SpeechRecognizer(buildVocabulary(catalogue, lexicon));
   }
 
+  /** The result includes the pauses. */
   async recognizeWords(audio: MonoAudio): Promise<RecognizedWord[]> {
-    const segments = await decodeSegments(this.decoder, audio);
+    const decoder = await this.getDecoder(selectModel(audio));
+    const segments = await decodeSegments(decoder, audio);
     return segments.flatMap(({t: word, d: durationSeconds, p: probability}) => {
       const entry = this.vocabulary.get(word);
       const score =
@@ -53,6 +55,14 @@ export class SpeechRecognizer {
           }
         : [];
     });
+  }
+
+  private async getDecoder(model: AcousticModel): Promise<Decoder> {
+    const decoder =
+      this.decoders.get(model) ??
+      (await createOrderDecoder(model, this.vocabulary));
+    this.decoders.set(model, decoder);
+    return decoder;
   }
 
   private hasSoundalike({wordClass, text, phones}: VocabularyEntry): boolean {

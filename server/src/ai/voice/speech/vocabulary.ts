@@ -9,11 +9,14 @@ import {
 import {isReservedWord} from '../parser/readName.js';
 import {isChinese, splitName} from '../tokens.js';
 import type {Lexicon} from './lexicon.js';
+import {SILENCE_PHONE} from './phones.js';
+import {COSTS, LANGUAGE_WEIGHT} from './phrases.js';
 import {
   type VocabularyEntry,
+  type WordClass,
   listNameEntries,
-  listPhoneEntries,
   listPhraseEntries,
+  listSyllableEntries,
 } from './vocabularyEntries.js';
 
 /** The entries by their word in the decoder's dictionary. */
@@ -21,6 +24,7 @@ export type Vocabulary = Map<string, VocabularyEntry>;
 
 /** A longer list of names gets fewer entries per name, because compile time is quadratic in the entry count. */
 const MAX_SMALL_LIST_LENGTH = 300;
+const WORD_INSERTION_COST = 4;
 
 function listSpokenPartialNames(
   names: string[],
@@ -109,32 +113,48 @@ function listCatalogueEntries(
   ].flat();
 }
 
-export function buildBaseWord({
-  wordClass,
-  frequency,
-}: Pick<VocabularyEntry, 'wordClass' | 'frequency'>): string {
-  return `${wordClass}_${frequency}`;
+/** Makes the probabilities in each class sum to 1. Otherwise a large class has a cheap match for any stray sound. */
+function normalizeCosts(entries: VocabularyEntry[]): VocabularyEntry[] {
+  const phrases = new Map(
+    entries.map(entry => [`${entry.wordClass} ${entry.text}`, entry]),
+  );
+  const probabilitySums = new Map<WordClass, number>();
+  for (const {wordClass, cost} of phrases.values()) {
+    probabilitySums.set(
+      wordClass,
+      (probabilitySums.get(wordClass) ?? 0) + Math.exp(-cost / LANGUAGE_WEIGHT),
+    );
+  }
+  return entries.map(entry => {
+    const classCost =
+      LANGUAGE_WEIGHT * Math.log(probabilitySums.get(entry.wordClass) ?? 1);
+    return {
+      ...entry,
+      cost: Math.max(0, entry.cost + classCost) + WORD_INSERTION_COST,
+    };
+  });
 }
 
-/**
- * The entries of one class and frequency become alternative pronunciations of one word: `unit_common`, `unit_common(7)`
- * and so on. Separate words would each add a grammar state, and decoding time is proportional to the state count.
- */
 export function buildVocabulary(
   catalogue: Catalogue,
   lexicon: Lexicon,
 ): Vocabulary {
-  const vocabulary: Vocabulary = new Map();
-  for (const entry of [
-    ...listPhraseEntries(lexicon),
-    ...listPhoneEntries(),
-    ...listCatalogueEntries(catalogue, lexicon),
-  ]) {
-    const baseWord = buildBaseWord(entry);
-    vocabulary.set(
-      vocabulary.has(baseWord) ? `${baseWord}(${vocabulary.size})` : baseWord,
-      entry,
-    );
-  }
-  return vocabulary;
+  const entries = [
+    ...normalizeCosts([
+      ...listPhraseEntries(lexicon),
+      ...listCatalogueEntries(catalogue, lexicon),
+    ]),
+    ...listSyllableEntries(),
+  ];
+  return new Map([
+    [
+      '<sil>',
+      {wordClass: 'pause', cost: COSTS.common, text: '', phones: SILENCE_PHONE},
+    ],
+    [
+      '[NOISE]',
+      {wordClass: 'pause', cost: COSTS.rare, text: '', phones: '+NSN+'},
+    ],
+    ...entries.map((entry, index) => [`word${index}`, entry] as const),
+  ]);
 }

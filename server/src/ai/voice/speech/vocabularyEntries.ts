@@ -2,79 +2,52 @@ import {buildSoundKey, convertToPinyin} from '../catalogue/nameKeys.js';
 import {MAX_NAME_WORD_COUNT} from '../catalogue/partialNames.js';
 import {UNRECOGNIZED_TEXT, isChinese} from '../tokens.js';
 import type {Lexicon} from './lexicon.js';
-import {PHONES} from './phones.js';
+import {PHONES, isVowel} from './phones.js';
 import {
+  COSTS,
   FIXED_PHRASES,
   FREQUENCIES,
   type Frequency,
   type PhrasesByFrequency,
 } from './phrases.js';
 
-const NAME_CLASSES = [
-  'customer',
-  'product',
-  'productWord',
-  'colour',
-  'codeLetters',
-] as const;
-const PHONE_CLASSES = ['firstPhone', 'phone'] as const;
-const PHRASE_CLASSES = Object.keys(
-  FIXED_PHRASES,
-) as (keyof typeof FIXED_PHRASES)[];
-export const WORD_CLASSES = [
-  ...NAME_CLASSES,
-  ...PHONE_CLASSES,
-  ...PHRASE_CLASSES,
-];
+type PhraseClass = keyof typeof FIXED_PHRASES;
+type NameClass =
+  'customer' | 'product' | 'productWord' | 'colour' | 'codeLetters';
 
-/** Each class is one rule of the grammar. */
-export type WordClass = (typeof WORD_CLASSES)[number];
+/** The words of one class are interchangeable in the grammar. */
+export type WordClass = PhraseClass | NameClass | 'syllable' | 'pause';
 
 /** One pronunciation of a name or a phrase. */
 export interface VocabularyEntry {
   wordClass: WordClass;
-  frequency: Frequency;
+  /** On the scale of `COSTS`. */
+  cost: number;
   /** What the transcript shows. */
   text: string;
   phones: string;
-  followsPause: boolean;
 }
 
-const PHRASE_START_CLASSES: WordClass[] = [
-  'opening',
-  'customerMarker',
-  'customer',
-  'firstPhone',
-  'colour',
-  'number',
-  'priceMarker',
-  'paidMarker',
-  'conjunction',
-  'correction',
-];
+const PHRASE_CLASSES = Object.keys(FIXED_PHRASES) as PhraseClass[];
+const PHONE_COST = 9;
+const SYLLABLE_COST = 16;
 
-/** The decoder ignores the left context of a word's first phone, so the form after a pause is an entry of its own. */
-function createEntries(
-  fields: Omit<VocabularyEntry, 'followsPause'>,
-): VocabularyEntry[] {
-  const entry = {...fields, followsPause: false};
-  return PHRASE_START_CLASSES.includes(entry.wordClass)
-    ? [entry, {...entry, phones: `SIL ${entry.phones}`, followsPause: true}]
-    : [entry];
-}
-
-/** A sequence of single phones absorbs a name that the catalogue lacks. */
-export function listPhoneEntries(): VocabularyEntry[] {
-  return PHONE_CLASSES.flatMap(wordClass =>
-    PHONES.flatMap(phones =>
-      createEntries({
-        wordClass,
-        frequency: 'common',
-        text: UNRECOGNIZED_TEXT,
-        phones,
-      }),
-    ),
+/**
+ * A sequence of these absorbs a name that the catalogue lacks. Single phones alone fit worse than a wrong name does,
+ * because the decoder models a word of one phone as if a pause followed it.
+ */
+export function listSyllableEntries(): VocabularyEntry[] {
+  const syllables = PHONES.filter(
+    phone => !isVowel(phone) && phone !== 'NG',
+  ).flatMap(consonant =>
+    PHONES.filter(isVowel).map(vowel => `${consonant} ${vowel}`),
   );
+  return [...PHONES, ...syllables].map(phones => ({
+    wordClass: 'syllable',
+    cost: PHONES.includes(phones) ? PHONE_COST : SYLLABLE_COST,
+    text: UNRECOGNIZED_TEXT,
+    phones,
+  }));
 }
 
 export function listPhraseEntries(lexicon: Lexicon): VocabularyEntry[] {
@@ -88,9 +61,12 @@ export function listPhraseEntries(lexicon: Lexicon): VocabularyEntry[] {
           .replace('color', 'colour');
         const pronunciations = lexicon.listPronunciations(phrase.split(' '));
         entries.push(
-          ...pronunciations.flatMap(phones =>
-            createEntries({wordClass, frequency, text, phones}),
-          ),
+          ...pronunciations.map(phones => ({
+            wordClass,
+            cost: COSTS[frequency],
+            text,
+            phones,
+          })),
         );
       }
     }
@@ -134,10 +110,10 @@ export function listNameEntries(
       }
     }
   }
-  return [...namesByPhones].flatMap(([phones, homophones]) => {
+  return [...namesByPhones].map(([phones, homophones]) => {
     const text = homophones
       .map(words => formatName(words, wordClass))
       .join(' or ');
-    return createEntries({wordClass, frequency, text, phones});
+    return {wordClass, cost: COSTS[frequency], text, phones};
   });
 }
