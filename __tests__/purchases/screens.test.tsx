@@ -57,7 +57,7 @@ it('refuses a purchase without a supplier', async () => {
   await pressLabel('New purchase');
   await pressText('Place order');
 
-  expect(await screen.findByText('Choose a supplier.')).toBeOnTheScreen();
+  expect(await screen.findAllByText('Choose a supplier.')).toHaveLength(2);
 });
 
 it('edits a draft and places it', async () => {

@@ -90,6 +90,24 @@ it('explains a zero, non-numeric or negative quantity beside its field', async (
   }
 });
 
+it('asks for a missing customer in a toast as well as beside the field', async () => {
+  await openShop();
+  await pressLabel('Sales');
+  await pressLabel('New order');
+  await pressText('Save');
+  expect(
+    await screen.findAllByText('Choose a customer, or Walk-in.'),
+  ).toHaveLength(2);
+});
+
+it('names the product that disables Save', async () => {
+  await openShop();
+  await typeOrder({quantity: '101'});
+  expect(
+    await screen.findByText('Not enough Twill 8012 in stock'),
+  ).toBeOnTheScreen();
+});
+
 it('keeps a half-typed order when the app is killed', async () => {
   const shop = await openShop();
   await typeOrder({quantity: '37.5'});

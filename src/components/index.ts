@@ -27,6 +27,7 @@ export * from './forms/FormBody';
 export * from './forms/FormSheet';
 export * from './forms/ImageField';
 export * from './forms/Input';
+export * from './forms/PartyNameField';
 export * from './forms/PaymentMethodField';
 export * from './forms/SelectInput';
 export * from './layout/Card';

@@ -2,6 +2,7 @@ import {valibotResolver} from '@hookform/resolvers/valibot';
 import {useRef} from 'react';
 import {
   type DefaultValues,
+  type FieldErrors,
   type FieldPath,
   type FieldValues,
   type UseFormReturn,
@@ -17,6 +18,14 @@ import {useErrorText} from './useErrorText';
 
 /** The `type` of a field error whose message is already translated. */
 export const SUBMISSION_ERROR_TYPE = 'submission';
+
+/** The errors of pickers, which cannot take the focus and so may be scrolled out of view. */
+const PICKER_ERROR_CODES = [
+  'customerRequired',
+  'supplierRequired',
+  'processorRequired',
+  'noLines',
+] as const;
 
 interface FormOptions<Values extends FieldValues, Output> {
   schema: GenericSchema<Values, Output>;
@@ -98,10 +107,14 @@ export function useValidatedForm<
     }
   }
 
+  function reportErrors(errors: FieldErrors<Values>): void {
+    const messages = Object.values(errors).map(error => error?.message);
+    const code = PICKER_ERROR_CODES.find(item => messages.includes(item));
+    showToast(t(code ? `errors.${code}` : 'common.checkFields'), 'danger');
+  }
+
   const submission = useAction(() =>
-    form.handleSubmit(submitOutput, () =>
-      showToast(t('common.checkFields'), 'danger'),
-    )(),
+    form.handleSubmit(submitOutput, reportErrors)(),
   );
   return {
     ...form,

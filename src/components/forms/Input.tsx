@@ -67,7 +67,11 @@ export function Input({
           className={`min-w-0 flex-1 py-2 pl-3.5 text-[16px] font-medium text-foreground ${isLabelHidden ? 'min-h-12' : 'min-h-14'}`}
         />
         <View className="flex-row items-center gap-1">
-          {suffix ? <AppText variant="caption">{suffix}</AppText> : null}
+          {suffix ? (
+            <AppText variant="caption" className="py-1.5">
+              {suffix}
+            </AppText>
+          ) : null}
           {action && <Button variant="link" {...action} />}
         </View>
       </View>

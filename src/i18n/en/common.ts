@@ -37,6 +37,8 @@ export const common = {
   paymentMethod: 'Payment method',
   newEntry: 'New entry',
   checkFields: 'Check the fields marked in red.',
+  duplicateName:
+    'This name is already in your list. If it is someone else, add a word that tells them apart.',
   noMatches: {
     title: 'Nothing found',
     message: 'Try a shorter search or another filter.',

@@ -147,6 +147,7 @@ export const processing = {
     emptyHint: 'Receipts, processing and sales of this batch appear here.',
   },
   errors: {
+    processorRequired: 'Choose a processor.',
     processingNotSent: 'This order is still a draft. Send the cloth first.',
     processingAlreadySent:
       'The cloth is already at the processor, and none of the expected {{expected, quantity}} has arrived.',

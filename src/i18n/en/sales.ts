@@ -62,6 +62,9 @@ export const sales = {
     replace: 'Discard it and go on',
   },
   creditWarning: 'This goes {{amount}} over the credit limit.',
+  shortStock: 'Not enough {{product}} in stock',
+  shortStockHint:
+    'Receive the goods first, or the owner can allow negative stock in Settings.',
   paidInFullBy: 'Paid in full by',
   approval: {
     title: 'The owner must approve this',

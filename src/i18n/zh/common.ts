@@ -40,6 +40,7 @@ export const common: Translation<typeof english> = {
   paymentMethod: '结算方式',
   newEntry: '新建',
   checkFields: '请检查标红的内容。',
+  duplicateName: '已有同名记录。如果不是同一家，请加几个字区分。',
   noMatches: {title: '没有找到', message: '请缩短关键词，或换个筛选条件。'},
   discard: {
     title: '放弃已填写的内容？',

@@ -137,6 +137,7 @@ export const processing: Translation<typeof english> = {
     emptyHint: '这一缸的入库、加工和销售会显示在这里。',
   },
   errors: {
+    processorRequired: '请选择加工厂。',
     processingNotSent: '这张加工单还是草稿，请先发料。',
     processingAlreadySent:
       '布已发到加工厂，预计的 {{expected, quantity}} 还没有来货。',

@@ -62,6 +62,8 @@ export const sales: Translation<typeof english> = {
     replace: '放弃那张单并继续',
   },
   creditWarning: '本单将超出信用额度 {{amount}}。',
+  shortStock: '{{product}} 库存不足',
+  shortStockHint: '请先入库，或由老板在设置里允许负库存。',
   paidInFullBy: '全额收款方式',
   approval: {
     title: '需要老板审批',

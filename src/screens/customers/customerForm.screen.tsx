@@ -8,6 +8,7 @@ import {
   ChoiceField,
   FormBody,
   NumberField,
+  PartyNameField,
   QueryView,
   RowGroup,
   Screen,
@@ -49,11 +50,11 @@ function CustomerForm({customer}: {customer?: Customer}): ReactElement {
   const {control} = form;
   return (
     <FormBody form={form}>
-      <TextField
+      <PartyNameField
         control={control}
         name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
+        partyType="customer"
+        partyId={customer?.id}
       />
       <TextField
         control={control}

@@ -41,7 +41,7 @@ export function createProcessingSchema(
 ): v.GenericSchema<ProcessingValues, ProcessingOrderInput> {
   return v.object({
     id: v.string(),
-    processorId: requiredTextSchema,
+    processorId: v.pipe(v.string(), v.nonEmpty('processorRequired')),
     process: requiredTextSchema,
     lines: v.pipe(v.array(stockLineSchema), v.nonEmpty('noLines')),
     outputProductId: requiredTextSchema,

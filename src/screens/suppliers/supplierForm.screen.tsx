@@ -8,6 +8,7 @@ import {
   ChoiceField,
   FormBody,
   NumberField,
+  PartyNameField,
   QueryView,
   RowGroup,
   Screen,
@@ -43,11 +44,11 @@ function SupplierForm({supplier}: {supplier?: Supplier}): ReactElement {
   const {control} = form;
   return (
     <FormBody form={form}>
-      <TextField
+      <PartyNameField
         control={control}
         name="name"
-        label={t('common.name')}
-        autoCapitalize="words"
+        partyType="supplier"
+        partyId={supplier?.id}
       />
       <RowGroup>
         <SwitchField

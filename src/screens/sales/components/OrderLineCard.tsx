@@ -8,7 +8,7 @@ import {
   StockLineCard,
   memoizeLine,
 } from '../../../components';
-import {useFormatter} from '../../../context/shopContext';
+import {useFormatter, useShop} from '../../../context/shopContext';
 import {
   calculateBilledQuantity,
   calculateSalesLineAmount,
@@ -92,6 +92,7 @@ function OrderLineEditor({
 }: OrderLineCardProps): ReactElement {
   const {t} = useTranslation();
   const {currencySymbol, formatUnit} = useFormatter();
+  const {allowNegativeStock} = useShop().shop;
   const {key, unit, unitPrice, doubtfulFields} = line;
 
   const editLine = (update: Partial<OrderLineValues>): void =>
@@ -123,6 +124,9 @@ function OrderLineEditor({
           onChange={text => editLine({unitPrice: text, isPriceTyped: true})}
         />
       }>
+      {allocation.isShort && !allowNegativeStock && (
+        <AppText variant="caption">{t('sales.shortStockHint')}</AppText>
+      )}
       <DoubtBanner
         fields={doubtfulFields}
         onConfirm={() => updateLine(key, {doubtfulFields: []})}

@@ -9,6 +9,7 @@ import {
 } from '../../../components';
 import {useShop} from '../../../context/shopContext';
 import {calculateCreditExcess} from '../../../domain/credit';
+import {getProductTitle} from '../../../utils/text';
 import {useOrderCustomer} from '../hooks/useOrderCustomer';
 import type {OrderForm} from '../hooks/useOrderForm';
 import {useOrderStock} from '../hooks/useOrderStock';
@@ -30,21 +31,30 @@ export function OrderTotalBar({form}: {form: OrderForm}): ReactElement {
   const customer = useOrderCustomer(form);
   const creditExcess = customer ? calculateCreditExcess(customer, amounts) : 0;
   const {stockByLineKey} = useOrderStock(form);
-  const isShort = [...stockByLineKey.values()].some(
-    line => line.allocation.isShort,
-  );
+  const blockingLine = shop.allowNegativeStock
+    ? undefined
+    : [...stockByLineKey.values()].find(line => line.allocation.isShort);
   return (
     <>
-      {creditExcess > 0 && (
+      {/* One banner at a time leaves room for the form above the keyboard. */}
+      {creditExcess > 0 && !blockingLine && (
         <Banner
           tone="danger"
           text={t('sales.creditWarning', {amount: formatMoney(creditExcess)})}
         />
       )}
+      {blockingLine && (
+        <Banner
+          tone="danger"
+          text={t('sales.shortStock', {
+            product: getProductTitle(blockingLine.stock.product),
+          })}
+        />
+      )}
       <TotalBar label={t('common.total')} value={formatMoney(amounts.total)}>
         <Button
           label={t('common.save')}
-          isDisabled={isShort && !shop.allowNegativeStock}
+          isDisabled={blockingLine !== undefined}
           isBusy={form.submission.isRunning}
           onPress={() => form.submitAs('order')}
         />
