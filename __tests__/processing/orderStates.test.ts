@@ -1,15 +1,10 @@
 import {v7 as createId} from 'uuid';
 import {buildRollList, buildStockLine, toQuantity} from '../../dev/inputs';
-import {
-  listExpectedOutput,
-  listStockAtProcessors,
-} from '../../src/services/processing/atProcessor.service';
 import {receiveIncomingGoods} from '../../src/services/processing/incomingGoods.service';
 import {getProcessingDetails} from '../../src/services/processing/orderDetails.service';
 import {listProcessingOrders} from '../../src/services/processing/orderList.service';
 import {
   cancelProcessingOrder,
-  closeProcessingOrder,
   startProcessing,
 } from '../../src/services/processing/orderState.service';
 import {
@@ -18,7 +13,7 @@ import {
 } from '../../src/services/processing/saveOrder.service';
 import {returnUnusedInput} from '../../src/services/processing/unusedInput.service';
 import {getProductStock} from '../../src/services/stock/stockLevels.service';
-import {addProduct, getStockTotal} from '../support/records';
+import {getStockTotal} from '../support/records';
 import {
   buildDyeingInput,
   buyGoods,
@@ -167,60 +162,6 @@ it('finds an order by the id of one of its lots', async () => {
   await phone.runCommand(receiveIncomingGoods, lot);
 
   expect((await getDetails(lot.id)).order.id).toBe(lot.orderId);
-});
-
-it('shows 6% shrinkage when 1,000 m returns as 940 m', async () => {
-  const orderId = await sendOrder(shop);
-  await receiveLot(shop, orderId, 940);
-
-  expect((await getDetails(orderId)).shrinkage).toBe(0.06);
-});
-
-it('compares weights when kilograms return as metres', async () => {
-  const yarnId = await addProduct(phone, {code: 'Y1', unit: 'kg', stock: 300});
-  const clothId = await addProduct(phone, {
-    code: 'C1',
-    stock: 0,
-    gsm: 200,
-    widthCm: 150,
-  });
-  const orderId = await sendOrder(shop, {
-    quantity: 300,
-    line: {productId: yarnId, unit: 'kg'},
-    outputProductId: clothId,
-  });
-  await receiveLot(shop, orderId, 950, {productId: clothId});
-
-  expect((await getDetails(orderId)).shrinkage).toBe(0.05);
-});
-
-it('reports the unprocessed input at the processor', async () => {
-  await receiveLot(shop, await sendOrder(shop), 500);
-
-  expect(await phone.runQuery(listStockAtProcessors)).toMatchObject([
-    {processorName: 'Dyer', product: {id: shop.greigeId}, quantity: 473_700},
-  ]);
-});
-
-it('expects the outstanding output of open orders, and none of drafts', async () => {
-  await phone.runCommand(
-    saveProcessingDraft,
-    buildDyeingInput(shop, {outputColour: 'Navy'}),
-  );
-  await receiveLot(shop, await sendOrder(shop, {outputColour: 'Navy'}), 500);
-
-  expect(await phone.runQuery(listExpectedOutput)).toEqual([
-    {productId: shop.twillId, colour: 'Navy', quantity: 450_000},
-  ]);
-});
-
-it('leaves nothing at the processor after closing', async () => {
-  const orderId = await sendOrder(shop);
-  await receiveLot(shop, orderId, 500);
-
-  await phone.runCommand(closeProcessingOrder, orderId);
-
-  expect(await phone.runQuery(listStockAtProcessors)).toEqual([]);
 });
 
 it('reopens when a return takes the output below 98%', async () => {

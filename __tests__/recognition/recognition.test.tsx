@@ -120,7 +120,7 @@ describe('voice order', () => {
 });
 
 describe('label photo', () => {
-  async function photograph(fileName, dependencies = installApp()) {
+  async function takePhoto(fileName, dependencies = installApp()) {
     const {imagePicker, files} = (await openAppAs(owner, dependencies))
       .capabilities;
     const photo = readFileSync(`server/test/fixtures/label/${fileName}`);
@@ -136,7 +136,7 @@ describe('label photo', () => {
   }
 
   it('suggests the composition of a hang tag', async () => {
-    await photograph('hang-tag.jpg');
+    await takePhoto('hang-tag.jpg');
     await screen.findByText(/Filled in from the label/);
     expect(screen.getByLabelText('Composition')).toHaveDisplayValue(
       '97% cotton 3% spandex',
@@ -144,12 +144,12 @@ describe('label photo', () => {
   });
 
   it("makes the photo the product's", async () => {
-    await photograph('hang-tag.jpg');
+    await takePhoto('hang-tag.jpg');
     expect(await screen.findByLabelText('Photo')).toBeOnTheScreen();
   });
 
   it('does not guess from bare cloth', async () => {
-    await photograph('bare-cloth.jpg');
+    await takePhoto('bare-cloth.jpg');
     expect(await screen.findByText(/No label found/)).toBeOnTheScreen();
   });
 
@@ -164,7 +164,7 @@ describe('label photo', () => {
       yarnCount: null,
       density: null,
     };
-    await photograph(
+    await takePhoto(
       'hang-tag.jpg',
       installWithFakes({
         labelReader: createFakeLabelReader([new AppError('timeout'), label]),

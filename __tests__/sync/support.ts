@@ -104,6 +104,11 @@ export async function readOutbox({database}, state?) {
   return entries.filter(entry => !state || entry.state === state);
 }
 
+export async function listRejections(phone) {
+  const entries = await readOutbox(phone, 'rejected');
+  return entries.map(({action, error}) => `${action}: ${error.code}`);
+}
+
 /** Compares the records of `phone` with those that a new phone of the same user pulls. */
 export async function expectToMatchServer(phone) {
   const newPhone = await signInPhone(TEST_SERVER_URL, phone.account);

@@ -130,7 +130,6 @@ export const priceCorrectionTable = sqliteTable(
     ),
   ],
 );
-export type PriceCorrection = typeof priceCorrectionTable.$inferSelect;
 
 /** A cache of the lines that placed orders have yet to deliver. `quantity` is in the product's unit. */
 export const onOrderLineTable = sqliteTable(

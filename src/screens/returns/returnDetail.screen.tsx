@@ -19,6 +19,7 @@ import {useCommand} from '../../hooks/useCommand';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import {useOpenDocument} from '../../hooks/useOpenDocument';
 import type {ReturnDetails} from '../../services/returns/returnDetails.service';
+import {usePreviewActions} from '../documents/usePreviewActions';
 import {PayoutHistory} from './components/PayoutHistory';
 import {PayoutSheet} from './components/PayoutSheet';
 import {RefundCard} from './components/RefundCard';
@@ -62,8 +63,7 @@ function ReturnDetailBody(details: ReturnDetails): ReactElement {
     documentType: sourceEntity,
     documentId: sourceId,
   });
-  const openPreview = (intent: 'share' | 'print'): void =>
-    navigate('DocumentPreview', {entity: 'goodsReturn', id, intent});
+  const previewActions = usePreviewActions('goodsReturn', id);
   return (
     <ScrollBody
       footer={
@@ -77,16 +77,7 @@ function ReturnDetailBody(details: ReturnDetails): ReactElement {
       <RefundCard {...details} />
       <ActionTiles
         actions={[
-          {
-            icon: 'share-outline',
-            label: t('common.share'),
-            onPress: () => openPreview('share'),
-          },
-          {
-            icon: 'print-outline',
-            label: t('common.print'),
-            onPress: () => openPreview('print'),
-          },
+          ...previewActions,
           openSource !== undefined && {
             icon: 'receipt-outline',
             label: sourceNumber,

@@ -14,6 +14,7 @@ import {usePermission} from '../../context/shopContext';
 import {salesApi} from '../../features/sales/salesApi';
 import {useDisclosure} from '../../hooks/useDisclosure';
 import type {OrderDetails} from '../../services/sales/orderDetails.service';
+import {usePreviewActions} from '../documents/usePreviewActions';
 import {OrderHistory} from './components/OrderHistory';
 import {OrderLinesCard} from './components/OrderLinesCard';
 import {OrderPaymentSheet} from './components/OrderPaymentSheet';
@@ -32,8 +33,7 @@ function OrderDetailBody(details: OrderDetails): ReactElement {
   const {order, openAmount} = details;
   const {id, customerId} = order;
   const isVoided = order.state === 'voided';
-  const openBill = (intent: 'share' | 'print'): void =>
-    navigate('DocumentPreview', {entity: 'salesOrder', id, intent});
+  const previewActions = usePreviewActions('salesOrder', id);
   return (
     <ScrollBody
       footer={
@@ -47,16 +47,7 @@ function OrderDetailBody(details: OrderDetails): ReactElement {
       <OrderSummaryCard {...details} />
       <ActionTiles
         actions={[
-          {
-            icon: 'share-outline',
-            label: t('common.share'),
-            onPress: () => openBill('share'),
-          },
-          {
-            icon: 'print-outline',
-            label: t('common.print'),
-            onPress: () => openBill('print'),
-          },
+          ...previewActions,
           !isVoided && {
             icon: 'return-down-back-outline',
             label: t('sales.return'),

@@ -49,7 +49,7 @@ export async function getMillisecondsUntilMidnight({
   return Math.max(1000, getEndOfDay(today, shop.timeZone) + 1 - now);
 }
 
-export async function hasPostings({db}: QueryContext): Promise<boolean> {
+async function hasPostings({db}: QueryContext): Promise<boolean> {
   const ledgerEntry = await db
     .select({id: ledgerEntryTable.id})
     .from(ledgerEntryTable)

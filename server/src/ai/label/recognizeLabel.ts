@@ -4,7 +4,7 @@ import {type FabricLabel, MAX_PHOTO_PIXELS} from '../../schemas/fabricPhoto.js';
 import type {WorkerDefinition, WorkerPools} from '../../workerPools.js';
 import {parseLabel} from './parser/parseLabel.js';
 
-export const LABEL_WORKER: WorkerDefinition = {
+const LABEL_WORKER: WorkerDefinition = {
   moduleUrl: new URL('./label.worker.js', import.meta.url),
   timeoutMs: 25_000,
   maxThreads: 2,

@@ -8,6 +8,7 @@ import {useAction} from '../../../hooks/useAction';
 import {useCommand} from '../../../hooks/useCommand';
 import type {ProcessingDetails} from '../../../services/processing/orderDetails.service';
 import {removeDuplicates} from '../../../utils/collections';
+import {usePreviewActions} from '../../documents/usePreviewActions';
 
 export function OrderActionTiles({
   order: {id},
@@ -18,21 +19,11 @@ export function OrderActionTiles({
   const {t} = useTranslation();
   const {navigate} = useNavigation();
   const start = useAction(useCommand(processingApi.endpoints.startProcessing));
-  const openPreview = (intent: 'share' | 'print'): void =>
-    navigate('DocumentPreview', {entity: 'processingOrder', id, intent});
+  const previewActions = usePreviewActions('processingOrder', id);
   return (
     <ActionTiles
       actions={[
-        {
-          icon: 'share-outline',
-          label: t('common.share'),
-          onPress: () => openPreview('share'),
-        },
-        {
-          icon: 'print-outline',
-          label: t('common.print'),
-          onPress: () => openPreview('print'),
-        },
+        ...previewActions,
         isOperationAllowed(state, 'changeTerms') && {
           icon: 'create-outline',
           label: t('common.edit'),

@@ -8,6 +8,7 @@ import {purchasesApi} from '../../../features/purchases/purchasesApi';
 import {useAction} from '../../../hooks/useAction';
 import {useCommand} from '../../../hooks/useCommand';
 import type {PurchaseDetails} from '../../../services/purchases/purchaseDetails.service';
+import {usePreviewActions} from '../../documents/usePreviewActions';
 
 export function PurchaseActions({
   order: {id},
@@ -31,21 +32,11 @@ export function PurchaseActions({
       await commands[name](id);
     }
   });
-  const openPreview = (intent: 'share' | 'print'): void =>
-    navigate('DocumentPreview', {entity: 'purchaseOrder', id, intent});
+  const previewActions = usePreviewActions('purchaseOrder', id);
   return (
     <ActionTiles
       actions={[
-        {
-          icon: 'share-outline',
-          label: t('common.share'),
-          onPress: () => openPreview('share'),
-        },
-        {
-          icon: 'print-outline',
-          label: t('common.print'),
-          onPress: () => openPreview('print'),
-        },
+        ...previewActions,
         isPurchaseActionAllowed(state, 'edit') && {
           icon: 'create-outline',
           label: t('common.edit'),
