@@ -1,5 +1,4 @@
 import {recordPayment} from '../../src/services/finance/payment.service';
-import {updateCustomer} from '../../src/services/parties/customer.service';
 import {getPartyBalance} from '../../src/services/parties/party.service';
 import {updateProduct} from '../../src/services/products/product.service';
 import {addOpeningStock} from '../../src/services/stock/openingStock.service';

@@ -3,7 +3,6 @@ import {eq} from 'drizzle-orm';
 import {outboxTable} from '../../src/database/schema/local';
 import {updateCustomer} from '../../src/services/parties/customer.service';
 import {getPartyBalance} from '../../src/services/parties/party.service';
-import {addOpeningStock} from '../../src/services/stock/openingStock.service';
 import {expectCachesToEqualRebuild} from '../simulation/runRandomActions';
 import {createOwnerPhone} from '../support/phones';
 import {

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScreenProps} from '../../../models/navigation';
@@ -53,7 +52,6 @@ function RefundMethodControl({
 
 function ReturnDetailBody(details: ReturnDetails): ReactElement {
   const {t} = useTranslation();
-  const {navigate} = useNavigation();
   const getDocumentOpener = useOpenDocument();
   const payoutSheet = useDisclosure();
   const {goodsReturn, refund, sourceNumber, payouts} = details;
