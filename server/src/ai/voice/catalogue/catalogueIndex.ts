@@ -1,7 +1,11 @@
 import {getMinorDigits} from '../../../currency.js';
 import {isChinese, splitName} from '../tokens.js';
 import type {Catalogue, Customer, Product} from './catalogue.js';
-import {COMMON_COLOURS, buildColourKey} from './colours.js';
+import {
+  COMMON_COLOURS,
+  buildColourKey,
+  splitNumberedColour,
+} from './colours.js';
 import {NameIndex} from './nameIndex.js';
 import {buildCodeKey} from './nameKeys.js';
 import {
@@ -23,9 +27,9 @@ export interface CatalogueIndex {
 /** Omits colour numbers, which are read as numbers. */
 export function listShopColours({products, batchColours}: Catalogue): string[] {
   const productColours = products.flatMap(product => product.colours);
-  return [...new Set([...productColours, ...batchColours])].filter(colour =>
-    /\D/.test(buildColourKey(colour)),
-  );
+  return [...new Set([...productColours, ...batchColours])]
+    .flatMap(colour => [colour, ...splitNumberedColour(colour)])
+    .filter(colour => /\D/.test(buildColourKey(colour)));
 }
 
 function indexNames<Value extends {name: string}>(

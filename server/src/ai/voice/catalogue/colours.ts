@@ -47,7 +47,30 @@ export function buildColourKey(colour: string): string {
   return CANONICAL_COLOURS.get(key) ?? key;
 }
 
-/** Returns the element of `colours` that `colour` names. */
+const COLOUR_NUMBER_PATTERN = /(?:\bno\.? ?|#)?(\d+) ?(?:#|号色?)?/i;
+
+/** Returns "32" and "Navy" for "32# Navy" or "Navy (32)", and nothing for a colour that lacks either part. */
+export function splitNumberedColour(colour: string): string[] {
+  const text = colour.normalize('NFKC');
+  const colourNumber = COLOUR_NUMBER_PATTERN.exec(text)?.[1];
+  const name = text
+    .replace(COLOUR_NUMBER_PATTERN, '')
+    .replace(/^\P{L}+|\P{L}+$/gu, '');
+  // A single Latin letter is part of a code, as in "C12".
+  return colourNumber && !/^[a-z]?$/i.test(name) ? [colourNumber, name] : [];
+}
+
+function findNumberedColour(
+  colours: string[],
+  partKey: string,
+): string | undefined {
+  const matches = colours.filter(colour =>
+    splitNumberedColour(colour).map(buildColourKey).includes(partKey),
+  );
+  return matches.length === 1 ? matches[0] : undefined;
+}
+
+/** Returns the element of `colours` that `colour` names, in full or by a number or name that no other element has. */
 export function findColour(
   colours: string[],
   colour: string,
@@ -55,6 +78,7 @@ export function findColour(
   const key = buildColourKey(colour);
   return (
     colours.find(candidate => candidate === colour) ??
-    colours.find(candidate => buildColourKey(candidate) === key)
+    colours.find(candidate => buildColourKey(candidate) === key) ??
+    findNumberedColour(colours, key)
   );
 }
