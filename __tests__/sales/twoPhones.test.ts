@@ -1,10 +1,11 @@
 import {eq} from 'drizzle-orm';
 import {v7 as createId} from 'uuid';
-import {buildRollList, toMoney} from '../../dev/inputs';
+import {buildRollList, toMoney, toUnitPrice} from '../../dev/inputs';
 import {buildLockedUpdate} from '../../src/database/changes';
 import {commitMutation} from '../../src/database/commitMutation';
 import {outboxTable} from '../../src/database/schema/local';
 import {listAlerts} from '../../src/services/alerts.service';
+import {getProfitSummary} from '../../src/services/cost/profitSummary.service';
 import {getCashToday} from '../../src/services/finance/cash.service';
 import {writeOffBalance} from '../../src/services/finance/writeOff.service';
 import {postReturn} from '../../src/services/returns/postReturn.service';
@@ -14,6 +15,8 @@ import {voidSalesOrder} from '../../src/services/sales/voidOrder.service';
 import {createOwnerPhone, createSecondPhone} from '../support/phones';
 import {createSalesShop} from './salesShop';
 
+const DAY_MS = 86_400_000;
+
 let first;
 let shop;
 
@@ -21,7 +24,10 @@ beforeEach(async () => {
   first = await createOwnerPhone();
   shop = await createSalesShop({
     workspace: first,
-    product: {openingStock: [{colour: '', ...buildRollList([100])}]},
+    product: {
+      cost: toUnitPrice(12),
+      openingStock: [{colour: '', ...buildRollList([100])}],
+    },
   });
 });
 
@@ -68,6 +74,22 @@ it('voids an order once when two offline phones void it', async () => {
   await voidOrder(second, orderId);
   expect(await syncBoth(second)).toEqual(['conflict']);
   await expectBooks(second, 100, -300);
+});
+
+it("reverses an order's cost on the day of the void that won", async () => {
+  const orderId = await shop.postOrder();
+  let elapsedMs = 0;
+  const second = await createSecondPhone(first, {
+    getDeviceTime: () => Date.now() + elapsedMs,
+  });
+  await voidOrder(first, orderId);
+  elapsedMs = 2 * DAY_MS;
+  await voidOrder(second, orderId);
+  await syncBoth(second);
+  const toDate = await first.runQuery(({today}) => today);
+  expect(
+    await second.runQuery(getProfitSummary, {fromDate: '2000-01-01', toDate}),
+  ).toMatchObject({netSales: 0, costOfSales: 0});
 });
 
 it('refunds a walk-in once when two offline phones void the sale', async () => {

@@ -23,9 +23,9 @@ export function createOwnerPhone(shop = {}) {
 }
 
 /** Syncs `phone`, and signs its user in on another one. */
-export async function createSecondPhone(phone) {
+export async function createSecondPhone(phone, options?) {
   await phone.syncChanges();
-  return signInPhone(TEST_SERVER_URL, phone.account);
+  return signInPhone(TEST_SERVER_URL, phone.account, options);
 }
 
 /** Syncs `owner`, and returns the phone of a new member with `role`. */

@@ -7,6 +7,11 @@ import type {Reader, Transaction} from '../transaction';
 /** Joins `move_value` to `stock_move` by its primary key. */
 export const IS_VALUE_OF_MOVE = sql`move_value.batch_id = stock_move.batch_id and move_value.move_id = stock_move.id`;
 
+/** A reversal's id is derived, so the winner of a conflict can replace a move by one with the same id and another date. */
+const IS_CURRENT_VALUE = `move_value.batch_id = move.batch_id and move_value.move_id = move.id
+  and move_value.business_date = move.business_date and move_value.quantity = move.quantity
+  and move_value.document_id = move.document_id and move_value.line_id is move.line_id`;
+
 export interface StoredMove {
   id: string;
   batchId: string;
@@ -29,7 +34,7 @@ export async function listStoredMoves(
       coalesce(return_line.source_line_id, move.line_id, move.document_id), move_value.value
     from stock_move move
     left join return_line on move.document_type = 'salesReturn' and return_line.id = move.line_id
-    left join move_value on move_value.batch_id = move.batch_id and move_value.move_id = move.id
+    left join move_value on ${IS_CURRENT_VALUE}
     where move.batch_id in (select value from json_each(?))
     order by move.batch_id, move.occurred_at, move.id`,
     [JSON.stringify(batchIds)],
@@ -73,7 +78,7 @@ export async function writeMoveValues(
   );
 }
 
-/** Deletes the values of the moves that a rejected mutation took away. Returns the ids of their documents. */
+/** Deletes the values of the moves that a rejection removed or replaced. Returns the ids of their documents. */
 export async function deleteOrphanedValues(
   {connection}: Transaction,
   batchIds: string[],
@@ -92,7 +97,7 @@ export async function deleteOrphanedValues(
   const rows = await connection.execute(
     `delete from move_value
     where batch_id in (select value from json_each(?))
-      and not exists (select 1 from stock_move where id = move_id)
+      and not exists (select 1 from stock_move move where ${IS_CURRENT_VALUE})
     returning document_id`,
     [JSON.stringify(batchIds)],
   );
