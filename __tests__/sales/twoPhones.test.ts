@@ -1,6 +1,6 @@
 import {eq} from 'drizzle-orm';
 import {v7 as createId} from 'uuid';
-import {buildRollList, toMoney, toUnitPrice} from '../../dev/inputs';
+import {buildRollList, toMoney} from '../../dev/inputs';
 import {buildLockedUpdate} from '../../src/database/changes';
 import {commitMutation} from '../../src/database/commitMutation';
 import {outboxTable} from '../../src/database/schema/local';
@@ -25,7 +25,6 @@ beforeEach(async () => {
   shop = await createSalesShop({
     workspace: first,
     product: {
-      cost: toUnitPrice(12),
       openingStock: [{colour: '', ...buildRollList([100])}],
     },
   });
