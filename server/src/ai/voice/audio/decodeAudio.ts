@@ -10,7 +10,7 @@ export interface MonoAudio {
   sampleRate: number;
 }
 
-/** The telephone-band acoustic model needs frequencies up to 3,700 Hz. */
+/** The acoustic model needs frequencies up to 3,700 Hz. */
 const MIN_SAMPLE_RATE = 8000;
 const MAX_SAMPLE_RATE = 192_000;
 /** A recorder that is stopped at the limit overshoots it by its buffer. */

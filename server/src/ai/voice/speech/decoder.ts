@@ -13,22 +13,10 @@ import {compileDictionary, compileGrammar} from './compileGrammar.js';
 import {LANGUAGE_WEIGHT} from './phrases.js';
 import type {Vocabulary} from './vocabulary.js';
 
-export interface AcousticModel {
-  directoryUrl: URL;
-  /** The upper edge of the band that the model was trained on. */
-  upperFrequencyHz: number;
-}
-
-const WIDEBAND_MODEL: AcousticModel = {
-  directoryUrl: new URL('../../../../assets/speech-model', import.meta.url),
-  upperFrequencyHz: 6800,
-};
-
-/** SoundSwallower's own model, which includes the pronunciation dictionary. */
-export const TELEPHONE_MODEL: AcousticModel = {
-  directoryUrl: new URL('model/en-us', import.meta.resolve('soundswallower')),
-  upperFrequencyHz: 3700,
-};
+const MODEL_DIRECTORY_URL = new URL(
+  'model/en-us',
+  import.meta.resolve('soundswallower'),
+);
 
 const SEARCH_CONFIG = {
   bestpath: false,
@@ -48,24 +36,18 @@ const SEARCH_CONFIG = {
   wip: 0.5,
 };
 
-const WIDEBAND_SAMPLE_RATE = 16_000;
+// The band that the acoustic model was trained on.
 const LOWER_FREQUENCY_HZ = 130;
+const UPPER_FREQUENCY_HZ = 3700;
 const HIGH_PITCH_HZ = 160;
 const HIGH_PITCH_WARP_FACTOR = 1.12;
 const LOW_PITCH_WARP_FACTOR = 0.95;
-
-export function selectModel({sampleRate}: MonoAudio): AcousticModel {
-  return sampleRate < WIDEBAND_SAMPLE_RATE ? TELEPHONE_MODEL : WIDEBAND_MODEL;
-}
 
 /**
  * Each decoder has its own WebAssembly instance, so that discarding it also discards leaked or corrupted memory. The
  * instance installs an `uncaughtException` listener, which would keep it from being garbage-collected.
  */
-export async function createDecoder(
-  model: AcousticModel,
-  config: Config = {},
-): Promise<Decoder> {
+export async function createDecoder(config: Config = {}): Promise<Decoder> {
   const listenerCount = process.listenerCount('uncaughtException');
   const instance = await createSoundSwallower();
   for (const listener of process
@@ -74,7 +56,7 @@ export async function createDecoder(
     process.off('uncaughtException', listener);
   }
   const decoder: Decoder = new instance.Decoder({
-    hmm: fileURLToPath(model.directoryUrl),
+    hmm: fileURLToPath(MODEL_DIRECTORY_URL),
     loglevel: 'FATAL',
     ...config,
   });
@@ -84,7 +66,6 @@ export async function createDecoder(
 
 /** The decoder reads a finite-state grammar only from a file. */
 export async function createOrderDecoder(
-  model: AcousticModel,
   vocabulary: Vocabulary,
 ): Promise<Decoder> {
   const directory = await mkdtemp(join(tmpdir(), 'weftbook-grammar-'));
@@ -93,7 +74,7 @@ export async function createOrderDecoder(
   try {
     await writeFile(dictionaryPath, compileDictionary(vocabulary));
     await writeFile(grammarPath, compileGrammar(vocabulary));
-    return await createDecoder(model, {
+    return await createDecoder({
       ...SEARCH_CONFIG,
       dict: dictionaryPath,
       fsg: grammarPath,
@@ -108,15 +89,14 @@ async function adaptToSpeaker(
   decoder: Decoder,
   audio: MonoAudio,
 ): Promise<void> {
-  const {upperFrequencyHz} = selectModel(audio);
-  const maxWarpFactor = audio.sampleRate / 2 / upperFrequencyHz;
+  const maxWarpFactor = audio.sampleRate / 2 / UPPER_FREQUENCY_HZ;
   const warpFactor =
     estimatePitch(audio) > HIGH_PITCH_HZ
       ? Math.min(HIGH_PITCH_WARP_FACTOR, maxWarpFactor)
       : LOW_PITCH_WARP_FACTOR;
   decoder.set_config('samprate', audio.sampleRate);
   decoder.set_config('lowerf', LOWER_FREQUENCY_HZ * warpFactor);
-  decoder.set_config('upperf', upperFrequencyHz * warpFactor);
+  decoder.set_config('upperf', UPPER_FREQUENCY_HZ * warpFactor);
   decoder.set_config('warp_params', String(warpFactor));
   await decoder.reinitialize_audio();
 }

@@ -1,14 +1,7 @@
 import type {Decoder} from 'soundswallower';
 import type {MonoAudio} from '../audio/decodeAudio.js';
 import type {Catalogue} from '../catalogue/catalogue.js';
-import {
-  type AcousticModel,
-  TELEPHONE_MODEL,
-  createDecoder,
-  createOrderDecoder,
-  decodeSegments,
-  selectModel,
-} from './decoder.js';
+import {createDecoder, createOrderDecoder, decodeSegments} from './decoder.js';
 import {Lexicon} from './lexicon.js';
 import {getPhoneDistance} from './phones.js';
 import {type Vocabulary, buildVocabulary} from './vocabulary.js';
@@ -27,21 +20,25 @@ const MIN_PROBABILITY = 0.0005;
 
 /** Decodes English speech against one catalogue. Its methods block, so it belongs in a worker thread. */
 export class SpeechRecognizer {
-  private readonly decoders = new Map<AcousticModel, Decoder>();
-
-  private constructor(private readonly vocabulary: Vocabulary) {}
+  private constructor(
+    private readonly vocabulary: Vocabulary,
+    private readonly decoder: Decoder,
+  ) {}
 
   static async createForCatalogue(
     catalogue: Catalogue,
   ): Promise<SpeechRecognizer> {
-    const lexicon = new Lexicon(await createDecoder(TELEPHONE_MODEL));
-    return new SpeechRecognizer(buildVocabulary(catalogue, lexicon));
+    const lexicon = new Lexicon(await createDecoder());
+    const vocabulary = buildVocabulary(catalogue, lexicon);
+    return new SpeechRecognizer(
+      vocabulary,
+      await createOrderDecoder(vocabulary),
+    );
   }
 
   /** The result includes the pauses. */
   async recognizeWords(audio: MonoAudio): Promise<RecognizedWord[]> {
-    const decoder = await this.getDecoder(selectModel(audio));
-    const segments = await decodeSegments(decoder, audio);
+    const segments = await decodeSegments(this.decoder, audio);
     return segments.flatMap(({t: word, d: durationSeconds, p: probability}) => {
       const entry = this.vocabulary.get(word);
       const score =
@@ -55,14 +52,6 @@ export class SpeechRecognizer {
           }
         : [];
     });
-  }
-
-  private async getDecoder(model: AcousticModel): Promise<Decoder> {
-    const decoder =
-      this.decoders.get(model) ??
-      (await createOrderDecoder(model, this.vocabulary));
-    this.decoders.set(model, decoder);
-    return decoder;
   }
 
   private hasSoundalike({wordClass, text, phones}: VocabularyEntry): boolean {
