@@ -10,6 +10,7 @@ import {
 } from '../purchases/support';
 import {runConcurrently} from '../purchases/twoPhones';
 import {createOwnerPhone, createStaffPhone} from '../support/phones';
+import {readOutbox} from '../sync/support';
 import {
   addProcessedGoods,
   addReturn,
@@ -116,6 +117,19 @@ describe('a bill that the supplier waived', () => {
     await writeOffDebt(shop, 600, 'supplier');
     await correctPrice(shop, receiptId, 5);
 
+    expect(await getSyncedBalance(shop.supplierId)).toBe(0);
+  });
+
+  it("is no advance after a plant manager's return, which is left to the owner", async () => {
+    const source = await addProcessedGoods(shop);
+    await writeOffDebt(shop, 235, 'supplier');
+    const phone = await createStaffPhone(shop.phone, 'plant');
+    await addReturn({phone}, source);
+    await phone.syncAllowingRejections();
+
+    expect(await readOutbox(phone, 'rejected')).toMatchObject([
+      {error: {code: 'feeWrittenOff'}},
+    ]);
     expect(await getSyncedBalance(shop.supplierId)).toBe(0);
   });
 

@@ -5,7 +5,7 @@ import {runHistory} from './runHistory';
 import {expectCachesToEqualRebuild} from './runRandomActions';
 import {listSeeds} from './seeds';
 
-const CONFLICT_CODES = ['conflict'];
+const CONFLICT_CODES = ['conflict', 'feeWrittenOff'];
 
 const getKey = ({entity, id}) => `${entity} ${id}`;
 

@@ -6,6 +6,7 @@ const STATUS_BY_ERROR_CODE = {
   incorrectPassword: 403,
   memberInactive: 403,
   writeOffExceedsCap: 403,
+  feeWrittenOff: 403,
   notFound: 404,
   conflict: 409,
   loginTaken: 409,

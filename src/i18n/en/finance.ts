@@ -178,6 +178,8 @@ export const finance = {
     emptyHint: 'If two phones record the same payment, you can check it here.',
   },
   errors: {
+    feeWrittenOff:
+      'Some of this lot’s fee was written off, so the owner has to record this return.',
     writeOffExceedsCap:
       'You can write off up to {{writeOffCap, money}}. Ask the owner.',
     writeOffExceedsDebt: 'Only {{openAmount, money}} is open.',

@@ -173,6 +173,7 @@ export const finance: Translation<typeof english> = {
     emptyHint: '两部手机登记了同一笔款时，可以在这里核对。',
   },
   errors: {
+    feeWrittenOff: '这批货的加工费已抹过账，请让老板来开这张退货单。',
     writeOffExceedsCap: '你最多可抹 {{writeOffCap, money}}，请找老板处理。',
     writeOffExceedsDebt: '未结金额只有 {{openAmount, money}}。',
     refundExceedsAdvance: '可退金额只有 {{advance, money}}。',

@@ -59,15 +59,12 @@ function checkStaffReversals(staged: StagedMutation, {role}: Session): void {
 
 /**
  * A phone that credits a bill with a write-off locks the party. A credit without that lock has not seen the write-off,
- * and could turn it into credit. A plant manager's phone never holds one, and is exempt.
+ * and could turn it into credit. A plant manager's phone never holds one, so only the owner can credit that bill.
  */
 async function checkCreditsOnWrittenOffBills(
   staged: StagedMutation,
   {role}: Session,
 ): Promise<void> {
-  if (role === 'plant') {
-    return;
-  }
   const credits = staged
     .listCreated('ledgerEntry')
     .filter(
@@ -87,7 +84,7 @@ async function checkCreditsOnWrittenOffBills(
     );
     if (!isPartyLocked && sumBy(writeOffs, entry => entry.amount) !== 0) {
       throw new ApiError(
-        'conflict',
+        role === 'plant' ? 'feeWrittenOff' : 'conflict',
         `ledgerEntry ${id} credits the written-off bill ${billId} without a lock on party ${partyId}`,
       );
     }

@@ -7,7 +7,7 @@ const MIN_PITCH_HZ = 70;
 const MAX_PITCH_HZ = 330;
 const MIN_VOICED_CORRELATION = 0.5;
 
-function downsample(samples: Float32Array, factor: number): Float32Array {
+function downsampleAudio(samples: Float32Array, factor: number): Float32Array {
   return new Float32Array(Math.floor(samples.length / factor)).map(
     (_sample, index) =>
       samples
@@ -47,7 +47,7 @@ function estimateFramePitch(
 /** Returns the median pitch of the louder frames in Hz, or 0 when none is voiced. */
 export function estimatePitch(audio: MonoAudio): number {
   const factor = Math.round(audio.sampleRate / ANALYSIS_SAMPLE_RATE);
-  const samples = downsample(audio.samples, factor);
+  const samples = downsampleAudio(audio.samples, factor);
   const meanLevel = measureLevel(samples);
   const pitches = splitIntoFrames(samples, FRAME_LENGTH)
     .filter(frame => measureLevel(frame) > meanLevel)
