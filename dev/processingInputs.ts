@@ -10,7 +10,7 @@ export function buildProcessingInput(
 ): ProcessingOrderInput {
   return {
     id: createId(),
-    process: 'dyeing',
+    process: 'Dyeing',
     outputColour: '',
     expectedDate: null,
     feeBasis: 'perOutputUnit',

@@ -49,6 +49,7 @@ export const spreadsheets = {
     documentNumber: 'Number',
     sourceNumber: 'Source number',
     type: 'Type',
+    process: 'Process',
     state: 'Status',
     customer: 'Customer',
     supplier: 'Supplier',

@@ -52,6 +52,7 @@ export const spreadsheets: Translation<typeof english> = {
     documentNumber: '单号',
     sourceNumber: '原单号',
     type: '类型',
+    process: '工序',
     state: '状态',
     customer: '客户',
     supplier: '供应商',

@@ -117,7 +117,7 @@ export function buildProcessingQuery({
       date: 'business_date',
       documentNumber: 'document_number',
       supplier: 'supplier.name',
-      type: selectLabel('process', messages.processing.processes),
+      process: 'process',
       state: selectLabel('progress.state', messages.processing.states),
       code: 'product.code',
       productName: 'product.name',
